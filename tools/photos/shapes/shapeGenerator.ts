@@ -1,0 +1,5 @@
+import { Random } from '../math';
+import { Mesh } from '../mesh';
+
+/** Builds one variant. `variantIndex` matters only to ordered variants such as slices. */
+export type ShapeGenerator = (random: Random, variantIndex: number) => Mesh;
