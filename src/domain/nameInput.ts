@@ -1,0 +1,12 @@
+/** The limit for the name of a quick entry or a custom grocery item, in code points. */
+export const MAX_NAME_LENGTH = 80;
+
+export type NameInputResult = { name: string } | { error: 'empty' | 'tooLong' };
+
+/** Trims `text` and collapses runs of white space, including pasted line breaks. */
+export function parseNameInput(text: string): NameInputResult {
+  const name = text.trim().replace(/\s+/g, ' ');
+  if (name === '') return { error: 'empty' };
+  if (Array.from(name).length > MAX_NAME_LENGTH) return { error: 'tooLong' };
+  return { name };
+}

@@ -1,0 +1,111 @@
+import type { Catalogue, IngredientAmount } from './catalogue';
+import type { DateKey } from './dates';
+import { calculateMacros } from './nutrition';
+import { scaleIngredients } from './scaling';
+import type { Serving } from './scaling';
+
+/** In the order in which a day lists them. */
+export const SLOTS = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
+export type Slot = (typeof SLOTS)[number];
+
+export const MAX_ENTRIES_PER_DAY = 6;
+
+export interface PlanPosition {
+  date: DateKey;
+  slot: Slot;
+}
+
+export interface RecipeMeal extends Serving {
+  kind: 'recipe';
+  recipeId: string;
+}
+
+/** Food from outside the catalogue. It adds no groceries and no streak. */
+export interface QuickMeal {
+  kind: 'quick';
+  name: string;
+  kcal: number;
+  protein: number;
+}
+
+export type Meal = RecipeMeal | QuickMeal;
+
+interface EntryState extends PlanPosition {
+  id: string;
+  cooked: boolean;
+  /** Set on a cooked recipe entry: the date of its cook log, which can precede `date`. */
+  cookLogDate?: DateKey;
+}
+
+export type RecipeEntry = RecipeMeal & EntryState;
+export type QuickEntry = QuickMeal & EntryState;
+export type PlanEntry = RecipeEntry | QuickEntry;
+
+/** Locates an entry: the date selects the week, and the id the entry. */
+export type EntryReference = Pick<PlanEntry, 'id' | 'date'>;
+
+export interface Intake {
+  kcal: number;
+  protein: number;
+}
+
+/** Creates an uncooked entry. When `meal` is itself an entry, this makes a copy of it. */
+export function createPlanEntry(id: string, meal: Meal, { date, slot }: PlanPosition): PlanEntry {
+  const entryState = { id, date, slot, cooked: false };
+  if (meal.kind === 'quick') {
+    return {
+      kind: 'quick',
+      name: meal.name,
+      kcal: meal.kcal,
+      protein: meal.protein,
+      ...entryState,
+    };
+  }
+  const { recipeId, scale, boosterIds } = meal;
+  return { kind: 'recipe', recipeId, scale, boosterIds, ...entryState };
+}
+
+/** Empty for a quick meal, and for a recipe id that the catalogue lacks. */
+export function getMealAmounts(meal: Meal, catalogue: Catalogue): IngredientAmount[] {
+  if (meal.kind === 'quick') return [];
+  const recipe = catalogue.recipesById.get(meal.recipeId);
+  return recipe ? scaleIngredients(recipe, meal) : [];
+}
+
+/** The unrounded total of `meals`. */
+export function calculateIntake(meals: readonly Meal[], catalogue: Catalogue): Intake {
+  const total: Intake = { kcal: 0, protein: 0 };
+  for (const meal of meals) {
+    const intake =
+      meal.kind === 'quick'
+        ? meal
+        : calculateMacros(getMealAmounts(meal, catalogue), catalogue.ingredientsById);
+    total.kcal += intake.kcal;
+    total.protein += intake.protein;
+  }
+  return total;
+}
+
+/** In slot order. Entries of one slot keep their order. */
+export function getEntriesOnDate<Entry extends PlanPosition>(
+  entries: readonly Entry[],
+  date: DateKey,
+): Entry[] {
+  const dayEntries = entries.filter(entry => entry.date === date);
+  return SLOTS.flatMap(slot => dayEntries.filter(entry => entry.slot === slot));
+}
+
+/** The leading `additions` of each day that fit beside `entries` within the daily limit. */
+export function takeEntriesWithinLimit(
+  entries: readonly PlanEntry[],
+  additions: readonly PlanEntry[],
+): PlanEntry[] {
+  const accepted: PlanEntry[] = [];
+  for (const addition of additions) {
+    const entryCount = [...entries, ...accepted].filter(
+      ({ date }) => date === addition.date,
+    ).length;
+    if (entryCount < MAX_ENTRIES_PER_DAY) accepted.push(addition);
+  }
+  return accepted;
+}
