@@ -1,0 +1,3 @@
+export { createPhotoCache } from './photoCache';
+export { createPhotoFetcher } from './photoFetcher';
+export type { FetchPhoto, PhotoFileSystem } from './types';
