@@ -51,7 +51,7 @@ export function defineChunk({
     return buildImplicitMesh(
       [-extent, -extent, -extent],
       [extent, extent, extent],
-      extent / 26,
+      Math.max(extent / 20, 0.02),
       point => {
         let distance = 9;
         for (const lobe of lobes)

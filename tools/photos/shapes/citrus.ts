@@ -44,7 +44,7 @@ export function defineCitrus({
     return buildImplicitMesh(
       [-extent, -extent, -depth - 0.2],
       [extent, extent, 0.2],
-      0.028,
+      0.036,
       point => {
         const distance = smoothMaximum(
           getPeelDistance(point),

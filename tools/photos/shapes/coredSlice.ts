@@ -41,7 +41,7 @@ export function defineCoredSlice({
     return buildImplicitMesh(
       [-extent, -extent, -thickness],
       [extent, extent, thickness],
-      0.028,
+      0.036,
       ([x, y, z]) =>
         smoothMaximum(
           getLength(x, y) - getOutline(Math.atan2(y, x)),

@@ -47,7 +47,7 @@ export function defineFillet({
     return buildImplicitMesh(
       [-length * 0.57, -width * 0.66, -0.3],
       [length * 0.57, width * 0.72, height + 0.4],
-      0.032,
+      0.045,
       point =>
         smoothMaximum(
           smoothMaximum(getSideDistance(point), point[2] - getTopHeight(point[0], point[1]), 0.55),

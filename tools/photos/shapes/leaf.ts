@@ -101,3 +101,29 @@ export function defineRosette({
       );
     }, new Mesh());
 }
+
+/** Leaflets that spread from one point: a parsley or coriander leaf. */
+export function defineFan({
+  leaf,
+  leafCount,
+}: {
+  leaf: ShapeGenerator;
+  leafCount: number;
+}): ShapeGenerator {
+  return random => {
+    const mesh = new Mesh();
+    for (let index = 0; index < leafCount; index++) {
+      const offset = index - (leafCount - 1) / 2;
+      mesh.appendMesh(
+        leaf(random, 0),
+        createRotation(
+          offset * 0.95,
+          random.sampleSigned(0.15),
+          random.sampleSigned(0.25),
+          1 - 0.15 * Math.abs(offset),
+        ),
+      );
+    }
+    return mesh.centerPositions();
+  };
+}

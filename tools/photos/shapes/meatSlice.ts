@@ -54,7 +54,7 @@ export function defineMeatSlice({
     buildImplicitMesh(
       [getCutOffset(index) - 1.2, -width * 0.65, -height * 0.55],
       [getCutOffset(index + 1) + 1.4, width * 0.7, height * 0.8],
-      0.03,
+      0.042,
       point => {
         const slab = Math.max(-getCutDistance(point, index), getCutDistance(point, index + 1));
         return slab > 0.3

@@ -48,7 +48,7 @@ export function defineWedge({
     return buildImplicitMesh(
       [-halfLength - 0.3, -0.3, -actualRadius * 0.7],
       [halfLength + 0.3, actualRadius + 0.3, actualRadius * 0.7],
-      0.036,
+      0.05,
       point =>
         smoothMaximum(
           getSkinDistance(point),

@@ -1,0 +1,235 @@
+// Eggs, cheese and spoonfuls of soft dairy.
+import type { Food, FoodLibrary } from '../food';
+import { defineChunk } from '../shapes/chunk';
+import { defineCube } from '../shapes/cube';
+import { defineRadialFace, shadeEggFace } from '../shapes/cutFaces';
+import { defineDollop } from '../shapes/dollop';
+import { defineFriedEgg } from '../shapes/friedEgg';
+import { defineMeatPiece } from '../shapes/meatPiece';
+import { defineOvoid } from '../shapes/ovoid';
+import { defineRibbon } from '../shapes/ribbon';
+import { defineRoundSlice } from '../shapes/roundSlice';
+import { defineStrand } from '../shapes/strand';
+import { FACE_UP, createPiece, createSlice, createSprinkle, createWhole } from './foodKinds';
+
+const FETA = ['#f4f0e4', '#eee8d4', '#e4d8b8'];
+const HALLOUMI = ['#f4ead0', '#ecd498', '#d8a050', '#a86028', '#5c2e12'];
+const CREAM = ['#f4f1e8', '#f0ebdc'];
+
+const createGratedCheese = (colors: string[], length: number, gramsPerPiece: number): Food =>
+  createSprinkle(
+    'cheese',
+    gramsPerPiece,
+    defineStrand({
+      length,
+      radius: 0.06 + length * 0.04,
+      flattening: 0.4,
+      bend: 0.2,
+      colors,
+      irregularity: 0.3,
+      roughness: 0.45,
+      specular: 0.25,
+      resolution: [10, 20],
+    }),
+    {
+      variantCount: 14,
+      penetration: 0.13,
+      scaleRange: [0.5, 1.2],
+      tiltRange: [10, 30],
+      tintVariation: 0.02,
+    },
+  );
+const createCurds = (colors: string[]): Food =>
+  createPiece(
+    'dairy',
+    6,
+    defineChunk({
+      radius: 1.05,
+      lobeCount: 9,
+      lobeRadius: 0.5,
+      relief: 0.22,
+      colors,
+      roughness: 0.26,
+      specular: 0.45,
+      subsurface: 1,
+    }),
+    { variantCount: 6, penetration: 0.55, scaleRange: [0.65, 1.25], tintVariation: 0.03 },
+  );
+const createMeltedCheese = (colors: string[]): Food =>
+  createPiece(
+    'dairy',
+    10,
+    defineDollop({
+      radius: 1.7,
+      height: 0.5,
+      colors,
+      swirl: 0.03,
+      fleckColor: '#d09848',
+      roughness: 0.2,
+    }),
+    { ...FACE_UP, variantCount: 3 },
+  );
+const spoonful = createWhole('dairy', 60, defineDollop({ radius: 2.5, height: 2, colors: CREAM }), {
+  penetration: 0.6,
+});
+
+export const EGGS_AND_CHEESE: FoodLibrary = {
+  cheddar: {
+    grated: createGratedCheese(['#f6d478', '#f0bc50'], 1.8, 0.15),
+    cubes: createPiece(
+      'dairy',
+      2.5,
+      defineCube({ size: 1.2, colors: ['#f4d074', '#eebc54'], roughness: 0.4 }),
+    ),
+    melted: createMeltedCheese(['#f6d478', '#ecb040']),
+  },
+  'cottage-cheese': {
+    dollop: createWhole(
+      'dairy',
+      110,
+      defineDollop({
+        radius: 3.2,
+        height: 2.3,
+        colors: ['#f6f3ea', '#ece4d0'],
+        swirl: 0.08,
+        curdHeight: 0.26,
+      }),
+      { penetration: 0.6 },
+    ),
+  },
+  egg: {
+    halves: createWhole(
+      'dairy',
+      27,
+      defineOvoid({
+        length: 5.4,
+        width: 4.1,
+        taper: 0.12,
+        face: shadeEggFace,
+        skinColors: ['#f2eee4', '#eee8da'],
+        skinRoughness: 0.24,
+      }),
+      { penetration: 0.5 },
+    ),
+    fried: createWhole('dairy', 55, defineFriedEgg({ radius: 4.7, browning: 1 }), {
+      penetration: 0.2,
+    }),
+    poached: createWhole('dairy', 55, defineFriedEgg({ radius: 3.2, browning: 0 }), {
+      variantCount: 3,
+      penetration: 0.2,
+    }),
+    scrambled: createCurds(['#f8e498', '#f6d468', '#f0c048']),
+    slices: createSlice(
+      'dairy',
+      10,
+      defineOvoid({
+        length: 4.4,
+        width: 3.8,
+        thickness: 0.6,
+        face: shadeEggFace,
+        skinColors: ['#f2eee4', '#eee8da'],
+      }),
+      { variantCount: 2 },
+    ),
+  },
+  'egg-white': { scrambled: createCurds(['#f6f0dc', '#f4e8c0', '#f0dca0']) },
+  feta: {
+    crumbled: createPiece(
+      'dairy',
+      1.4,
+      defineCube({
+        size: [1.1, 0.9, 0.75],
+        colors: FETA,
+        crumble: 1.4,
+        rounding: 0.3,
+        roughness: 0.45,
+      }),
+      { variantCount: 6, scaleRange: [0.5, 1.25], penetration: 0.12, tintVariation: 0.01 },
+    ),
+    cubes: createPiece(
+      'dairy',
+      4,
+      defineCube({ size: 1.5, colors: FETA, crumble: 0.5, roughness: 0.4 }),
+      { tintVariation: 0.01 },
+    ),
+    baked: createWhole(
+      'dairy',
+      90,
+      defineCube({
+        size: [7, 5, 1.9],
+        colors: HALLOUMI.with(0, '#f4f0e4'),
+        crumble: 0.5,
+        browning: 0.6,
+        seasoning: 0.4,
+      }),
+      { variantCount: 1 },
+    ),
+  },
+  'greek-yoghurt': { dollop: spoonful },
+  halloumi: {
+    slices: createSlice(
+      'dairy',
+      24,
+      defineCube({
+        size: [3.2, 6, 0.9],
+        colors: HALLOUMI,
+        browning: 0.7,
+        grillMarkStrength: 1,
+        rounding: 0.35,
+        crumble: 0.3,
+      }),
+      { variantCount: 3 },
+    ),
+    cubes: createPiece(
+      'dairy',
+      8,
+      defineCube({ size: 1.8, colors: HALLOUMI, browning: 1.15, rounding: 0.22 }),
+    ),
+  },
+  mozzarella: {
+    torn: createPiece(
+      'dairy',
+      9,
+      defineMeatPiece({
+        size: [2.6, 2, 1.3],
+        colors: CREAM,
+        browning: 0,
+        seasoning: 0,
+        fibreDepth: 0.03,
+        squareness: 2.4,
+      }),
+      { variantCount: 4, tintVariation: 0.01 },
+    ),
+    slices: createSlice(
+      'dairy',
+      18,
+      defineRoundSlice({
+        radius: 2.4,
+        thickness: 0.7,
+        face: defineRadialFace({ colors: CREAM }),
+        skinColors: CREAM,
+      }),
+      { variantCount: 2 },
+    ),
+    melted: createMeltedCheese(['#f6efd8', '#f0dca8']),
+  },
+  parmesan: {
+    grated: createGratedCheese(['#fff3d0', '#fbe6ac'], 0.95, 0.05),
+    shavings: createSprinkle(
+      'cheese',
+      1,
+      defineRibbon({
+        length: 2.4,
+        width: 1.2,
+        foldHeight: 0.25,
+        foldCount: 1,
+        colors: ['#f6eac4', '#eedca4'],
+        roughness: 0.5,
+      }),
+      { penetration: 0.1, tintVariation: 0.02 },
+    ),
+  },
+  quark: { dollop: spoonful },
+  skyr: { dollop: spoonful },
+  'soy-yoghurt': { dollop: spoonful },
+};

@@ -1,0 +1,273 @@
+// Fresh, frozen and dried fruit.
+import type { Food, FoodLibrary } from '../food';
+import type { Vector3 } from '../math';
+import { defineAggregateBerry, defineBerry } from '../shapes/berry';
+import { defineCitrus } from '../shapes/citrus';
+import { defineCoredSlice } from '../shapes/coredSlice';
+import { defineCrescent } from '../shapes/crescent';
+import { defineCube } from '../shapes/cube';
+import { shadeStrawberryFace } from '../shapes/cutFaces';
+import { alignWithY } from '../shapes/geometry';
+import { defineMeatPiece } from '../shapes/meatPiece';
+import { defineOvoid } from '../shapes/ovoid';
+import { definePulse } from '../shapes/pulse';
+import {
+  createPiece,
+  createSlice,
+  createSmallPiece,
+  createSprinkle,
+  createWhole,
+} from './foodKinds';
+
+const LEMON = {
+  peelColor: '#e8bc22',
+  pithColor: '#ebe2ba',
+  fleshColors: ['#e6d692', '#d8bf5c', '#bf9e38'],
+};
+const LIME = {
+  peelColor: '#5c8c20',
+  pithColor: '#dce4ac',
+  fleshColors: ['#ccd488', '#acbc58', '#8ca03c'],
+};
+const ORANGE = {
+  peelColor: '#ec8418',
+  pithColor: '#f2dcac',
+  fleshColors: ['#f6b450', '#f09424', '#e07814'],
+};
+const APPLE_FLESH = ['#eadca8', '#f0e6bc', '#ece2ac'];
+const MANGO_FLESH = ['#f8c038', '#f4a820', '#ec9418'];
+const PEACH_FLESH = ['#dc7038', '#f4b448', '#f6bc50', '#f2a840'];
+const PINEAPPLE_FLESH = ['#f6e078', '#f0cc48', '#d8a030', '#9c601c'];
+const BERRY: Partial<Food> = {
+  variantCount: 5,
+  penetration: 0.2,
+  scaleRange: [0.85, 1.15],
+  tiltRange: [70, 70],
+  settleAngle: 0,
+  tintVariation: 0.1,
+};
+
+const strawberry = {
+  length: 3.5,
+  width: 2.8,
+  taper: 0.3,
+  skinColors: ['#d83424', '#c01c18', '#a41214'],
+  seedColor: '#d8b04c',
+};
+const bananaSlice = {
+  radius: 1.48,
+  thickness: 0.6,
+  fleshColors: ['#f0dfb4', '#e9d198', '#dcbc7a'],
+  coreColor: '#d2ac6a',
+  seedColor: '#5e402a',
+  edgeColor: '#e2c78c',
+};
+const fruitSlice = { size: [5.8, 1.8, 0.75] as Vector3, bendRadius: 4, taper: 0.95, wedge: 0.7 };
+const createZest = (colors: string[]): Food =>
+  createSprinkle(
+    'cheese',
+    0.5,
+    defineCrescent({ size: [1, 0.1, 0.06], bendRadius: 0.9, colors, taper: 0.6 }),
+  );
+
+export const FRUIT: FoodLibrary = {
+  apple: {
+    slices: createSlice(
+      'fruit',
+      10,
+      alignWithY(
+        defineCrescent({
+          ...fruitSlice,
+          bendRadius: 5,
+          colors: APPLE_FLESH,
+          skinColor: '#bc3424',
+          roughness: 0.3,
+        }),
+      ),
+    ),
+    cubes: createPiece(
+      'fruit',
+      2.5,
+      defineCube({ size: 1.25, colors: APPLE_FLESH, skinColors: ['#d86834', '#b82c20'] }),
+      { tiltRange: [50, 90] },
+    ),
+    cooked: createPiece(
+      'fruit',
+      3.5,
+      defineCube({
+        size: 1.35,
+        colors: ['#ecc878', '#dca450', '#b87430', '#84481c'],
+        browning: 0.8,
+        rounding: 0.3,
+        roughness: 0.16,
+      }),
+    ),
+  },
+  banana: { slices: createSlice('fruit', 7, defineCoredSlice(bananaSlice), { rowPitch: 14 }) },
+  blueberries: {
+    whole: createPiece(
+      'matte',
+      1.8,
+      defineBerry({ radius: 0.66, skinColor: '#151220', bloomColor: '#64708e' }),
+      BERRY,
+    ),
+  },
+  cherries: {
+    whole: createPiece(
+      'redFruit',
+      5,
+      definePulse({
+        size: [1.9, 1.85, 1.65],
+        colors: ['#8c1020', '#640a18', '#440610'],
+        beak: 0.03,
+        bluntness: 0.1,
+        roughness: 0.12,
+      }),
+      BERRY,
+    ),
+  },
+  dates: {
+    chopped: createSmallPiece(
+      'sauce',
+      1.2,
+      defineCube({
+        size: [1.2, 0.85, 0.6],
+        colors: ['#945428', '#6c3418', '#44200e'],
+        skinColors: ['#542410', '#38160a'],
+        rounding: 0.4,
+        crumble: 0.6,
+      }),
+    ),
+  },
+  lemon: {
+    wedge: createWhole(
+      'fruit',
+      15,
+      defineCitrus({ ...LEMON, radius: 2.4, depth: 0.8, isHalved: true }),
+      { settleAngle: 25 },
+    ),
+    slices: createSlice('fruit', 10, defineCitrus({ ...LEMON, radius: 2.3, depth: 0.35 }), {
+      variantCount: 2,
+    }),
+    zest: createZest(['#f0cc30', '#f4dc60']),
+  },
+  lime: {
+    wedge: createWhole(
+      'fruit',
+      12,
+      defineCitrus({ ...LIME, radius: 2.1, depth: 0.8, isHalved: true }),
+      { settleAngle: 25 },
+    ),
+    zest: createZest(['#5c8c20', '#8cb03c']),
+  },
+  mango: {
+    cubes: createPiece(
+      'fruit',
+      4,
+      defineCube({ size: 1.5, colors: MANGO_FLESH, rounding: 0.22, roughness: 0.16 }),
+    ),
+    slices: createSlice(
+      'fruit',
+      11,
+      alignWithY(defineCrescent({ ...fruitSlice, bendRadius: 6, colors: MANGO_FLESH })),
+    ),
+  },
+  orange: {
+    slices: createSlice(
+      'fruit',
+      14,
+      defineCitrus({ ...ORANGE, radius: 2.7, depth: 0.55, isHalved: true }),
+      { variantCount: 2 },
+    ),
+    segments: createPiece(
+      'fruit',
+      11,
+      defineCrescent({
+        size: [4.6, 1.7, 1.2],
+        bendRadius: 3.4,
+        taper: 0.95,
+        wedge: 0.75,
+        colors: ORANGE.fleshColors,
+        roughness: 0.14,
+      }),
+    ),
+    zest: createZest(['#ec8418', '#f4a438']),
+  },
+  peach: {
+    slices: createSlice(
+      'fruit',
+      12,
+      alignWithY(
+        defineCrescent({
+          ...fruitSlice,
+          size: [5.4, 1.7, 1.1],
+          bendRadius: 2.9,
+          colors: PEACH_FLESH,
+          skinColor: '#c43c28',
+        }),
+      ),
+    ),
+    cubes: createPiece(
+      'fruit',
+      3.5,
+      defineCube({
+        size: 1.4,
+        colors: ['#f6c058', '#f0a03c'],
+        skinColors: ['#e06c30', '#c03828'],
+        roughness: 0.16,
+      }),
+      { tiltRange: [50, 90] },
+    ),
+  },
+  pineapple: {
+    chunks: createPiece(
+      'fruit',
+      6,
+      defineMeatPiece({
+        size: [2.2, 1.8, 1.2],
+        colors: PINEAPPLE_FLESH,
+        browning: 0.2,
+        seasoning: 0,
+        squareness: 7,
+        fibreDepth: 0.03,
+      }),
+    ),
+    grilled: createPiece(
+      'fruit',
+      8,
+      defineMeatPiece({
+        size: [2.5, 2, 1.3],
+        colors: PINEAPPLE_FLESH,
+        browning: 0.8,
+        seasoning: 0,
+        squareness: 7,
+        grillMarkStrength: 0.8,
+      }),
+    ),
+  },
+  raspberries: {
+    whole: createPiece(
+      'redFruit',
+      4.5,
+      defineAggregateBerry({
+        radius: 0.78,
+        height: 1.8,
+        drupeletCount: 96,
+        colors: ['#8c0c1a', '#bc1e2e', '#d64c58'],
+      }),
+      { ...BERRY, variantCount: 4, penetration: 0.1, tiltRange: [140, 60] },
+    ),
+  },
+  strawberries: {
+    halves: createPiece('redFruit', 8, defineOvoid({ ...strawberry, face: shadeStrawberryFace }), {
+      variantCount: 4,
+      tiltRange: [20, 110],
+    }),
+    slices: createSlice(
+      'redFruit',
+      5,
+      defineOvoid({ ...strawberry, face: shadeStrawberryFace, thickness: 0.5 }),
+    ),
+    whole: createPiece('redFruit', 15, defineOvoid(strawberry), { variantCount: 3 }),
+  },
+};

@@ -1,0 +1,315 @@
+// Cooked meat. Weights are raw.
+import type { Food, FoodLibrary } from '../food';
+import type { Vector3 } from '../math';
+import { defineChunk } from '../shapes/chunk';
+import { defineCrescent } from '../shapes/crescent';
+import { defineCube } from '../shapes/cube';
+import { defineSpeckledFace } from '../shapes/cutFaces';
+import { defineMeatPiece } from '../shapes/meatPiece';
+import { definePatty } from '../shapes/patty';
+import { defineRibbon } from '../shapes/ribbon';
+import { defineRoundSlice } from '../shapes/roundSlice';
+import type { ShapeGenerator } from '../shapes/shapeGenerator';
+import { defineSkewer } from '../shapes/skewer';
+import { FACE_UP, createCarved, createPiece, createSmallPiece, createWhole } from './foodKinds';
+
+const POULTRY = ['#f0dcb8', '#e4bc7c', '#cc9048', '#a45c24', '#683214', '#30180a'];
+const POACHED_POULTRY = ['#f2e4cc', '#e6d0ac', '#d4b488', '#b88c58'];
+const THIGH = ['#e0bc88', '#d09c54', '#b4702c', '#884418', '#54280e', '#26150a'];
+const BEEF = ['#a87454', '#8c5834', '#6c3c20', '#4c2814', '#2c160c'];
+const PORK = ['#e8ccac', '#d8a870', '#bc7c3c', '#8c4c20', '#502610'];
+const BROWNED_MINCE = ['#b8885a', '#986238', '#744220', '#4a260e', '#28140a'];
+const PALE_MINCE = ['#e0c090', '#cca064', '#ac7438', '#7c481e', '#44240e'];
+const HAM = ['#e8b0a0', '#dc9488', '#d08078'];
+const POULTRY_CRUST = ['#e8c892', '#d4a056', '#b4722e', '#824618', '#4e280e', '#26150a'];
+const RED_MEAT_CRUST = ['#a07050', '#845030', '#64381e', '#482412', '#2c160c', '#1a0e08'];
+
+const defineMeatChunk = (colors: string[]): ShapeGenerator =>
+  defineMeatPiece({ size: [3, 2.3, 1.7], colors, browning: 1 });
+
+/** The cuts that every whole muscle shares. */
+function createMuscleCuts(colors: string[]): Record<string, Food> {
+  return {
+    chunks: createPiece('meat', 14, defineMeatChunk(colors), { penetration: 0.35 }),
+    strips: createPiece('meat', 12, defineMeatPiece({ size: [5.4, 1.6, 1], colors, browning: 1 }), {
+      tiltRange: [8, 25],
+      penetration: 0.3,
+    }),
+    skewers: createWhole(
+      'meat',
+      80,
+      defineSkewer({
+        pieces: [0, 1, 2].map(() =>
+          defineMeatPiece({ size: [2.4, 3, 2.1], colors, browning: 1.05, grillMarkStrength: 0.8 }),
+        ),
+        pieceCount: 5,
+        spacing: 2.2,
+      }),
+    ),
+  };
+}
+
+function createPoultryCuts(): Record<string, Food> {
+  const breast = {
+    size: [12.5, 7.2, 2.7] as Vector3,
+    sliceCount: 9,
+    crustColors: POULTRY_CRUST,
+    interiorColors: ['#f3e4cc', '#e8cfae', '#cfa880'],
+    grillMarkStrength: 1,
+  };
+  return {
+    sliced: createCarved(190, breast),
+    ...createMuscleCuts(POULTRY),
+    shredded: createPiece(
+      'meat',
+      4,
+      defineMeatPiece({
+        size: [3.8, 0.95, 0.55],
+        colors: POACHED_POULTRY,
+        browning: 0.3,
+        seasoning: 0.05,
+        fibreDepth: 0.06,
+        squareness: 2.2,
+        roughness: 0.3,
+      }),
+      { variantCount: 7, tiltRange: [12, 60] },
+    ),
+    whole: createWhole(
+      'meat',
+      180,
+      defineMeatPiece({
+        size: [11.5, 6.6, 2.3],
+        colors: POULTRY,
+        browning: 0.9,
+        seasoning: 0.9,
+        grillMarkStrength: 1,
+        squareness: 2.4,
+      }),
+      { variantCount: 1 },
+    ),
+    crumbed: createWhole(
+      'cereal',
+      170,
+      definePatty({
+        size: [12, 7.5, 1.5],
+        colors: ['#f0cc80', '#e0a850', '#c47c2c', '#8c4c18'],
+        flatness: 4,
+        roughness: 0.4,
+      }),
+      { variantCount: 1 },
+    ),
+    goujons: createPiece(
+      'cereal',
+      32,
+      definePatty({
+        size: [6.8, 2.4, 1.6],
+        colors: ['#f0cc80', '#e0a850', '#c47c2c', '#8c4c18'],
+        flatness: 2.6,
+        roughness: 0.4,
+      }),
+      { variantCount: 3, tiltRange: [6, 15] },
+    ),
+  };
+}
+
+function createMinceCuts(colors: string[]): Record<string, Food> {
+  const fleckColors = ['#485820'];
+  return {
+    crumbled: createPiece(
+      'sauce',
+      1.5,
+      defineChunk({
+        radius: 0.62,
+        lobeCount: 16,
+        lobeRadius: 0.23,
+        relief: 0.5,
+        colors: colors.slice(0, 4),
+        roughness: 0.24,
+        specular: 0.45,
+      }),
+      {
+        variantCount: 6,
+        penetration: 0.36,
+        scaleRange: [0.6, 1.3],
+        tiltRange: [50, 50],
+        tintVariation: 0.14,
+      },
+    ),
+    meatballs: createPiece(
+      'meat',
+      28,
+      definePatty({ size: [3.4, 3.3, 3.1], colors, fleckColors }),
+      { variantCount: 3, scaleRange: [0.95, 1.05] },
+    ),
+    kofte: createWhole(
+      'meat',
+      48,
+      definePatty({
+        size: [7.6, 2.9, 2.5],
+        colors,
+        fleckColors,
+        flatness: 2.4,
+        grillMarkStrength: 1,
+      }),
+    ),
+    patties: createWhole(
+      'meat',
+      90,
+      definePatty({ size: [7.4, 7.2, 2], colors, flatness: 4, grillMarkStrength: 0.8 }),
+    ),
+  };
+}
+
+export const MEAT: FoodLibrary = {
+  'beef-mince': createMinceCuts(BROWNED_MINCE),
+  'beef-steak': {
+    sliced: createCarved(180, {
+      size: [12, 6.8, 2.5],
+      sliceCount: 9,
+      crustColors: RED_MEAT_CRUST,
+      interiorColors: ['#d48070', '#c05c54', '#9c4840'],
+      grillMarkStrength: 0.8,
+    }),
+    ...createMuscleCuts(BEEF),
+    whole: createWhole(
+      'meat',
+      180,
+      defineMeatPiece({
+        size: [11.5, 7, 2.1],
+        colors: BEEF,
+        browning: 0.9,
+        seasoning: 0.8,
+        grillMarkStrength: 1,
+      }),
+      { variantCount: 1 },
+    ),
+  },
+  'chicken-breast': createPoultryCuts(),
+  'chicken-thigh': {
+    whole: createWhole(
+      'meat',
+      95,
+      defineMeatPiece({
+        size: [8, 5.6, 2.2],
+        colors: THIGH,
+        browning: 1,
+        seasoning: 0.9,
+        fibreDepth: 0.035,
+        squareness: 2.5,
+      }),
+    ),
+    sliced: createCarved(180, {
+      size: [11.5, 6.6, 2.3],
+      sliceCount: 8,
+      crustColors: THIGH,
+      interiorColors: ['#e8d0b0', '#d8b890', '#b89068'],
+      grillMarkStrength: 0.5,
+    }),
+    ...createMuscleCuts(THIGH),
+    shredded: createPiece(
+      'meat',
+      4,
+      defineMeatPiece({
+        size: [3.8, 0.95, 0.55],
+        colors: THIGH,
+        browning: 0.4,
+        seasoning: 0.1,
+        fibreDepth: 0.06,
+        squareness: 2.2,
+      }),
+      { variantCount: 7, tiltRange: [12, 60] },
+    ),
+  },
+  chorizo: {
+    slices: createPiece(
+      'meat',
+      3.5,
+      defineRoundSlice({
+        radius: 1.25,
+        thickness: 0.42,
+        face: defineSpeckledFace(['#c04c20', '#9c3014', '#701e0e'], '#e49450'),
+        skinColors: ['#84240e', '#5c180a'],
+        browning: 0.35,
+      }),
+      { variantCount: 4 },
+    ),
+    diced: createSmallPiece(
+      'meat',
+      1,
+      defineCube({
+        size: 0.9,
+        colors: ['#c04c20', '#9c3014', '#601a0c'],
+        beanColor: '#d07038',
+        browning: 0.8,
+      }),
+    ),
+  },
+  ham: {
+    folded: createPiece(
+      'meat',
+      16,
+      defineRibbon({
+        length: 5.4,
+        width: 3.6,
+        foldHeight: 1.1,
+        foldCount: 2,
+        colors: HAM,
+        edgeColor: '#c07c5c',
+        roughness: 0.32,
+      }),
+      { ...FACE_UP, variantCount: 3, penetration: 0.4 },
+    ),
+    diced: createSmallPiece(
+      'meat',
+      1.2,
+      defineCube({ size: [1.15, 1.05, 0.55], colors: HAM, browning: 0.4 }),
+    ),
+    strips: createPiece(
+      'meat',
+      3,
+      defineCrescent({
+        size: [4, 0.9, 0.22],
+        bendRadius: 14,
+        colors: HAM,
+        limpness: 0.3,
+        roughness: 0.3,
+      }),
+      FACE_UP,
+    ),
+  },
+  'lamb-leg': {
+    ...createMuscleCuts(BEEF),
+    sliced: createCarved(170, {
+      size: [11, 6.2, 2.7],
+      sliceCount: 8,
+      crustColors: RED_MEAT_CRUST,
+      interiorColors: ['#d8907c', '#c47064', '#a05448'],
+      grillMarkStrength: 0.6,
+    }),
+  },
+  'pork-mince': createMinceCuts(['#d0a878', '#b8844c', '#94582a', '#643416', '#34190a']),
+  'pork-tenderloin': {
+    sliced: createCarved(180, {
+      size: [12.5, 5.2, 3.7],
+      sliceCount: 8,
+      crustColors: POULTRY_CRUST.slice(1),
+      interiorColors: ['#f0d8c4', '#e4bca8', '#cc9c84'],
+      grillMarkStrength: 0.3,
+    }),
+    medallions: createWhole(
+      'meat',
+      45,
+      defineMeatPiece({
+        size: [5, 4.4, 1.7],
+        colors: PORK,
+        browning: 1.05,
+        seasoning: 0.7,
+        squareness: 2.8,
+      }),
+      { variantCount: 3 },
+    ),
+    ...createMuscleCuts(PORK),
+  },
+  'turkey-breast': createPoultryCuts(),
+  'turkey-mince': createMinceCuts(PALE_MINCE),
+};

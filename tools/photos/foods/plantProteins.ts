@@ -1,0 +1,302 @@
+// Soya, seitan and pulses. Beans are weighed drained; lentils and soya mince are weighed dry.
+import type { Food, FoodLibrary } from '../food';
+import type { Vector3 } from '../math';
+import { defineChunk } from '../shapes/chunk';
+import { type CubeOptions, defineCube } from '../shapes/cube';
+import { defineGrain } from '../shapes/grain';
+import { defineMeatPiece } from '../shapes/meatPiece';
+import { definePatty } from '../shapes/patty';
+import { definePulse } from '../shapes/pulse';
+import { defineSkewer } from '../shapes/skewer';
+import {
+  FACE_UP,
+  createCarved,
+  createGrain,
+  createPiece,
+  createSlice,
+  createSmallPiece,
+  createWhole,
+} from './foodKinds';
+
+const TOFU = ['#f4e6bc', '#ecc878', '#dca048', '#b46c26', '#743c14'];
+const SMOKED_TOFU = ['#ecd8ac', '#dcb470', '#c08440', '#945424', '#5c3012'];
+const TEMPEH = ['#e0bc78', '#c89048', '#a86428', '#784018', '#44220c'];
+const SEITAN = ['#c09868', '#a87444', '#88502a', '#603418', '#341a0c'];
+const CHICKPEA = {
+  size: [1.15, 1.02, 0.98] as Vector3,
+  beak: 0.11,
+  wrinkle: 0.01,
+  roughness: 0.34,
+};
+const FRITTER = ['#d8b464', '#c08c40', '#9c6028', '#6c3c18'];
+
+const createCrumbles = (colors: string[], gramsPerPiece: number): Food =>
+  createPiece(
+    'sauce',
+    gramsPerPiece,
+    defineChunk({
+      radius: 0.6,
+      lobeCount: 12,
+      lobeRadius: 0.27,
+      relief: 0.45,
+      colors,
+      roughness: 0.28,
+      specular: 0.45,
+    }),
+    {
+      variantCount: 6,
+      penetration: 0.34,
+      scaleRange: [0.6, 1.3],
+      tiltRange: [50, 50],
+      tintVariation: 0.1,
+    },
+  );
+const createPatties = (colors: string[], fleckColors: string[], gramsPerPiece: number): Food =>
+  createWhole(
+    'meat',
+    gramsPerPiece,
+    definePatty({ size: [6.4, 6.2, 1.9], colors, fleckColors, flatness: 4, roughness: 0.3 }),
+  );
+
+function createBlockCuts(colors: string[], texture: Partial<CubeOptions>): Record<string, Food> {
+  const fried = { colors, browning: 1, seasoning: 0.15, ...texture };
+  return {
+    cubes: createPiece('pasta', 10, defineCube({ ...fried, size: 2 })),
+    slices: createSlice(
+      'pasta',
+      28,
+      defineCube({
+        ...fried,
+        size: [3.2, 6, 1.05],
+        browning: 0.8,
+        grillMarkStrength: 0.8,
+        rounding: 0.25,
+      }),
+      { variantCount: 3 },
+    ),
+    strips: createPiece('pasta', 11, defineCube({ ...fried, size: [4.8, 1.5, 1.1] }), {
+      variantCount: 4,
+      tiltRange: [8, 25],
+    }),
+    crumbled: createCrumbles(colors.slice(0, 4), 1.7),
+    skewers: createWhole(
+      'pasta',
+      70,
+      defineSkewer({
+        pieces: [0, 1, 2].map(() =>
+          defineCube({ ...fried, size: [2.1, 2.6, 2.2], grillMarkStrength: 0.7 }),
+        ),
+        pieceCount: 5,
+        spacing: 2.25,
+      }),
+    ),
+  };
+}
+
+export const PLANT_PROTEINS: FoodLibrary = {
+  'black-beans': {
+    whole: createSmallPiece(
+      'sauce',
+      0.8,
+      definePulse({
+        size: [1.2, 0.78, 0.62],
+        colors: ['#3c2428', '#26181c', '#1a1216'],
+        bend: 0.08,
+        hilumColor: '#c8b8a8',
+        roughness: 0.22,
+      }),
+    ),
+    patties: createPatties(
+      ['#8c6040', '#6c4430', '#482c20', '#2c1a14'],
+      ['#241618', '#241618', '#d8a838'],
+      70,
+    ),
+  },
+  chickpeas: {
+    whole: createSmallPiece(
+      'pasta',
+      1,
+      definePulse({ ...CHICKPEA, colors: ['#e8c888', '#dcb46c', '#cca058'] }),
+    ),
+    roasted: createSmallPiece(
+      'pasta',
+      1,
+      definePulse({
+        ...CHICKPEA,
+        colors: ['#e4b460', '#d49440', '#bc7430'],
+        browning: 0.55,
+        wrinkle: 0.018,
+      }),
+    ),
+    falafel: createPiece(
+      'cereal',
+      28,
+      definePatty({
+        size: [3.8, 3.7, 2.7],
+        colors: FRITTER,
+        fleckColors: ['#5c7024', '#7c8430'],
+        roughness: 0.38,
+      }),
+      { ...FACE_UP, variantCount: 3 },
+    ),
+    patties: createPatties(FRITTER, ['#5c7024'], 60),
+  },
+  edamame: {
+    whole: createSmallPiece(
+      'vegetable',
+      0.9,
+      definePulse({
+        size: [1.35, 0.95, 0.7],
+        colors: ['#a8c058', '#8cac44', '#749834'],
+        bend: 0.06,
+        hilumColor: '#c8d48c',
+      }),
+    ),
+  },
+  'green-lentils': {
+    cooked: createGrain(
+      'sauce',
+      0.04,
+      defineGrain({
+        size: [0.62, 0.56, 0.28],
+        colors: ['#9c8450', '#786038', '#54442c'],
+        roughness: 0.28,
+      }),
+      18,
+    ),
+    patties: createPatties(SEITAN, ['#5c5028', '#786038'], 28),
+    balls: createPiece(
+      'meat',
+      11,
+      definePatty({ size: [3.4, 3.3, 3.1], colors: SEITAN, fleckColors: ['#5c5028', '#786038'] }),
+      { variantCount: 3 },
+    ),
+  },
+  'kidney-beans': {
+    whole: createSmallPiece(
+      'sauce',
+      1.2,
+      definePulse({
+        size: [1.7, 0.9, 0.72],
+        colors: ['#8c3428', '#70221e', '#541818'],
+        bend: 0.13,
+        hilumColor: '#d8b8a0',
+        roughness: 0.22,
+      }),
+    ),
+  },
+  peas: {
+    whole: createSmallPiece(
+      'vegetable',
+      0.5,
+      definePulse({
+        size: [0.88, 0.84, 0.8],
+        colors: ['#94b440', '#749c2c', '#5c8824'],
+        bluntness: 0,
+      }),
+    ),
+  },
+  'red-lentils': {
+    cooked: createGrain(
+      'pasta',
+      0.035,
+      defineGrain({
+        size: [0.55, 0.5, 0.2],
+        colors: ['#f0bc60', '#e49c40', '#d88834'],
+        irregularity: 0.15,
+      }),
+      22,
+    ),
+  },
+  seitan: {
+    strips: createPiece(
+      'meat',
+      9,
+      defineMeatPiece({ size: [4.8, 1.7, 0.9], colors: SEITAN, browning: 0.95, fibreDepth: 0.03 }),
+      { tiltRange: [8, 25] },
+    ),
+    chunks: createPiece(
+      'meat',
+      11,
+      defineMeatPiece({ size: [2.8, 2.2, 1.6], colors: SEITAN, browning: 0.95 }),
+    ),
+    sliced: createCarved(160, {
+      size: [11.5, 6.4, 2.4],
+      sliceCount: 9,
+      crustColors: SEITAN,
+      interiorColors: ['#d8b88c', '#c4a070', '#a47c50'],
+      grillMarkStrength: 0.8,
+    }),
+    skewers: createWhole(
+      'meat',
+      65,
+      defineSkewer({
+        pieces: [0, 1, 2].map(() =>
+          defineMeatPiece({
+            size: [2.4, 2.9, 2],
+            colors: SEITAN,
+            browning: 1,
+            grillMarkStrength: 0.7,
+          }),
+        ),
+        pieceCount: 5,
+        spacing: 2.2,
+      }),
+    ),
+  },
+  'silken-tofu': {
+    cubes: createPiece(
+      'dairy',
+      9,
+      defineCube({ size: 1.9, colors: ['#f4eedc', '#eee4c8'], rounding: 0.18, roughness: 0.18 }),
+      { tintVariation: 0.01 },
+    ),
+  },
+  'smoked-tofu': createBlockCuts(SMOKED_TOFU, { skinColors: ['#b87434', '#8c4c20'] }),
+  'soy-mince': {
+    crumbled: createCrumbles(['#b8885a', '#986238', '#744220', '#4a260e'], 0.5),
+    balls: createPiece('meat', 8, definePatty({ size: [3.4, 3.3, 3.1], colors: SEITAN }), {
+      variantCount: 3,
+    }),
+  },
+  tempeh: createBlockCuts(TEMPEH, { beanColor: '#e4bc74' }),
+  tofu: {
+    ...createBlockCuts(TOFU, { crumble: 0.25 }),
+    plain: createPiece(
+      'dairy',
+      8,
+      defineCube({ size: 1.8, colors: ['#f4ecd4', '#ece0bc'], crumble: 0.2 }),
+      { tintVariation: 0.01 },
+    ),
+    scrambled: createCrumbles(['#f6e08c', '#f0cc5c', '#e4b040'], 1.9),
+  },
+  'white-beans': {
+    whole: createSmallPiece(
+      'pasta',
+      1.1,
+      definePulse({
+        size: [1.6, 0.88, 0.72],
+        colors: ['#f0e4c8', '#e8d6b0', '#dcc498'],
+        bend: 0.09,
+        hilumColor: '#d0b484',
+        roughness: 0.3,
+      }),
+      { tintVariation: 0.03 },
+    ),
+  },
+  sweetcorn: {
+    kernels: createSmallPiece(
+      'vegetable',
+      0.4,
+      definePulse({
+        size: [0.85, 0.8, 0.5],
+        colors: ['#f6d048', '#f0bc2c', '#e8ac20'],
+        taper: 0.28,
+        bluntness: 0.55,
+        tipColor: '#f4e4a4',
+        roughness: 0.2,
+      }),
+      { tintVariation: 0.04 },
+    ),
+  },
+};
