@@ -1,0 +1,109 @@
+import type { Catalogue } from '../catalogue';
+import { calculateIntake, getEntriesOnDate } from '../planEntry';
+import type { Intake } from '../planEntry';
+import { removeFloatError, roundNumber } from '../rounding';
+import type { PlannerOptions } from '../settings';
+import { findMeals } from './findMeals';
+import { KCAL_TOLERANCE } from './limits';
+import type { PlannedMeal, PlanRequest, Shortfall, ShortfallCause, ShortfallKind } from './types';
+
+interface Miss {
+  kind: ShortfallKind;
+  gap: number;
+}
+
+/** A tie between kinds goes to the earlier one. */
+const KINDS: readonly ShortfallKind[] = ['kcalLow', 'kcalHigh', 'proteinLow'];
+
+const NO_OPTIONS: PlannerOptions = {
+  mealsPerDay: null,
+  maxWeekdayMinutes: null,
+  cookOnceEatTwice: false,
+};
+
+interface Constraint {
+  cause: ShortfallCause;
+  isSet: (request: PlanRequest) => boolean;
+  remove: (request: PlanRequest) => PlanRequest;
+}
+
+/** From the easiest for the user to change to the hardest. */
+const CONSTRAINTS: readonly Constraint[] = [
+  {
+    cause: 'options',
+    isSet: ({ options }) =>
+      options.mealsPerDay !== null ||
+      options.maxWeekdayMinutes !== null ||
+      options.cookOnceEatTwice,
+    remove: request => ({ ...request, options: NO_OPTIONS }),
+  },
+  {
+    cause: 'existingEntries',
+    isSet: request => request.weekEntries.length > 0,
+    remove: request => ({ ...request, weekEntries: [] }),
+  },
+  {
+    cause: 'exclusions',
+    isSet: request => request.excludedIngredientIds.size > 0,
+    remove: request => ({ ...request, excludedIngredientIds: new Set() }),
+  },
+];
+
+/** Protein is compared in the whole grams that the user sees. */
+function findMiss(intake: Intake, goal: Intake): Miss | null {
+  const kcalGap = goal.kcal - intake.kcal;
+  if (removeFloatError(Math.abs(kcalGap) - goal.kcal * KCAL_TOLERANCE) > 0) {
+    return { kind: kcalGap > 0 ? 'kcalLow' : 'kcalHigh', gap: Math.abs(kcalGap) };
+  }
+  const proteinGap = goal.protein - roundNumber(intake.protein);
+  return proteinGap > 0 ? { kind: 'proteinLow', gap: proteinGap } : null;
+}
+
+function listMisses(
+  request: PlanRequest,
+  meals: readonly PlannedMeal[],
+  catalogue: Catalogue,
+): Miss[] {
+  const allMeals = [...request.weekEntries, ...meals];
+  return request.days
+    .map(({ date, goal }) =>
+      findMiss(calculateIntake(getEntriesOnDate(allMeals, date), catalogue), goal),
+    )
+    .filter(miss => miss !== null);
+}
+
+/** Plans again with one constraint fewer each time, and blames the one whose removal ends `kind`. */
+function findCause(
+  kind: ShortfallKind,
+  request: PlanRequest,
+  catalogue: Catalogue,
+): ShortfallCause {
+  let relaxedRequest = request;
+  for (const { cause, isSet, remove } of CONSTRAINTS) {
+    if (!isSet(request)) continue;
+    relaxedRequest = remove(relaxedRequest);
+    const misses = listMisses(relaxedRequest, findMeals(relaxedRequest, catalogue), catalogue);
+    if (misses.every(miss => miss.kind !== kind)) return cause;
+  }
+  return 'goals';
+}
+
+/** The way in which most requested days miss their goal with `meals`, or null when none does. */
+export function findShortfall(
+  request: PlanRequest,
+  meals: readonly PlannedMeal[],
+  catalogue: Catalogue,
+): Shortfall | null {
+  const allMisses = listMisses(request, meals, catalogue);
+  const misses = KINDS.map(kind => allMisses.filter(miss => miss.kind === kind)).reduce(
+    (longest, group) => (group.length > longest.length ? group : longest),
+  );
+  const kind = misses[0]?.kind;
+  if (!kind) return null;
+  return {
+    kind,
+    dayCount: misses.length,
+    averageGap: roundNumber(misses.reduce((sum, miss) => sum + miss.gap, 0) / misses.length),
+    cause: findCause(kind, request, catalogue),
+  };
+}
