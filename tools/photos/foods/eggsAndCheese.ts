@@ -1,7 +1,7 @@
 // Eggs, cheese and spoonfuls of soft dairy.
 import type { Food, FoodLibrary } from '../food';
-import { defineChunk } from '../shapes/chunk';
 import { defineCube } from '../shapes/cube';
+import { defineCurd } from '../shapes/curd';
 import { defineRadialFace, shadeEggFace } from '../shapes/cutFaces';
 import { defineDollop } from '../shapes/dollop';
 import { defineFriedEgg } from '../shapes/friedEgg';
@@ -12,9 +12,9 @@ import { defineRoundSlice } from '../shapes/roundSlice';
 import { defineStrand } from '../shapes/strand';
 import { FACE_UP, createPiece, createSlice, createSprinkle, createWhole } from './foodKinds';
 
-const FETA = ['#f4f0e4', '#eee8d4', '#e4d8b8'];
+const FETA = ['#f0ead8', '#eae0c4', '#e0d2ac'];
 const HALLOUMI = ['#f4ead0', '#ecd498', '#d8a050', '#a86028', '#5c2e12'];
-const CREAM = ['#f4f1e8', '#f0ebdc'];
+const CREAM = ['#f0ebdc', '#ece4d0'];
 
 const createGratedCheese = (colors: string[], length: number, gramsPerPiece: number): Food =>
   createSprinkle(
@@ -40,21 +40,12 @@ const createGratedCheese = (colors: string[], length: number, gramsPerPiece: num
     },
   );
 const createCurds = (colors: string[]): Food =>
-  createPiece(
-    'dairy',
-    6,
-    defineChunk({
-      radius: 1.05,
-      lobeCount: 9,
-      lobeRadius: 0.5,
-      relief: 0.22,
-      colors,
-      roughness: 0.26,
-      specular: 0.45,
-      subsurface: 1,
-    }),
-    { variantCount: 6, penetration: 0.55, scaleRange: [0.65, 1.25], tintVariation: 0.03 },
-  );
+  createPiece('dairy', 6, defineCurd({ size: [3.2, 2.1, 1.15], colors }), {
+    variantCount: 6,
+    penetration: 0.55,
+    scaleRange: [0.65, 1.25],
+    tintVariation: 0.03,
+  });
 const createMeltedCheese = (colors: string[]): Food =>
   createPiece(
     'dairy',
@@ -90,7 +81,7 @@ export const EGGS_AND_CHEESE: FoodLibrary = {
       defineDollop({
         radius: 3.2,
         height: 2.3,
-        colors: ['#f6f3ea', '#ece4d0'],
+        colors: ['#f2eddf', '#e6dabc'],
         swirl: 0.08,
         curdHeight: 0.26,
       }),
@@ -118,7 +109,7 @@ export const EGGS_AND_CHEESE: FoodLibrary = {
       variantCount: 3,
       penetration: 0.2,
     }),
-    scrambled: createCurds(['#f8e498', '#f6d468', '#f0c048']),
+    scrambled: createCurds(['#f8ebbc', '#f6d670', '#eeb840']),
     slices: createSlice(
       'dairy',
       10,

@@ -16,7 +16,7 @@ import { FACE_UP, createCarved, createPiece, createSmallPiece, createWhole } fro
 const POULTRY = ['#f0dcb8', '#e4bc7c', '#cc9048', '#a45c24', '#683214', '#30180a'];
 const POACHED_POULTRY = ['#f2e4cc', '#e6d0ac', '#d4b488', '#b88c58'];
 const THIGH = ['#e0bc88', '#d09c54', '#b4702c', '#884418', '#54280e', '#26150a'];
-const BEEF = ['#a87454', '#8c5834', '#6c3c20', '#4c2814', '#2c160c'];
+const BEEF = ['#c49480', '#a87450', '#84502a', '#583018', '#2c160c'];
 const PORK = ['#e8ccac', '#d8a870', '#bc7c3c', '#8c4c20', '#502610'];
 const BROWNED_MINCE = ['#b8885a', '#986238', '#744220', '#4a260e', '#28140a'];
 const PALE_MINCE = ['#e0c090', '#cca064', '#ac7438', '#7c481e', '#44240e'];
@@ -25,16 +25,21 @@ const POULTRY_CRUST = ['#e8c892', '#d4a056', '#b4722e', '#824618', '#4e280e', '#
 const RED_MEAT_CRUST = ['#a07050', '#845030', '#64381e', '#482412', '#2c160c', '#1a0e08'];
 
 const defineMeatChunk = (colors: string[]): ShapeGenerator =>
-  defineMeatPiece({ size: [3, 2.3, 1.7], colors, browning: 1 });
+  defineMeatPiece({ size: [3, 2.3, 1.7], colors, browning: 1, squareness: 4 });
 
 /** The cuts that every whole muscle shares. */
 function createMuscleCuts(colors: string[]): Record<string, Food> {
   return {
     chunks: createPiece('meat', 14, defineMeatChunk(colors), { penetration: 0.35 }),
-    strips: createPiece('meat', 12, defineMeatPiece({ size: [5.4, 1.6, 1], colors, browning: 1 }), {
-      tiltRange: [8, 25],
-      penetration: 0.3,
-    }),
+    strips: createPiece(
+      'meat',
+      12,
+      defineMeatPiece({ size: [5, 2.2, 0.7], colors, browning: 1, squareness: 6, curl: 0.3 }),
+      {
+        tiltRange: [8, 25],
+        penetration: 0.3,
+      },
+    ),
     skewers: createWhole(
       'meat',
       80,
@@ -66,7 +71,7 @@ function createPoultryCuts(): Record<string, Food> {
       defineMeatPiece({
         size: [3.8, 0.95, 0.55],
         colors: POACHED_POULTRY,
-        browning: 0.3,
+        browning: 0.55,
         seasoning: 0.05,
         fibreDepth: 0.06,
         squareness: 2.2,
@@ -145,11 +150,28 @@ function createMinceCuts(colors: string[]): Record<string, Food> {
       'meat',
       48,
       definePatty({
-        size: [7.6, 2.9, 2.5],
+        size: [5.6, 3.7, 2.2],
         colors,
         fleckColors,
-        flatness: 2.4,
+        flatness: 3,
         grillMarkStrength: 1,
+      }),
+    ),
+    skewers: createWhole(
+      'meat',
+      60,
+      defineSkewer({
+        pieces: [
+          definePatty({
+            size: [9, 3, 2.4],
+            colors,
+            fleckColors,
+            flatness: 2.6,
+            grillMarkStrength: 1.2,
+          }),
+        ],
+        pieceCount: 1,
+        spacing: 9.5,
       }),
     ),
     patties: createWhole(
@@ -167,7 +189,7 @@ export const MEAT: FoodLibrary = {
       size: [12, 6.8, 2.5],
       sliceCount: 9,
       crustColors: RED_MEAT_CRUST,
-      interiorColors: ['#d48070', '#c05c54', '#9c4840'],
+      interiorColors: ['#cc8c78', '#b86858', '#94503c'],
       grillMarkStrength: 0.8,
     }),
     ...createMuscleCuts(BEEF),

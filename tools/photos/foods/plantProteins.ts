@@ -21,7 +21,7 @@ import {
 const TOFU = ['#f4e6bc', '#ecc878', '#dca048', '#b46c26', '#743c14'];
 const SMOKED_TOFU = ['#ecd8ac', '#dcb470', '#c08440', '#945424', '#5c3012'];
 const TEMPEH = ['#e0bc78', '#c89048', '#a86428', '#784018', '#44220c'];
-const SEITAN = ['#c09868', '#a87444', '#88502a', '#603418', '#341a0c'];
+const SEITAN = ['#dcbc8c', '#c49458', '#a46830', '#70401a', '#3c1e0c'];
 const CHICKPEA = {
   size: [1.15, 1.02, 0.98] as Vector3,
   beak: 0.11,
@@ -159,7 +159,7 @@ export const PLANT_PROTEINS: FoodLibrary = {
       0.04,
       defineGrain({
         size: [0.62, 0.56, 0.28],
-        colors: ['#9c8450', '#786038', '#54442c'],
+        colors: ['#b09458', '#8c7040', '#685030'],
         roughness: 0.28,
       }),
       18,
@@ -212,7 +212,13 @@ export const PLANT_PROTEINS: FoodLibrary = {
     strips: createPiece(
       'meat',
       9,
-      defineMeatPiece({ size: [4.8, 1.7, 0.9], colors: SEITAN, browning: 0.95, fibreDepth: 0.03 }),
+      defineMeatPiece({
+        size: [4.6, 2.2, 0.7],
+        colors: SEITAN,
+        browning: 0.95,
+        squareness: 6,
+        curl: 0.25,
+      }),
       { tiltRange: [8, 25] },
     ),
     chunks: createPiece(

@@ -3,7 +3,7 @@ import type { FoodLibrary } from '../food';
 import type { Vector3 } from '../math';
 import { defineCrescent } from '../shapes/crescent';
 import { defineCube } from '../shapes/cube';
-import { defineRadialFace } from '../shapes/cutFaces';
+import { defineForkedFace, defineRadialFace } from '../shapes/cutFaces';
 import { defineGrain } from '../shapes/grain';
 import { defineOvoid } from '../shapes/ovoid';
 import { defineRoundSlice } from '../shapes/roundSlice';
@@ -229,7 +229,13 @@ export const ROOTS: FoodLibrary = {
     baked: createWhole(
       'pasta',
       140,
-      defineOvoid({ ...newPotato, length: 9.5, width: 6.2, browning: 0.3, wrinkle: 0.04 }),
+      defineOvoid({
+        ...newPotato,
+        length: 9.5,
+        width: 6.2,
+        face: defineForkedFace(['#f6ecc4', ...POTATO_FLESH.slice(0, 3)]),
+        wrinkle: 0.04,
+      }),
       { variantCount: 1 },
     ),
   },
@@ -331,10 +337,10 @@ export const ROOTS: FoodLibrary = {
         length: 12,
         width: 5.6,
         taper: 0.12,
-        face: defineRadialFace({ colors: ['#f09c38', '#ec8c2c', '#e48028'], fibre: 0.4 }),
+        face: defineForkedFace(SWEET_POTATO_FLESH.slice(0, 4)),
         skinColors: SWEET_POTATO_SKIN,
         wrinkle: 0.04,
-        browning: 0.5,
+        seasoning: 0.15,
         skinRoughness: 0.35,
       }),
       { variantCount: 1 },

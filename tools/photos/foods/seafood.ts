@@ -52,8 +52,8 @@ function createWhiteFishCuts(): Record<string, Food> {
       22,
       defineMeatPiece({
         size: [3.6, 2.8, 1.8],
-        colors: WHITE_CRUST.with(0, '#f4eee0'),
-        browning: 0.4,
+        colors: ['#f4eee4', ...WHITE_CRUST],
+        browning: 0.45,
         seasoning: 0.25,
         fibreDepth: 0.045,
         squareness: 4,
@@ -154,8 +154,8 @@ export const SEAFOOD: FoodLibrary = {
       15,
       defineMeatPiece({
         size: [2.8, 2.4, 1.9],
-        colors: ['#f7b48c', ...SALMON_CRUST],
-        browning: 0.85,
+        colors: ['#f7b898', '#f4a47c', ...SALMON_CRUST.slice(1)],
+        browning: 0.7,
         seasoning: 0.3,
         fibreDepth: 0.035,
         squareness: 5,
@@ -236,7 +236,7 @@ export const SEAFOOD: FoodLibrary = {
       size: [11, 6, 2.7],
       sliceCount: 9,
       crustColors: ['#dcc4a8', '#c8a884', '#a88054', '#7c5430', '#4c3018'],
-      interiorColors: ['#cc5c60', '#b8404c', '#a03440'],
+      interiorColors: ['#cc6c64', '#b84c4c', '#9c383c'],
       grillMarkStrength: 0.6,
     }),
     whole: createWhole(

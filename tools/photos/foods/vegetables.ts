@@ -1,5 +1,6 @@
 // Vegetables other than leaves, roots and onions.
 import type { Food, FoodLibrary } from '../food';
+import type { Color } from '../math';
 import { defineChunk } from '../shapes/chunk';
 import { defineCrescent } from '../shapes/crescent';
 import { defineCube } from '../shapes/cube';
@@ -86,8 +87,10 @@ const broccoli = {
 };
 const cauliflower = {
   radius: 1.8,
-  budRadius: 0.085,
-  budColors: ['#e4cc90', '#ecdcb0', '#ead4a0', '#d8a860'],
+  budRadius: 0.075,
+  budColors: ['#ecdcb4', '#f2e8d0', '#f0dcb0', '#dca860'],
+  budBaseTint: [1, 0.96, 0.86] as Color,
+  budProtrusion: 0.2,
   stalkColors: ['#ece0b8', '#e8dcb0', '#dcc890'],
   browning: 0.55,
 };
@@ -393,13 +396,12 @@ export const VEGETABLES: FoodLibrary = {
     diced: createPiece(
       'redFruit',
       3.5,
-      defineCube({
-        size: [1.5, 1.3, 1],
-        colors: ['#e47050', '#d44828', '#c03418'],
+      defineRoundSlice({
+        radius: 1.6,
+        thickness: 1,
+        portion: 'quarter',
+        face: defineTomatoFace(3),
         skinColors: TOMATO_SKIN,
-        rounding: 0.3,
-        crumble: 0.3,
-        roughness: 0.14,
       }),
       { tiltRange: [50, 90] },
     ),

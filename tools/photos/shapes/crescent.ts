@@ -66,7 +66,11 @@ export function defineCrescent(options: CrescentOptions): ShapeGenerator {
       const streak = sampleFractal([point[0] * 0.25, y, z], 3.5, seed, 2);
       let color = sampleRamp(colors, (across + 1) / 2 + tone + 0.07 * streak);
       if (skinColor)
-        color = mixColors(color, skinColor, smoothStep(0.9, 0.97, across) * (0.88 + 0.15 * streak));
+        color = mixColors(
+          color,
+          skinColor,
+          smoothStep(0.84, 0.93, across) * (0.88 + 0.15 * streak),
+        );
       const char =
         browning *
         smoothStep(

@@ -158,3 +158,21 @@ export function defineSpeckledFace(colors: string[], speckColor: string): CutFac
     };
   };
 }
+
+/** Baked flesh that was roughened with a fork. `colors` run from the hollows to the toasted peaks. */
+export function defineForkedFace(colors: string[]): CutFace {
+  return (x, y, seed) => {
+    const lump = sampleFractal([x * 1.8, y, 0], 2.2, seed, 4, 0.6);
+    const interior = smoothStep(1, 0.8, getLength(x, y));
+    const tone =
+      0.35 +
+      0.2 * lump +
+      0.15 * sampleFractal([x * 1.8, y, 0], 0.9, seed + 1) +
+      0.3 * (1 - interior);
+    return {
+      color: sampleRamp(colors, tone),
+      roughness: 0.3,
+      height: interior * (0.2 + 0.16 * lump),
+    };
+  };
+}

@@ -1,4 +1,5 @@
 import {
+  type Color,
   type Vector3,
   addVectors,
   createAlignment,
@@ -24,16 +25,22 @@ export function defineFloret({
   budColors,
   stalkColors,
   browning,
+  budBaseTint = [1.8, 1.5, 0.9],
+  budProtrusion = 0.6,
 }: {
   radius: number;
   budRadius: number;
   budColors: string[];
   stalkColors: string[];
   browning: number;
+  /** Multiplies the colour at the base of each bud. */
+  budBaseTint?: Color;
+  /** Deviation of the bud heights divided by `budRadius`. */
+  budProtrusion?: number;
 }): ShapeGenerator {
   const bud = buildSphericalMesh(5, 3, ([x, y, z]) => ({
     position: [x, y, z * 1.35],
-    color: mixVectors([1.8, 1.5, 0.9], [0.95, 0.95, 1], (z + 1) / 2),
+    color: mixVectors(budBaseTint, [0.95, 0.95, 1], (z + 1) / 2),
     roughness: 0.3,
     specular: 0.45,
   }));
@@ -121,7 +128,7 @@ export function defineFloret({
         const position = addVectors(
           sphere.center,
           direction,
-          sphere.radius + random.sampleNormal(budRadius * 0.6),
+          sphere.radius + random.sampleNormal(budRadius * budProtrusion),
         );
         if (
           spheres.some(

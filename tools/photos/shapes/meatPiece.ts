@@ -23,6 +23,8 @@ export interface MeatPieceOptions {
   fibreDepth?: number;
   /** Superellipsoid exponent: 2 is rounded, 4 is cut square. */
   squareness?: number;
+  /** Height of the waves of a thin strip, in centimetres. */
+  curl?: number;
   roughness?: number;
 }
 
@@ -36,6 +38,7 @@ export function defineMeatPiece(options: MeatPieceOptions): ShapeGenerator {
     grillMarkStrength = 0,
     fibreDepth = 0.022,
     squareness = 3.2,
+    curl = 0,
     roughness = 0.2,
   } = options;
   const meanEdge = Math.cbrt(size[0] * size[1] * size[2]);
@@ -54,7 +57,7 @@ export function defineMeatPiece(options: MeatPieceOptions): ShapeGenerator {
         return getSuperellipsoidDistance([x, y / narrowing, z], radii, squareness);
       },
     );
-    return mesh.applyShader((point, normal) => {
+    mesh.applyShader((point, normal) => {
       const fibrePoint: Vector3 = [
         point[0] * 0.18,
         point[1] + 0.12 * sampleNoise(point[0] * 0.5, point[1] * 0.5, seed),
@@ -73,10 +76,10 @@ export function defineMeatPiece(options: MeatPieceOptions): ShapeGenerator {
         grillMarkStrength &&
         grillMarkStrength * sampleGrillMarks(point, 1.8, seed) * smoothStep(0.4, 0.8, normal[2]);
       const sear =
-        0.17 +
-        0.25 * contact +
-        0.15 * lump +
-        0.13 * sampleFractal(point, 0.4, seed + 4, 1) +
+        0.12 +
+        0.32 * contact +
+        0.17 * lump +
+        0.17 * sampleFractal(point, 0.4, seed + 4, 1) +
         0.07 * detail -
         0.18 * crack;
       const tone = 0.12 - 1.3 * fibreDepth * fibre + browning * sear + 0.4 * mark;
@@ -94,5 +97,10 @@ export function defineMeatPiece(options: MeatPieceOptions): ShapeGenerator {
         seed,
       );
     });
+    return mesh.mapPositions(([x, y, z]) => [
+      x,
+      y + curl * Math.sin(0.7 * x + 2 * seed),
+      z + curl * Math.sin(x + 0.6 * y + seed),
+    ]);
   };
 }

@@ -7,6 +7,7 @@ import {
   hashToUnit,
   mixColors,
   mixValues,
+  parseColor,
   sampleFractal,
   sampleRamp,
   smoothMaximum,
@@ -39,7 +40,7 @@ export function defineMeatSlice({
         Math.abs((y - 0.5 * t * t) / ((width / 2) * taper)) ** 2.4 +
         Math.abs(z / (height * (z > 0 ? 0.62 : 0.38) * (0.5 + 0.5 * taper))) ** 2.4) **
       (1 / 2.4);
-    return (normalized - 1) * height * 0.62 + 0.12 * sampleFractal(point, 0.36, 5, 3, 0.5);
+    return (normalized - 1) * height * 0.62 + 0.12 * sampleFractal(point, 0.36, 5, 2, 0.5);
   };
   const getCutOffset = (index: number) =>
     (index / sliceCount - 0.5) * length * 0.9 +
@@ -49,27 +50,26 @@ export function defineMeatSlice({
     0.42 * point[2] -
     getCutOffset(index) +
     (hashToUnit(index + 50) - 0.5) * 0.1 * point[1] +
-    0.045 * sampleFractal(point, 0.7, index, 2);
+    0.045 * sampleFractal(point, 0.7, index, 1);
   return (_random: Random, index: number) =>
     buildImplicitMesh(
       [getCutOffset(index) - 1.2, -width * 0.65, -height * 0.55],
       [getCutOffset(index + 1) + 1.4, width * 0.7, height * 0.8],
-      0.042,
+      0.047,
       point => {
         const slab = Math.max(-getCutDistance(point, index), getCutDistance(point, index + 1));
-        return slab > 0.3
-          ? slab
-          : smoothMaximum(
-              getBodyDistance(point),
-              slab +
-                0.05 *
-                  smoothStep(-0.35, 0, getBodyDistance(point)) *
-                  (1 + sampleFractal(point, 2, 3, 2)),
-              0.12,
-            );
+        if (slab > 0.15) return slab;
+        const body = getBodyDistance(point);
+        if (body > 0.15) return body;
+        const shrinkage = 0.05 * smoothStep(-0.35, 0, body);
+        const raggedness = shrinkage && shrinkage * (1 + sampleFractal(point, 2, 3, 2));
+        return smoothMaximum(body, slab + raggedness, 0.12);
       },
     )
       .applyShader((point, normal) => {
+        // The rear cut face and the underside are hidden in a row, so they skip the detail.
+        if (normal[0] > 0.8 && normal[2] < -0.25) return { color: parseColor(interiorColors[1]) };
+        if (normal[2] < -0.8) return { color: parseColor(crustColors[2]) };
         const [x, y, z] = point,
           inset = -getBodyDistance(point),
           detail = sampleFractal(point, 5, 1, 3, 0.7);

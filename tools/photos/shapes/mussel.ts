@@ -37,7 +37,7 @@ export function defineMussel({
     const upperValve = new Mesh().appendMesh(valve).mapPositions(([x, y, z]) => [x, y, -z]);
     upperValve.quads.reverse();
     return valve
-      .appendMesh(upperValve, createRotation(0, 0, random.sampleUniform(1.1, 1.9)), [0, 0.15, 0])
+      .appendMesh(upperValve, createRotation(0, 0, random.sampleUniform(2, 2.7)), [0, 0.15, 0])
       .appendMesh(flesh(random, 0), undefined, [0.2, length * 0.24, -0.05])
       .centerPositions();
   };

@@ -40,7 +40,10 @@ export function definePatty({
       const radial = getLength(point[0] / radii[0], point[1] / radii[1]);
       const normalized =
         (radial ** flatness + Math.abs(point[2] / radii[2]) ** flatness) ** (1 / flatness);
-      return (normalized - 1) * radii[2] + 0.085 * sampleFractal(point, 0.42, seed, 2);
+      return (
+        (normalized - 1) * radii[2] +
+        0.11 * (radii[2] / radii[1]) * sampleFractal(point, 0.42, seed, 2)
+      );
     });
     return mesh.applyShader((point, normal) => {
       const granule = sampleCells(warpPoint(point, 2, 0.1, seed), 2.8, seed);
@@ -50,11 +53,11 @@ export function definePatty({
         grillMarkStrength &&
         grillMarkStrength * sampleGrillMarks(point, 1.8, seed) * smoothStep(0.3, 0.8, normal[2]);
       const tone =
-        0.24 +
+        0.2 +
         0.2 * normal[2] ** 2 +
-        0.15 * sampleFractal(point, 0.42, seed + 2, 2) +
-        0.1 * lump +
-        0.12 * bulge +
+        0.2 * sampleFractal(point, 0.42, seed + 2, 2) +
+        0.13 * lump +
+        0.24 * bulge +
         0.35 * mark;
       let color = sampleRamp(colors, tone);
       const fleckIndex = Math.floor(granule.value * 9);
@@ -66,7 +69,7 @@ export function definePatty({
           roughness,
           specular: 0.55,
           subsurface: 0.3,
-          height: 0.06 * bulge + 0.05 * lump - 0.06 * mark,
+          height: 0.085 * bulge + 0.05 * lump - 0.06 * mark,
         },
         point,
         0.3,
