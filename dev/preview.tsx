@@ -1,0 +1,4 @@
+import { App } from '../src/App';
+import { startPreview } from './preview/startPreview';
+
+startPreview(App);

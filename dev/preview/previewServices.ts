@@ -1,0 +1,109 @@
+import { selectSupportedLanguage } from '../../src/domain/language';
+import type { StoredData } from '../../src/domain/userData';
+import { subscribeToForeground } from '../../src/services/system';
+import type { Clock, Services } from '../../src/services/types';
+import { createFakeBilling } from '../billing.fake';
+import { addFaultInjection } from '../memoryStorage';
+import { buildScenario } from '../scenarios';
+import { browserFilePicker, createBrowserPhotoCache, downloadJsonFile } from './browserFiles';
+import { showOutput } from './previewControls';
+import type { PreviewControls } from './previewControls';
+import type { PreviewOptions } from './previewOptions';
+import { createLocalStorage, createScenarioStorage } from './previewStorage';
+
+/** A running clock that starts at `start`, or the real time when `start` is null. */
+function createOffsetClock(start: Date | null): Clock {
+  const offsetMs = start ? start.getTime() - Date.now() : 0;
+  return { getNow: () => new Date(Date.now() + offsetMs) };
+}
+
+function buildScenarioData(
+  { scenario, theme }: PreviewOptions,
+  now: Date,
+  localeTags: string[],
+): StoredData | null {
+  if (!scenario) return null;
+  const data = buildScenario(scenario, now, selectSupportedLanguage(localeTags));
+  return { ...data, settings: { ...data.settings, theme: theme ?? data.settings.theme } };
+}
+
+export function createPreviewServices(
+  options: PreviewOptions,
+  mediaBaseUrl: string,
+): { services: Services; controls: PreviewControls } {
+  const clock = createOffsetClock(options.now);
+  const localeTags = options.language ? [options.language] : [...navigator.languages];
+  const scenarioData = buildScenarioData(options, clock.getNow(), localeTags);
+  const keyValueStorage = scenarioData
+    ? createScenarioStorage(scenarioData, options.storageFault)
+    : addFaultInjection(createLocalStorage());
+  const billing = createFakeBilling(clock, {
+    mode: options.billingMode,
+    delayMs: options.billingDelayMs,
+    isTrialEligible: options.isTrialEligible && !scenarioData?.entitlement,
+    subscription: scenarioData?.entitlement ?? null,
+  });
+  const urlListeners = new Set<(url: string) => void>();
+
+  const controls: PreviewControls = {
+    billing,
+    storageFaults: keyValueStorage.faults,
+    sharedTexts: [],
+    spokenTexts: [],
+    openedUrls: [],
+    emitUrl: url => urlListeners.forEach(listener => listener(url)),
+  };
+
+  const services: Services = {
+    billing,
+    clock,
+    keyValueStorage,
+    filePicker: browserFilePicker,
+    photoCache: createBrowserPhotoCache(mediaBaseUrl, options.arePhotosOffline),
+    getRandomNumber: Math.random,
+    device: {
+      getLocaleTags: () => localeTags,
+      setKeepAwake: () => undefined,
+      vibrate: () => showOutput('Vibration'),
+      subscribeToForeground,
+    },
+    links: {
+      getInitialUrl: () => Promise.resolve(options.link),
+      subscribeToUrls(listener) {
+        urlListeners.add(listener);
+        return () => urlListeners.delete(listener);
+      },
+      openUrl(url) {
+        controls.openedUrls.push(url);
+        showOutput(`Opened: ${url}`);
+        return Promise.resolve();
+      },
+    },
+    sharing: {
+      shareText(text) {
+        controls.sharedTexts.push(text);
+        showOutput(`Shared:\n${text}`);
+        return Promise.resolve();
+      },
+      shareJsonFile(fileName, contents) {
+        downloadJsonFile(fileName, contents);
+        return Promise.resolve();
+      },
+    },
+    speaker: {
+      speak(text, language) {
+        controls.spokenTexts.push(text);
+        showOutput(`Spoken: ${text}`);
+        speechSynthesis.cancel();
+        speechSynthesis.speak(
+          Object.assign(new SpeechSynthesisUtterance(text), { lang: language }),
+        );
+        return Promise.resolve();
+      },
+      stop: () => speechSynthesis.cancel(),
+    },
+    voiceAssistant: { saveAnswers: () => undefined },
+  };
+
+  return { services, controls };
+}
