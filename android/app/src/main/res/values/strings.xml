@@ -1,3 +1,5 @@
 <resources>
-    <string name="app_name">Gramwise</string>
+    <string name="app_name" translatable="false">Gramwise</string>
+    <string name="shortcut_today_short">Today</string>
+    <string name="shortcut_today_long">What am I eating today?</string>
 </resources>
