@@ -10,6 +10,7 @@ import { defineOvoid } from '../shapes/ovoid';
 import { defineRibbon } from '../shapes/ribbon';
 import { defineRoundSlice } from '../shapes/roundSlice';
 import { defineStrand } from '../shapes/strand';
+import { CAPRESE_SKEWER, DEVILLED_EGG } from './appetisers';
 import { FACE_UP, createPiece, createSlice, createSprinkle, createWhole } from './foodKinds';
 
 const FETA = ['#f0ead8', '#eae0c4', '#e0d2ac'];
@@ -102,6 +103,7 @@ export const EGGS_AND_CHEESE: FoodLibrary = {
       }),
       { penetration: 0.5 },
     ),
+    devilled: DEVILLED_EGG,
     fried: createWhole('dairy', 55, defineFriedEgg({ radius: 4.7, browning: 1 }), {
       penetration: 0.2,
     }),
@@ -191,6 +193,7 @@ export const EGGS_AND_CHEESE: FoodLibrary = {
       }),
       { variantCount: 4, tintVariation: 0.01 },
     ),
+    capreseSkewers: CAPRESE_SKEWER,
     slices: createSlice(
       'dairy',
       18,

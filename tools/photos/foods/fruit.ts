@@ -6,11 +6,13 @@ import { defineCitrus } from '../shapes/citrus';
 import { defineCoredSlice } from '../shapes/coredSlice';
 import { defineCrescent } from '../shapes/crescent';
 import { defineCube } from '../shapes/cube';
-import { shadeStrawberryFace } from '../shapes/cutFaces';
+import { defineHollowFace, defineRadialFace, shadeStrawberryFace } from '../shapes/cutFaces';
 import { alignWithY } from '../shapes/geometry';
 import { defineMeatPiece } from '../shapes/meatPiece';
 import { defineOvoid } from '../shapes/ovoid';
+import { definePatty } from '../shapes/patty';
 import { definePulse } from '../shapes/pulse';
+import { defineRoundSlice } from '../shapes/roundSlice';
 import {
   createPiece,
   createSlice,
@@ -91,6 +93,18 @@ export const FRUIT: FoodLibrary = {
       defineCube({ size: 1.25, colors: APPLE_FLESH, skinColors: ['#d86834', '#b82c20'] }),
       { tiltRange: [50, 90] },
     ),
+    bakedHalves: createWhole(
+      'fruit',
+      75,
+      defineOvoid({
+        length: 6.2,
+        width: 6.4,
+        face: defineHollowFace(['#a86428', '#c88c40', '#e8c878', '#ecd088', '#dcb060'], 0),
+        skinColors: ['#c87034', '#a83820', '#802818'],
+        wrinkle: 0.05,
+        browning: 0.75,
+      }),
+    ),
     cooked: createPiece(
       'fruit',
       3.5,
@@ -103,7 +117,24 @@ export const FRUIT: FoodLibrary = {
       }),
     ),
   },
-  banana: { slices: createSlice('fruit', 7, defineCoredSlice(bananaSlice), { rowPitch: 14 }) },
+  banana: {
+    slices: createSlice('fruit', 7, defineCoredSlice(bananaSlice), { rowPitch: 14 }),
+    caramelised: createSlice(
+      'fruit',
+      9,
+      defineRoundSlice({
+        radius: 1.5,
+        thickness: 0.8,
+        stretch: 1.25,
+        face: defineRadialFace({
+          colors: ['#c89c58', '#dcb874', '#ecd498', '#e8cc88'],
+          seeds: { color: '#6c4828', radius: 0.2, width: 0.07, count: 6 },
+        }),
+        skinColors: ['#e8cc88', '#d8ac5c'],
+        browning: 0.95,
+      }),
+    ),
+  },
   blueberries: {
     whole: createPiece(
       'matte',
@@ -137,6 +168,17 @@ export const FRUIT: FoodLibrary = {
         rounding: 0.4,
         crumble: 0.6,
       }),
+    ),
+    cocoaBalls: createPiece(
+      'cereal',
+      6,
+      definePatty({
+        size: [3.3, 3.3, 3.1],
+        colors: ['#7c5034', '#603a24', '#4c2c1a'],
+        fleckColors: ['#c8a470'],
+        roughness: 0.45,
+      }),
+      { variantCount: 3 },
     ),
   },
   lemon: {
@@ -206,6 +248,18 @@ export const FRUIT: FoodLibrary = {
           skinColor: '#c43c28',
         }),
       ),
+    ),
+    grilledHalves: createWhole(
+      'fruit',
+      65,
+      defineOvoid({
+        length: 6,
+        width: 5.8,
+        face: defineHollowFace(['#a83420', ...PEACH_FLESH], 1),
+        skinColors: ['#e8883c', '#c84428', '#a02c24'],
+        browning: 0.2,
+        skinRoughness: 0.45,
+      }),
     ),
     cubes: createPiece(
       'fruit',

@@ -6,6 +6,7 @@ import { defineSaladLeaf } from '../shapes/saladLeaf';
 import type { ShapeGenerator } from '../shapes/shapeGenerator';
 import { defineSprig } from '../shapes/sprig';
 import { defineTube } from '../shapes/tube';
+import { LETTUCE_CUP } from './appetisers';
 import { createLeaf, createShred, createSprinkle, createWhole } from './foodKinds';
 
 const HERB_GREENS = ['#34581a', '#4e7c22', '#6c962e'];
@@ -175,6 +176,7 @@ export const LEAVES: FoodLibrary = {
         crumple: 0.45,
       }),
     ),
+    porkCups: LETTUCE_CUP,
     leaves: createWhole(
       'leaf',
       20,

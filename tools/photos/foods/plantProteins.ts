@@ -156,7 +156,7 @@ export const PLANT_PROTEINS: FoodLibrary = {
   'green-lentils': {
     cooked: createGrain(
       'sauce',
-      0.04,
+      0.08,
       defineGrain({
         size: [0.62, 0.56, 0.28],
         colors: ['#b09458', '#8c7040', '#685030'],
@@ -256,6 +256,16 @@ export const PLANT_PROTEINS: FoodLibrary = {
       9,
       defineCube({ size: 1.9, colors: ['#f4eedc', '#eee4c8'], rounding: 0.18, roughness: 0.18 }),
       { tintVariation: 0.01 },
+    ),
+    block: createWhole(
+      'dairy',
+      125,
+      defineCube({
+        size: [6, 5, 3],
+        colors: ['#f0e8d0', '#eadfc0'],
+        rounding: 0.1,
+        roughness: 0.18,
+      }),
     ),
   },
   'smoked-tofu': createBlockCuts(SMOKED_TOFU, { skinColors: ['#b87434', '#8c4c20'] }),

@@ -115,6 +115,16 @@ export const ROOTS: FoodLibrary = {
         browning: 0.7,
       }),
     ),
+    rawSticks: createLongPiece(
+      'vegetable',
+      6,
+      defineCrescent({
+        size: [6.5, 0.9, 0.8],
+        bendRadius: 60,
+        colors: CARROT_FLESH,
+        roughness: 0.35,
+      }),
+    ),
     diced: createSmallPiece(
       'vegetable',
       1.3,
@@ -234,6 +244,8 @@ export const ROOTS: FoodLibrary = {
         length: 9.5,
         width: 6.2,
         face: defineForkedFace(['#f6ecc4', ...POTATO_FLESH.slice(0, 3)]),
+        skinColors: POTATO_SKIN,
+        skinThickness: 0.22,
         wrinkle: 0.04,
       }),
       { variantCount: 1 },
@@ -340,6 +352,7 @@ export const ROOTS: FoodLibrary = {
         face: defineForkedFace(SWEET_POTATO_FLESH.slice(0, 4)),
         skinColors: SWEET_POTATO_SKIN,
         wrinkle: 0.04,
+        skinThickness: 0.2,
         seasoning: 0.15,
         skinRoughness: 0.35,
       }),

@@ -2,13 +2,15 @@
 import type { Food, FoodLibrary } from '../food';
 import { defineCube } from '../shapes/cube';
 import { defineFillet } from '../shapes/fillet';
+import { defineGrain } from '../shapes/grain';
 import { defineMeatPiece } from '../shapes/meatPiece';
 import { defineMussel } from '../shapes/mussel';
 import { definePatty } from '../shapes/patty';
 import { definePrawn } from '../shapes/prawn';
-import { definePulse } from '../shapes/pulse';
 import { defineRibbon } from '../shapes/ribbon';
+import type { ShapeGenerator } from '../shapes/shapeGenerator';
 import { defineSkewer } from '../shapes/skewer';
+import { defineCrusted } from '../shapes/stack';
 import { FACE_UP, createCarved, createPiece, createWhole } from './foodKinds';
 
 const SALMON_FLESH = ['#f7bb92', '#f3a474', '#ec8e5a'];
@@ -33,17 +35,37 @@ const createFlakes = (colors: string[], gramsPerPiece: number): Food =>
     { variantCount: 7, scaleRange: [0.6, 1.25] },
   );
 
+const defineWhiteFillet = (crustColors: string[], seasoning: number): ShapeGenerator =>
+  defineFillet({
+    size: [11.5, 6.2, 2.9],
+    fleshColors: WHITE_FLESH,
+    crustColors,
+    fatColor: '#dcccb0',
+    flakeSpacing: 1.05,
+    seasoning,
+    cornerRadius: 3.2,
+  });
+
 function createWhiteFishCuts(): Record<string, Food> {
+  const steamedFillet = defineWhiteFillet(['#d8c4a0', '#f0e8d8', '#ece0c4', '#dcc498'], 0.04);
+  const herbCrumb = defineGrain({
+    size: [0.36, 0.26, 0.22],
+    colors: ['#5c7c24', '#dcb860', '#ecc470', '#dca450', '#c88838', '#a86428'],
+    irregularity: 0.45,
+    roughness: 0.5,
+    segmentCount: 5,
+  });
   return {
-    fillet: createWhole(
+    fillet: createWhole('meat', 190, defineWhiteFillet(WHITE_CRUST, 0.4), { variantCount: 1 }),
+    steamed: createWhole('meat', 190, steamedFillet, { variantCount: 1 }),
+    herbCrusted: createWhole(
       'meat',
       190,
-      defineFillet({
-        size: [11.5, 6.2, 2.9],
-        fleshColors: WHITE_FLESH,
-        crustColors: WHITE_CRUST,
-        fatColor: '#f6f2e8',
-        flakeSpacing: 1.05,
+      defineCrusted({
+        body: steamedFillet,
+        particle: herbCrumb,
+        particleCount: 2600,
+        isCovered: normal => normal[2] > 0.8,
       }),
       { variantCount: 1 },
     ),
@@ -93,24 +115,24 @@ function createWhiteFishCuts(): Record<string, Food> {
   };
 }
 
-const musselFlesh = definePulse({
-  size: [3.1, 1.7, 1],
-  colors: ['#f0b064', '#e48c3c', '#d07430'],
-  taper: 0.2,
-  wrinkle: 0.035,
-  hilumColor: '#54301c',
-  roughness: 0.18,
+const searedTuna = createCarved(170, {
+  size: [11, 6, 2.7],
+  sliceCount: 9,
+  crustColors: ['#dcc4a8', '#c8a884', '#a88054', '#7c5430', '#4c3018'],
+  interiorColors: ['#cc6c64', '#b84c4c', '#9c383c'],
+  grillMarkStrength: 0.6,
+});
+const sesameSeed = defineGrain({
+  size: [0.3, 0.17, 0.08],
+  colors: ['#f3e4bd', '#e8cf9a', '#c89450'],
+  taper: 0.35,
+  segmentCount: 5,
 });
 
 export const SEAFOOD: FoodLibrary = {
   cod: createWhiteFishCuts(),
   mussels: {
-    inShell: createPiece('meat', 14, defineMussel({ length: 5.4, flesh: musselFlesh }), {
-      ...FACE_UP,
-      variantCount: 4,
-      penetration: 0.6,
-    }),
-    shelled: createPiece('meat', 6, musselFlesh),
+    shelled: createPiece('meat', 6, defineMussel(3.4), FACE_UP),
   },
   pollock: createWhiteFishCuts(),
   prawns: {
@@ -232,13 +254,16 @@ export const SEAFOOD: FoodLibrary = {
     ),
   },
   'tuna-steak': {
-    sliced: createCarved(170, {
-      size: [11, 6, 2.7],
-      sliceCount: 9,
-      crustColors: ['#dcc4a8', '#c8a884', '#a88054', '#7c5430', '#4c3018'],
-      interiorColors: ['#cc6c64', '#b84c4c', '#9c383c'],
-      grillMarkStrength: 0.6,
-    }),
+    sliced: searedTuna,
+    sesameCrusted: {
+      ...searedTuna,
+      shape: defineCrusted({
+        body: searedTuna.shape,
+        particle: sesameSeed,
+        particleCount: 330,
+        isCovered: normal => normal[0] > -0.45 && normal[0] < 0.6,
+      }),
+    },
     whole: createWhole(
       'meat',
       170,

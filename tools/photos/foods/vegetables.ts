@@ -1,6 +1,6 @@
 // Vegetables other than leaves, roots and onions.
 import type { Food, FoodLibrary } from '../food';
-import type { Color } from '../math';
+import { defineCauliflower } from '../shapes/cauliflower';
 import { defineChunk } from '../shapes/chunk';
 import { defineCrescent } from '../shapes/crescent';
 import { defineCube } from '../shapes/cube';
@@ -15,6 +15,7 @@ import { defineRoundSlice } from '../shapes/roundSlice';
 import { defineSpear } from '../shapes/spear';
 import { defineStrand } from '../shapes/strand';
 import { defineTube } from '../shapes/tube';
+import { CUCUMBER_BOAT, CUCUMBER_CANAPE } from './appetisers';
 import {
   createGrain,
   createLeaf,
@@ -84,15 +85,6 @@ const broccoli = {
   budColors: ['#c4ca64', '#90aa3e', '#608830', '#3e622a'],
   stalkColors: ['#bcca78', '#9cb850', '#789c34'],
   browning: 0.6,
-};
-const cauliflower = {
-  radius: 1.8,
-  budRadius: 0.075,
-  budColors: ['#ecdcb4', '#f2e8d0', '#f0dcb0', '#dca860'],
-  budBaseTint: [1, 0.96, 0.86] as Color,
-  budProtrusion: 0.2,
-  stalkColors: ['#ece0b8', '#e8dcb0', '#dcc890'],
-  browning: 0.55,
 };
 const FLORET: Partial<Food> = {
   variantCount: 3,
@@ -186,10 +178,18 @@ export const VEGETABLES: FoodLibrary = {
   },
   broccoli: { florets: createPiece('floret', 16, defineFloret(broccoli), FLORET) },
   cauliflower: {
-    florets: createPiece('cheese', 18, defineFloret(cauliflower), {
-      ...FLORET,
-      tintVariation: 0.04,
-    }),
+    florets: createPiece(
+      'starch',
+      18,
+      defineCauliflower({
+        radius: 1.85,
+        colors: ['#eee6cc', '#ecdcac', '#dcb068', '#b47434', '#6c3c18'],
+      }),
+      {
+        ...FLORET,
+        tintVariation: 0.04,
+      },
+    ),
     rice: createGrain(
       'starch',
       0.05,
@@ -284,6 +284,8 @@ export const VEGETABLES: FoodLibrary = {
       defineRoundSlice({ ...cucumberDisc, radius: 1.6, thickness: 1, portion: 'quarter' }),
       { variantCount: 4, tiltRange: [40, 70] },
     ),
+    tunaBoats: CUCUMBER_BOAT,
+    salmonCanapes: CUCUMBER_CANAPE,
     sticks: createLongPiece(
       'fruit',
       7,
@@ -365,6 +367,11 @@ export const VEGETABLES: FoodLibrary = {
         browning: 0.9,
       }),
       { tiltRange: [30, 100] },
+    ),
+    sticks: createLongPiece(
+      'redFruit',
+      7,
+      defineCrescent({ size: [6.5, 0.6, 1], bendRadius: 8, colors: PEPPER_FLESH, roughness: 0.15 }),
     ),
     diced: createSmallPiece(
       'redFruit',

@@ -18,6 +18,7 @@ import {
   smoothStep,
 } from '../math';
 import type { Surface } from '../mesh';
+import { applyBrowning, sampleGrillMarks } from './seasoning';
 
 /** Shades a cut face. `x` and `y` are normalised so that the outline is the unit circle. */
 export type CutFace = (x: number, y: number, seed: number) => Surface;
@@ -173,6 +174,22 @@ export function defineForkedFace(colors: string[]): CutFace {
       color: sampleRamp(colors, tone),
       roughness: 0.3,
       height: interior * (0.2 + 0.16 * lump),
+    };
+  };
+}
+
+/** Halved fruit with the hollow of its stone or core. `colors` run from the hollow to the skin. */
+export function defineHollowFace(colors: string[], grillMarkStrength: number): CutFace {
+  const shadeFlesh = defineRadialFace({ colors, fibre: 0.1 });
+  return (x, y, seed) => {
+    const flesh = shadeFlesh(x, y, seed);
+    const hollow = Math.sqrt(Math.max(0, 1 - (getLength(x * 0.85, y) / 0.33) ** 2));
+    const mark = hollow ? 0 : grillMarkStrength * sampleGrillMarks([x * 3, y * 3, 0], 1.4, seed);
+    return {
+      ...flesh,
+      color: applyBrowning(flesh.color, 0.8 * mark),
+      roughness: 0.15,
+      height: -0.8 * hollow - 0.04 * mark,
     };
   };
 }

@@ -21,12 +21,16 @@ export function defineFillet({
   crustColors,
   fatColor,
   flakeSpacing,
+  seasoning = 0.6,
+  cornerRadius = 1.3,
 }: {
   size: Vector3;
   fleshColors: string[];
   crustColors: string[];
   fatColor: string;
   flakeSpacing: number;
+  seasoning?: number;
+  cornerRadius?: number;
 }): ShapeGenerator {
   return random => {
     const seed = random.sampleUniform(0, 99);
@@ -42,7 +46,7 @@ export function defineFillet({
       smoothMaximum(
         Math.abs(y - 0.012 * x * x) - (width / 2) * (1 + 0.018 * x - (0.07 * z) / height),
         Math.abs(x + 0.16 * y) - length / 2 + 0.25 * z,
-        1.3,
+        cornerRadius,
       );
     return buildImplicitMesh(
       [-length * 0.57, -width * 0.66, -0.3],
@@ -112,7 +116,7 @@ export function defineFillet({
               top * (0.013 * detail + 0.025 * lump),
           },
           point,
-          0.08 + 0.6 * top,
+          seasoning * (0.13 + top),
           seed,
         );
       })

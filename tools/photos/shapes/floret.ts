@@ -1,5 +1,4 @@
 import {
-  type Color,
   type Vector3,
   addVectors,
   createAlignment,
@@ -18,29 +17,23 @@ import { Mesh, buildImplicitMesh, buildSphericalMesh } from '../mesh';
 import { getLatticeDirection, getSegmentDistance } from './geometry';
 import type { ShapeGenerator } from './shapeGenerator';
 
-/** Branching stalk with lobes of individual buds: broccoli, cauliflower. */
+/** Branching stalk with lobes of individual buds: broccoli. */
 export function defineFloret({
   radius,
   budRadius,
   budColors,
   stalkColors,
   browning,
-  budBaseTint = [1.8, 1.5, 0.9],
-  budProtrusion = 0.6,
 }: {
   radius: number;
   budRadius: number;
   budColors: string[];
   stalkColors: string[];
   browning: number;
-  /** Multiplies the colour at the base of each bud. */
-  budBaseTint?: Color;
-  /** Deviation of the bud heights divided by `budRadius`. */
-  budProtrusion?: number;
 }): ShapeGenerator {
   const bud = buildSphericalMesh(5, 3, ([x, y, z]) => ({
     position: [x, y, z * 1.35],
-    color: mixVectors(budBaseTint, [0.95, 0.95, 1], (z + 1) / 2),
+    color: mixVectors([1.8, 1.5, 0.9], [0.95, 0.95, 1], (z + 1) / 2),
     roughness: 0.3,
     specular: 0.45,
   }));
@@ -128,7 +121,7 @@ export function defineFloret({
         const position = addVectors(
           sphere.center,
           direction,
-          sphere.radius + random.sampleNormal(budRadius * budProtrusion),
+          sphere.radius + random.sampleNormal(budRadius * 0.6),
         );
         if (
           spheres.some(

@@ -1,44 +1,35 @@
-import { TAU, createRotation, getLength, sampleRamp } from '../math';
-import { Mesh, buildParametricMesh } from '../mesh';
+import { evaluateGaussian, mixColors, sampleFractal, sampleRamp, smoothStep } from '../math';
+import { buildSphericalMesh } from '../mesh';
 import type { ShapeGenerator } from './shapeGenerator';
 
-const SHELL_COLORS = ['#12121a', '#20222e', '#4a3c30'];
-const NACRE_COLORS = ['#d4d4d4', '#98a0b0', '#2c3044'];
+const FLESH_COLORS = ['#f2c484', '#eca050', '#dc7c34'];
 
-function buildValve(length: number, seed: number, isInside: boolean): Mesh {
-  return buildParametricMesh(64, 28, true, (u, v) => {
-    const fraction = isInside ? 1 - v : v;
-    const along = fraction * Math.cos(u * TAU);
-    const across = fraction * Math.sin(u * TAU) * (1 + 0.38 * along);
-    const growthLine = Math.sin(getLength(along + 1, across * 0.6) * 34 + seed);
-    const depth = length * (isInside ? 0.13 : 0.15 + 0.002 * growthLine) * (1 - fraction ** 2.4);
-    return {
-      position: [(along * length) / 2, length * 0.24 * (across + 1), -depth],
-      color: isInside
-        ? sampleRamp(NACRE_COLORS, fraction ** 3)
-        : sampleRamp(SHELL_COLORS, 0.35 + 0.2 * growthLine - 0.4 * along),
-      roughness: 0.2,
-      subsurface: 0,
-    };
-  });
-}
-
-/** Steamed mussel along X with its shell open and `flesh` in the lower valve. */
-export function defineMussel({
-  length,
-  flesh,
-}: {
-  length: number;
-  flesh: ShapeGenerator;
-}): ShapeGenerator {
+/** Shelled, cooked mussel along X: two plump lobes with a dark, frilled lip between them. */
+export function defineMussel(length: number): ShapeGenerator {
   return random => {
     const seed = random.sampleUniform(0, 99);
-    const valve = buildValve(length, seed, false).appendMesh(buildValve(length, seed, true));
-    const upperValve = new Mesh().appendMesh(valve).mapPositions(([x, y, z]) => [x, y, -z]);
-    upperValve.quads.reverse();
-    return valve
-      .appendMesh(upperValve, createRotation(0, 0, random.sampleUniform(2, 2.7)), [0, 0.15, 0])
-      .appendMesh(flesh(random, 0), undefined, [0.2, length * 0.24, -0.05])
-      .centerPositions();
+    const tone = random.sampleUniform(0.25, 0.75);
+    return buildSphericalMesh(64, 64, direction => {
+      const [b, c, a] = direction;
+      const lipOffset = b - 0.5 - 0.07 * Math.sin(a * 13 + seed);
+      const upward = smoothStep(-0.2, 0.2, c);
+      const gap = evaluateGaussian(lipOffset, 0.13) * upward;
+      const width = 1 + 0.25 * a + 0.04 * sampleFractal(direction, 2, seed, 2);
+      const flesh = sampleRamp(FLESH_COLORS, tone + 0.25 * sampleFractal(direction, 1.3, seed));
+      return {
+        position: [
+          (a * length) / 2,
+          b * width * length * 0.27,
+          c * width * length * 0.17 * (1 - 0.6 * gap),
+        ],
+        color: mixColors(
+          flesh,
+          '#40261a',
+          0.9 * evaluateGaussian(Math.abs(lipOffset) - 0.12, 0.08) * upward,
+        ),
+        roughness: 0.18,
+        specular: 0.6,
+      };
+    });
   };
 }

@@ -33,6 +33,7 @@ export interface OvoidOptions {
   browning?: number;
   seasoning?: number;
   skinRoughness?: number;
+  skinThickness?: number;
 }
 
 /** Whole or halved ovoid along X: boiled eggs, cherry tomatoes, strawberries, new potatoes, sprouts. */
@@ -49,6 +50,7 @@ export function defineOvoid(options: OvoidOptions): ShapeGenerator {
     browning = 0,
     seasoning = 0,
     skinRoughness = 0.18,
+    skinThickness = 0.045,
   } = options;
   return random => {
     const seed = random.sampleUniform(0, 99);
@@ -81,7 +83,7 @@ export function defineOvoid(options: OvoidOptions): ShapeGenerator {
         subsurface: 0.6,
         height: wrinkle * crease,
       };
-      if (face && inset > 0.045) {
+      if (face && inset > skinThickness) {
         const [x, y] = normalizePoint(point);
         surface = face(x, y, seed);
       } else if (seedColor) {

@@ -29,6 +29,8 @@ export interface SaladLeafOptions {
   crumple?: number;
   /** Part of `length` that is bare stem. */
   stemFraction?: number;
+  /** Depth of a leaf that is used as a cup. */
+  bowlDepth?: number;
   roughness?: number;
 }
 
@@ -44,6 +46,7 @@ export function defineSaladLeaf(options: SaladLeafOptions): ShapeGenerator {
     lobes = [0, 0],
     crumple = 0.2,
     stemFraction = 0,
+    bowlDepth = 0,
     roughness = 0.34,
   } = options;
   return random => {
@@ -86,11 +89,10 @@ export function defineSaladLeaf(options: SaladLeafOptions): ShapeGenerator {
         const pucker =
           0.07 * Math.sqrt(veinDistance) +
           (0.03 + 0.12 * ruffle) * sampleFractal(point, 1.5, seed + 2, 2);
-        const z =
-          (cupping * 2 * y * y) / width +
-          0.1 * length * Math.sin(u * Math.PI) +
-          wave +
-          pucker * (1 - rib);
+        const arch = bowlDepth
+          ? bowlDepth * ((2 * u - 1) ** 2 + ((2 * y) / width) ** 2)
+          : (cupping * 2 * y * y) / width + 0.1 * length * Math.sin(u * Math.PI);
+        const z = arch + wave + pucker * (1 - rib);
         const position = warpPoint(
           warpPoint([point[0], y, z], 0.28, crumple, seed),
           0.75,

@@ -1,0 +1,181 @@
+// Small assemblies of several ingredients. Each is a cut of its main ingredient.
+import { defineChunk } from '../shapes/chunk';
+import { defineRadialFace, shadeEggFace } from '../shapes/cutFaces';
+import { defineDollop } from '../shapes/dollop';
+import { defineMeatPiece } from '../shapes/meatPiece';
+import { defineOvoid } from '../shapes/ovoid';
+import { defineRibbon } from '../shapes/ribbon';
+import { defineRoundSlice } from '../shapes/roundSlice';
+import { defineSaladLeaf } from '../shapes/saladLeaf';
+import { defineSkewer } from '../shapes/skewer';
+import { defineStack } from '../shapes/stack';
+import { createWhole } from './foodKinds';
+
+const YOLK_CREAM = ['#f4d470', '#eec050'];
+const FRESH_CHEESE = ['#f0ebdc', '#ece4d0'];
+const CUCUMBER_SKIN = ['#22401a', '#345c22', '#5c8034'];
+const CUCUMBER_FACE = defineRadialFace({
+  colors: ['#ccd89c', '#c4d494', '#dae4b4', '#d2e0a4', '#90b458'],
+});
+
+export const DEVILLED_EGG = createWhole(
+  'dairy',
+  25,
+  defineStack(
+    defineOvoid({
+      length: 5.4,
+      width: 4.1,
+      taper: 0.12,
+      face: shadeEggFace,
+      skinColors: FRESH_CHEESE,
+    }),
+    [
+      {
+        shape: defineDollop({
+          radius: 1.45,
+          height: 1.5,
+          colors: YOLK_CREAM,
+          swirl: 0.22,
+          fleckColor: '#c8541c',
+        }),
+        positions: [[-0.2, 0, 0.75]],
+      },
+    ],
+  ),
+  { variantCount: 3 },
+);
+
+export const CUCUMBER_BOAT = createWhole(
+  'fruit',
+  55,
+  defineStack(
+    defineOvoid({ length: 11, width: 3.9, face: CUCUMBER_FACE, skinColors: CUCUMBER_SKIN }),
+    [
+      {
+        shape: defineMeatPiece({
+          size: [1.9, 1.5, 1.2],
+          colors: ['#ecd0b4', '#e0b898', '#d09c7c'],
+          browning: 0.5,
+          seasoning: 0.15,
+          fibreDepth: 0.07,
+        }),
+        positions: [-3.4, -2.5, -1.7, -0.8, 0, 0.8, 1.7, 2.5, 3.4].map((x, index) => [
+          x,
+          index % 2 ? 0.3 : -0.3,
+          1.2 - 0.04 * x * x,
+        ]),
+      },
+    ],
+  ),
+);
+
+export const CUCUMBER_CANAPE = createWhole(
+  'fruit',
+  17,
+  defineStack(
+    defineRoundSlice({
+      radius: 2.15,
+      thickness: 1.1,
+      face: CUCUMBER_FACE,
+      skinColors: CUCUMBER_SKIN,
+    }),
+    [
+      {
+        shape: defineDollop({ radius: 1.5, height: 0.9, colors: FRESH_CHEESE, swirl: 0.12 }),
+        positions: [[0, 0, 0.65]],
+      },
+      {
+        shape: defineRibbon({
+          length: 2.6,
+          width: 1.8,
+          foldHeight: 0.8,
+          foldCount: 2,
+          colors: ['#f49058', '#ec7440', '#e06034'],
+          stripes: { color: '#f8c8a0', spacing: 0.6, angle: 0.9, width: 0.09 },
+        }),
+        positions: [[0, 0, 1.9]],
+      },
+    ],
+  ),
+  { variantCount: 3 },
+);
+
+const cherryTomato = defineOvoid({
+  length: 2.6,
+  width: 2.6,
+  skinColors: ['#dc5424', '#cc3818', '#b42812'],
+});
+const basilLeaf = defineSaladLeaf({
+  length: 2.8,
+  width: 3.4,
+  colors: ['#729a2e', '#548222', '#3c661a'],
+  ribColor: '#93b458',
+  ribWidth: 0.01,
+  crumple: 0.3,
+});
+
+export const CAPRESE_SKEWER = createWhole(
+  'dairy',
+  25,
+  defineStack(
+    defineSkewer({
+      pieces: [
+        cherryTomato,
+        defineOvoid({
+          length: 2.5,
+          width: 2.6,
+          skinColors: FRESH_CHEESE,
+          wrinkle: 0.012,
+          skinRoughness: 0.28,
+        }),
+      ],
+      pieceCount: 4,
+      spacing: 2.45,
+    }),
+    [
+      {
+        shape: basilLeaf,
+        positions: [
+          [-2.45, 0, 0.55],
+          [2.45, 0, 0.55],
+        ],
+      },
+    ],
+  ),
+);
+
+export const LETTUCE_CUP = createWhole(
+  'meat',
+  40,
+  defineStack(
+    defineSaladLeaf({
+      length: 11,
+      width: 6.4,
+      colors: ['#c8d884', '#94b848', '#64942c'],
+      ribColor: '#dee6b0',
+      ribWidth: 0.06,
+      ruffle: 0.5,
+      bowlDepth: 1.8,
+    }),
+    [
+      {
+        shape: defineChunk({
+          radius: 0.7,
+          lobeCount: 16,
+          lobeRadius: 0.26,
+          relief: 0.5,
+          colors: ['#d0a878', '#b8844c', '#94582a', '#643416'],
+          roughness: 0.24,
+        }),
+        positions: Array.from({ length: 40 }, (_, index) => {
+          const distance = Math.sqrt(index / 40);
+          return [
+            3.2 * distance * Math.cos(index * 2.4),
+            1.5 * distance * Math.sin(index * 2.4),
+            1 - distance * distance + 0.2 * (index % 3),
+          ];
+        }),
+      },
+    ],
+  ),
+);

@@ -1,0 +1,66 @@
+import {
+  type Vector3,
+  addVectors,
+  getDistance,
+  getLength,
+  sampleCells,
+  sampleFractal,
+  sampleRamp,
+  scaleVector,
+  smoothMinimum,
+  smoothStep,
+} from '../math';
+import { buildCenteredMesh, getLatticeDirection, getSegmentDistance } from './geometry';
+import type { ShapeGenerator } from './shapeGenerator';
+
+const LOBE_COUNT = 9;
+
+/** Roasted cauliflower floret: a knobbly head of lobes on a short, branching stalk. */
+export function defineCauliflower({
+  radius,
+  colors,
+}: {
+  radius: number;
+  colors: string[];
+}): ShapeGenerator {
+  return random => {
+    const seed = random.sampleUniform(0, 99);
+    const root: Vector3 = [0, 0, -radius * 1.05];
+    const lobes = Array.from({ length: LOBE_COUNT }, (_, index) => {
+      const [x, y, z] = addVectors(
+        getLatticeDirection(index, LOBE_COUNT, 0.1),
+        random.sampleDirection(),
+        0.12,
+      );
+      return {
+        center: scaleVector([x * 1.1, y, z * 0.75], radius * 0.62),
+        radius: radius * random.sampleUniform(0.36, 0.47),
+      };
+    });
+    const getHeadDistance = (point: Vector3) =>
+      Math.min(...lobes.map(lobe => getDistance(point, lobe.center) - lobe.radius));
+    const getStalkDistance = (point: Vector3) =>
+      Math.min(...lobes.map(lobe => getSegmentDistance(point, root, lobe.center))) - radius * 0.17;
+    const mesh = buildCenteredMesh([radius, radius, radius], radius * 0.35, 0.05, point =>
+      smoothMinimum(getHeadDistance(point), getStalkDistance(point), 0.12),
+    );
+    return mesh.applyShader((point, normal) => {
+      const head = smoothStep(0.08, 0, getHeadDistance(point));
+      const knob = smoothStep(0.9, 0.1, sampleCells(point, 2.2, seed).distance);
+      const grain = sampleFractal(point, 6, seed, 1);
+      const exposure =
+        smoothStep(0.72, 1.08, getLength(point[0], point[1], point[2] * 1.2) / radius) *
+        smoothStep(-0.6, 0.2, normal[2]);
+      const tone =
+        0.1 +
+        head *
+          exposure *
+          (0.25 + 0.28 * knob + 0.3 * sampleFractal(point, 0.6, seed + 1, 2) + 0.08 * grain);
+      return {
+        color: sampleRamp(colors, tone),
+        roughness: 0.32,
+        height: head * (0.13 * knob + 0.02 * grain),
+      };
+    });
+  };
+}
