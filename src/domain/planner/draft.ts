@@ -14,6 +14,7 @@ import type { Dish, WeekUsage } from './weekUsage';
 export interface DayDraft {
   date: DateKey;
   dayIndex: number;
+  isWeekday: boolean;
   target: Target;
   maxMinutes: number;
   meals: MealDraft[];
@@ -59,7 +60,14 @@ export function createDayDraft(
   { maxWeekdayMinutes }: PlannerOptions,
 ): DayDraft {
   const maxMinutes = maxWeekdayMinutes !== null && isWeekday(date) ? maxWeekdayMinutes : Infinity;
-  const day: DayDraft = { date, dayIndex: getDayIndex(date), target, maxMinutes, meals: [] };
+  const day: DayDraft = {
+    date,
+    dayIndex: getDayIndex(date),
+    isWeekday: isWeekday(date),
+    target,
+    maxMinutes,
+    meals: [],
+  };
   day.meals = openSlots.map(openSlot => ({
     day,
     openSlot,
@@ -72,6 +80,10 @@ export function createDayDraft(
 
 export function listPortions(meals: readonly MealDraft[]): Portion[] {
   return meals.map(meal => meal.portion).filter(portion => portion !== null);
+}
+
+export function listOtherPortions(meal: MealDraft): Portion[] {
+  return listPortions(meal.day.meals.filter(other => other !== meal));
 }
 
 /** Gives `choice` to every meal of `batch`, or empties them when it is null. */

@@ -1,55 +1,80 @@
 import { scoreMiss } from './dayScore';
-import { assignChoice, listPortions } from './draft';
-import type { Batch, Choice, DayDraft } from './draft';
+import { assignChoice, listOtherPortions } from './draft';
+import type { Batch, Choice } from './draft';
 import { createPortion } from './portion';
 import { createRecipeScorer } from './recipeScore';
-import type { SearchContext } from './recipeScore';
+import type { SearchContext } from './searchContext';
 
-function scoreMissWith(batch: Batch, { variant }: Choice): number {
-  let score = 0;
-  for (const meal of batch.meals) {
+interface Assignment {
+  batch: Batch;
+  choice: Choice;
+}
+
+function scoreMissWith({ meals }: Batch, { variant }: Choice): number {
+  return meals.reduce((score, meal) => {
     const portion = createPortion(variant, meal.openSlot);
     if (!portion) return Infinity;
-    const others = listPortions(meal.day.meals.filter(other => other !== meal));
-    score += scoreMiss([...others, portion], meal.day.target);
+    return score + scoreMiss(listOtherPortions(meal).concat(portion), meal.day.target);
+  }, 0);
+}
+
+function canExchange(batch: Batch, partner: Batch): boolean {
+  return (
+    partner.candidates === batch.candidates &&
+    partner.meals.length === batch.meals.length &&
+    partner.meals.every(({ day }) => batch.meals.every(meal => meal.day !== day))
+  );
+}
+
+/** Empties the batches of `assignments`, fills them in order, and returns the recipes' score. */
+function applyAssignments(assignments: readonly Assignment[], context: SearchContext): number {
+  assignments.forEach(({ batch }) => assignChoice(batch, null, context.usage));
+  let score = 0;
+  for (const { batch, choice } of assignments) {
+    score += createRecipeScorer(batch.meals, context)(choice.candidate);
+    assignChoice(batch, choice, context.usage);
   }
   return score;
 }
 
-function listDays(batch: Batch): DayDraft[] {
-  return batch.meals.map(meal => meal.day);
+/** Exchanges the two choices unless the recipes' score rises by `missGain` or more. */
+function tryExchange(
+  first: Assignment,
+  second: Assignment,
+  missGain: number,
+  context: SearchContext,
+): boolean {
+  const exchanged = [
+    { batch: first.batch, choice: second.choice },
+    { batch: second.batch, choice: first.choice },
+  ];
+  const exchangedScore = applyAssignments(exchanged, context);
+  const currentScore = applyAssignments([first, second], context);
+  if (exchangedScore - currentScore >= missGain) return false;
+  applyAssignments(exchanged, context);
+  return true;
 }
 
-/** Exchanges the recipes of `batch` and of another day's batch, if that brings the days nearer. */
-export function exchangeChoices(
+/**
+ * Exchanges the recipe of `batch`, whose day misses its target, with that of the first of
+ * `partners` for which this improves the week. It moves scarce recipes to where they are needed.
+ */
+export function exchangeChoice(
   batch: Batch,
-  batches: readonly Batch[],
+  partners: readonly Batch[],
   context: SearchContext,
 ): void {
-  const choice = batch.choice;
+  const { choice } = batch;
   if (!choice) return;
   const miss = scoreMissWith(batch, choice);
-  const days = listDays(batch);
-  const best: { partner: Batch; choice: Choice; gain: number }[] = [];
-  for (const partner of batches) {
-    if (!partner.choice || partner.candidates !== batch.candidates) continue;
-    if (partner.meals.length !== batch.meals.length) continue;
-    if (listDays(partner).some(day => days.includes(day))) continue;
+  for (const partner of partners) {
+    if (!partner.choice || !canExchange(batch, partner)) continue;
     const ownGain = miss - scoreMissWith(batch, partner.choice);
     if (ownGain <= 0) continue;
-    const gain = ownGain + scoreMissWith(partner, partner.choice) - scoreMissWith(partner, choice);
-    if (gain > 1) best.push({ partner, choice: partner.choice, gain });
-  }
-  best.sort((a, b) => b.gain - a.gain);
-  for (const { partner, choice: other } of best) {
-    assignChoice(batch, null, context.usage);
-    assignChoice(partner, null, context.usage);
-    const ok =
-      createRecipeScorer(batch.meals, context)(other.candidate) +
-        createRecipeScorer(partner.meals, context)(choice.candidate) <
-      Infinity;
-    assignChoice(batch, ok ? other : choice, context.usage);
-    assignChoice(partner, ok ? choice : other, context.usage);
-    if (ok) return;
+    const missGain =
+      ownGain + scoreMissWith(partner, partner.choice) - scoreMissWith(partner, choice);
+    const partnerAssignment = { batch: partner, choice: partner.choice };
+    if (missGain > 0 && tryExchange({ batch, choice }, partnerAssignment, missGain, context))
+      return;
   }
 }

@@ -14,9 +14,9 @@ export interface Variant {
 export interface RecipeProfile {
   costEurPerKcal: number;
   /** The main source of protein and the main source of carbohydrate, such as tuna and pasta. */
-  keyFoods: readonly string[];
-  /** The plain recipe, then each booster alone, then each pair of boosters. */
-  variants: readonly Variant[];
+  keyFoods: readonly [string, string];
+  /** The variant without boosters. */
+  plain: Variant;
 }
 
 /** Ingredients that count as the same food on a plate. Any other ingredient is its own family. */
@@ -45,9 +45,15 @@ const FOOD_FAMILIES: Record<string, string> = {
   spaghetti: 'pasta',
 };
 
+// A recipe is immutable and belongs to one catalogue, so its derived values never change.
 const profileCache = new WeakMap<Recipe, RecipeProfile>();
+const boostedVariantCache = new WeakMap<Variant, Variant[]>();
 
-function findKeyFoods(recipe: Recipe, ingredientsById: IngredientsById): string[] {
+function getFoodFamily(ingredientId: string): string {
+  return FOOD_FAMILIES[ingredientId] ?? ingredientId;
+}
+
+function findKeyFoods(recipe: Recipe, ingredientsById: IngredientsById): [string, string] {
   let proteinSource = { id: '', grams: 0 };
   let carbSource = { id: '', grams: 0 };
   recipe.ingredients.forEach(({ ingredientId: id, grams }) => {
@@ -58,35 +64,48 @@ function findKeyFoods(recipe: Recipe, ingredientsById: IngredientsById): string[
     if (protein > proteinSource.grams) proteinSource = { id, grams: protein };
     if (carbs > carbSource.grams) carbSource = { id, grams: carbs };
   });
-  return [proteinSource, carbSource].map(({ id }) => FOOD_FAMILIES[id] ?? id);
-}
-
-function listBoosterChoices(boosters: readonly Booster[]): Booster[][] {
-  const choices = [[], ...boosters.map(booster => [booster])];
-  boosters.forEach((first, index) => {
-    boosters.slice(index + 1).forEach(second => choices.push([first, second]));
-  });
-  return choices;
+  return [getFoodFamily(proteinSource.id), getFoodFamily(carbSource.id)];
 }
 
 function createRecipeProfile(recipe: Recipe, ingredientsById: IngredientsById): RecipeProfile {
-  const plain = calculateMacros(recipe.ingredients, ingredientsById);
+  const { kcal, protein } = calculateMacros(recipe.ingredients, ingredientsById);
   return {
-    costEurPerKcal: calculateCostEur(recipe.ingredients, ingredientsById) / plain.kcal,
+    costEurPerKcal: calculateCostEur(recipe.ingredients, ingredientsById) / kcal,
     keyFoods: findKeyFoods(recipe, ingredientsById),
-    variants: listBoosterChoices(recipe.boosters).map(boosters => {
-      const added = calculateMacros(boosters, ingredientsById);
-      const kcal = plain.kcal + added.kcal;
-      return { recipe, boosters, kcal, proteinPerKcal: (plain.protein + added.protein) / kcal };
-    }),
+    plain: { recipe, boosters: [], kcal, proteinPerKcal: protein / kcal },
   };
 }
 
-/** Memoized, since a recipe is immutable and belongs to one catalogue. */
+function createBoostedVariants(plain: Variant, ingredientsById: IngredientsById): Variant[] {
+  const { recipe } = plain;
+  const singles = recipe.boosters.map(booster => [booster]);
+  const pairs = recipe.boosters.flatMap((first, index) =>
+    recipe.boosters.slice(index + 1).map(second => [first, second]),
+  );
+  return [...singles, ...pairs].map(boosters => {
+    const added = calculateMacros(boosters, ingredientsById);
+    const kcal = plain.kcal + added.kcal;
+    const protein = plain.kcal * plain.proteinPerKcal + added.protein;
+    return { recipe, boosters, kcal, proteinPerKcal: protein / kcal };
+  });
+}
+
 export function getRecipeProfile(recipe: Recipe, ingredientsById: IngredientsById): RecipeProfile {
   const cachedProfile = profileCache.get(recipe);
   if (cachedProfile) return cachedProfile;
   const profile = createRecipeProfile(recipe, ingredientsById);
   profileCache.set(recipe, profile);
   return profile;
+}
+
+/** The recipe of `plain` with each booster alone, then with each pair of boosters. */
+export function getBoostedVariants(
+  plain: Variant,
+  ingredientsById: IngredientsById,
+): readonly Variant[] {
+  const cachedVariants = boostedVariantCache.get(plain);
+  if (cachedVariants) return cachedVariants;
+  const variants = createBoostedVariants(plain, ingredientsById);
+  boostedVariantCache.set(plain, variants);
+  return variants;
 }

@@ -1,12 +1,12 @@
 import { scoreMiss } from './dayScore';
 import { assignChoice, listPortions } from './draft';
 import type { Batch, DayDraft } from './draft';
-import { exchangeChoices } from './exchange';
+import { exchangeChoice } from './exchange';
 import { rankChoices } from './ranking';
-import type { SearchContext } from './recipeScore';
+import type { SearchContext } from './searchContext';
 
 const PASS_COUNT = 2;
-const MAX_REPAIR_ROUND_COUNT = 4;
+const MAX_REPAIR_ROUND_COUNT = 3;
 
 function chooseBest(batch: Batch, context: SearchContext): void {
   assignChoice(batch, null, context.usage);
@@ -14,15 +14,24 @@ function chooseBest(batch: Batch, context: SearchContext): void {
   assignChoice(batch, best, context.usage);
 }
 
-function scoreDayMiss(day: DayDraft): number {
-  return scoreMiss(listPortions(day.meals), day.target);
+function isDayMissed(day: DayDraft): boolean {
+  return scoreMiss(listPortions(day.meals), day.target) > 0;
 }
 
 function hasMissedDay(batch: Batch): boolean {
-  return batch.meals.some(meal => scoreDayMiss(meal.day) > 0);
+  return batch.meals.some(meal => isDayMissed(meal.day));
 }
 
-/** Assigns a recipe to every batch that can have one. The order of `batches` sets their priority. */
+/** Revisits only the batches of days that miss their target. */
+function repairMissedDays(batches: readonly Batch[], context: SearchContext): void {
+  const partners = batches.filter(batch => !hasMissedDay(batch));
+  for (const batch of batches) {
+    if (hasMissedDay(batch)) chooseBest(batch, context);
+    if (hasMissedDay(batch)) exchangeChoice(batch, partners, context);
+  }
+}
+
+/** Gives each batch the best recipe beside all others. Earlier batches get scarce recipes first. */
 export function searchChoices(
   days: readonly DayDraft[],
   batches: readonly Batch[],
@@ -32,15 +41,10 @@ export function searchChoices(
     batches.forEach(batch => chooseBest(batch, context));
   }
 
-  const scoreWeekMiss = () => days.reduce((sum, day) => sum + scoreDayMiss(day), 0);
-  let miss = scoreWeekMiss();
-  for (let roundIndex = 0; roundIndex < MAX_REPAIR_ROUND_COUNT && miss > 0; roundIndex++) {
-    for (const batch of batches) {
-      if (hasMissedDay(batch)) chooseBest(batch, context);
-      if (hasMissedDay(batch)) exchangeChoices(batch, batches, context);
-    }
-    const previousMiss = miss;
-    miss = scoreWeekMiss();
-    if (miss >= previousMiss) break;
+  // When every day misses, the goals are out of reach and no day has a recipe to spare.
+  for (let roundIndex = 0; roundIndex < MAX_REPAIR_ROUND_COUNT; roundIndex++) {
+    const missedDayCount = days.filter(isDayMissed).length;
+    if (missedDayCount === 0 || (missedDayCount === days.length && days.length > 1)) return;
+    repairMissedDays(batches, context);
   }
 }

@@ -1,36 +1,47 @@
 import { isOnTarget, scoreImbalance, scoreMiss } from './dayScore';
-import { listPortions } from './draft';
+import { listOtherPortions } from './draft';
 import type { MealDraft } from './draft';
 import { createPortion, sumPortions } from './portion';
 import type { Variant } from './recipeProfile';
 import { getDistanceToRange } from './target';
 
-/** Returns the score, or any value of at least `scoreLimit` once the score reaches it. */
-export type VariantScorer = (variant: Variant, scoreLimit: number) => number;
+/** Judges the nutrition of one day with a variant in the place of one of its meals. */
+export interface VariantScorer {
+  /** Returns the score, or any value of at least `scoreLimit` once the score reaches it. */
+  scoreVariant: (variant: Variant, scoreLimit: number) => number;
+  /** Boosters add kcal, so they help a `plain` recipe that is too small or too rich in protein. */
+  canUseBoosters: (plain: Variant) => boolean;
+}
 
 const USUAL_SCALE_RANGE = { min: 0.75, max: 1.5 };
-/** Per unit of scale outside `USUAL_SCALE_RANGE`. */
-const UNUSUAL_SCALE_POINTS = 8;
+// Per unit of scale outside `USUAL_SCALE_RANGE`.
+const UNUSUAL_SCALE_POINTS = 15;
 
-/** Returns a function that scores the nutrition of the day of `meal` with a variant in its place. */
 export function createVariantScorer(meal: MealDraft): VariantScorer {
-  const { target, meals } = meal.day;
-  const otherPortions = listPortions(meals.filter(other => other !== meal));
+  const { openSlot } = meal;
+  const { target } = meal.day;
+  const otherPortions = listOtherPortions(meal);
   const otherIntake = sumPortions(otherPortions);
 
-  return (variant, scoreLimit) => {
-    const portion = createPortion(variant, meal.openSlot);
+  const scoreVariant = (variant: Variant, scoreLimit: number) => {
+    const portion = createPortion(variant, openSlot);
     if (!portion) return Infinity;
     const intake = {
       kcal: otherIntake.kcal + portion.kcal,
       protein: otherIntake.protein + portion.kcal * portion.proteinPerKcal,
     };
-    const scale = portion.kcal / variant.kcal;
+    const { min, max } = USUAL_SCALE_RANGE;
     const score =
       scoreImbalance(intake, target) +
-      getDistanceToRange(scale, USUAL_SCALE_RANGE.min, USUAL_SCALE_RANGE.max) *
-        UNUSUAL_SCALE_POINTS;
+      getDistanceToRange(portion.kcal / variant.kcal, min, max) * UNUSUAL_SCALE_POINTS;
     if (score >= scoreLimit || isOnTarget(intake, target)) return score;
     return score + scoreMiss(otherPortions.concat(portion), target);
   };
+
+  const neededKcal = target.kcal - otherIntake.kcal;
+  const canUseBoosters = (plain: Variant) =>
+    neededKcal > plain.kcal * USUAL_SCALE_RANGE.max ||
+    otherIntake.protein + neededKcal * plain.proteinPerKcal > target.preferredMaxProtein;
+
+  return { scoreVariant, canUseBoosters };
 }

@@ -1,0 +1,21 @@
+import type { Catalogue, IngredientsById } from '../catalogue';
+import type { PlannerRequest } from './types';
+import { createWeekUsage } from './weekUsage';
+import type { WeekUsage } from './weekUsage';
+
+/** What scoring needs to know beyond the meal in question. */
+export interface SearchContext {
+  usage: WeekUsage;
+  ingredientsById: IngredientsById;
+  excludedIngredientIds: ReadonlySet<string>;
+  cookOnceEatTwice: boolean;
+}
+
+export function createSearchContext(request: PlannerRequest, catalogue: Catalogue): SearchContext {
+  return {
+    usage: createWeekUsage(request.weekEntries, catalogue),
+    ingredientsById: catalogue.ingredientsById,
+    excludedIngredientIds: request.excludedIngredientIds,
+    cookOnceEatTwice: request.options.cookOnceEatTwice,
+  };
+}
