@@ -1,9 +1,8 @@
-import type { Category, Recipe } from '../../src/domain/catalogue';
+import type { Catalogue, Category } from '../../src/domain/catalogue';
+import { calculateIntake } from '../../src/domain/planEntry';
 import type { Intake, RecipeMeal, Slot } from '../../src/domain/planEntry';
 import { pickRandomItem } from '../../src/domain/random';
 import type { RandomSource } from '../../src/domain/random';
-
-export type DayMenu = { slot: Slot; meal: RecipeMeal }[];
 
 interface Course {
   slot: Slot;
@@ -11,16 +10,15 @@ interface Course {
   scales: readonly number[];
 }
 
-interface MenuItem {
+export interface MenuItem {
   slot: Slot;
-  recipe: Recipe;
-  scale: number;
+  meal: RecipeMeal;
 }
 
 export const FOUR_COURSES: readonly Course[] = [
   { slot: 'breakfast', category: 'breakfast', scales: [1] },
   { slot: 'lunch', category: 'main', scales: [1] },
-  { slot: 'dinner', category: 'main', scales: [1, 1.5] },
+  { slot: 'dinner', category: 'main', scales: [1, 1, 1.5] },
   { slot: 'snack', category: 'snack', scales: [1] },
 ];
 
@@ -30,46 +28,49 @@ export const SIX_COURSES: readonly Course[] = [
   { slot: 'snack', category: 'dessert', scales: [1] },
 ];
 
-const CANDIDATE_COUNT = 60;
+const BOOSTER_PROBABILITY = 0.3;
+const MAX_ROUND_COUNT = 40;
+const ACCEPTABLE_ERROR = 0.05;
 
-function pickMenuItems(
-  courses: readonly Course[],
-  recipes: readonly Recipe[],
-  random: RandomSource,
-): MenuItem[] {
-  return courses.map(({ slot, category, scales }) => {
-    const recipe = pickRandomItem(
-      recipes.filter(candidate => candidate.category === category),
-      random,
-    );
-    if (!recipe) throw new Error(`The catalogue has no recipe of category "${category}"`);
-    return { slot, recipe, scale: pickRandomItem(scales, random) ?? 1 };
-  });
+function pickMenuItem(course: Course, catalogue: Catalogue, random: RandomSource): MenuItem {
+  const { slot, category, scales } = course;
+  const candidates = catalogue.recipes.filter(
+    recipe => recipe.category === category && !recipe.isBulk,
+  );
+  const recipe = pickRandomItem(candidates, random);
+  if (!recipe) throw new Error(`The catalogue has no recipe of category "${category}"`);
+  const scale = pickRandomItem(scales, random) ?? 1;
+  const boosters = recipe.boosters.slice(0, random() < BOOSTER_PROBABILITY ? 1 : 0);
+  const boosterIds = boosters.map(booster => booster.id);
+  return { slot, meal: { kind: 'recipe', recipeId: recipe.id, scale, boosterIds } };
 }
 
-/** The relative distance from `goal`, plus 1 for each repeated recipe. */
-function calculateMenuError(items: readonly MenuItem[], goal: Intake): number {
-  const kcal = items.reduce((sum, item) => sum + item.recipe.kcalPerServing * item.scale, 0);
-  const protein = items.reduce((sum, item) => sum + item.recipe.proteinPerServing * item.scale, 0);
-  const repeatCount = items.length - new Set(items.map(item => item.recipe)).size;
-  return Math.abs(kcal / goal.kcal - 1) + Math.abs(protein / goal.protein - 1) + repeatCount;
+/** The larger relative distance from `goal`, plus 1 for each repeated recipe. */
+function calculateError(menu: readonly MenuItem[], goal: Intake, catalogue: Catalogue): number {
+  const meals = menu.map(item => item.meal);
+  const { kcal, protein } = calculateIntake(meals, catalogue);
+  const repeatCount = meals.length - new Set(meals.map(meal => meal.recipeId)).size;
+  return (
+    Math.max(Math.abs(kcal / goal.kcal - 1), Math.abs(protein / goal.protein - 1)) + repeatCount
+  );
 }
 
-/** Returns the closest to `goal` among a number of random menus. */
+/** Starts from a random menu, and keeps each random swap that brings it closer to `goal`. */
 export function createDayMenu(
   courses: readonly Course[],
-  recipes: readonly Recipe[],
   goal: Intake,
+  catalogue: Catalogue,
   random: RandomSource,
-): DayMenu {
-  const candidates = Array.from({ length: CANDIDATE_COUNT }, () =>
-    pickMenuItems(courses, recipes, random),
-  );
-  const closest = candidates.reduce((best, candidate) =>
-    calculateMenuError(candidate, goal) < calculateMenuError(best, goal) ? candidate : best,
-  );
-  return closest.map(({ slot, recipe, scale }) => ({
-    slot,
-    meal: { kind: 'recipe', recipeId: recipe.id, scale, boosterIds: [] },
-  }));
+): MenuItem[] {
+  let menu = courses.map(course => pickMenuItem(course, catalogue, random));
+  let error = calculateError(menu, goal, catalogue);
+  for (let round = 0; round < MAX_ROUND_COUNT && error > ACCEPTABLE_ERROR; round += 1) {
+    for (const [index, course] of courses.entries()) {
+      const candidate = [...menu];
+      candidate[index] = pickMenuItem(course, catalogue, random);
+      const candidateError = calculateError(candidate, goal, catalogue);
+      if (candidateError < error) [menu, error] = [candidate, candidateError];
+    }
+  }
+  return menu;
 }

@@ -60,11 +60,10 @@ export function addPlannedWeeks(
   { today, catalogue, random }: ScenarioContext,
 ): void {
   const courses = entriesPerDay === 4 ? FOUR_COURSES : SIX_COURSES;
-  const recipes = catalogue.recipes.filter(recipe => !recipe.isBulk);
   const weekMenus = Array.from({ length: DISTINCT_WEEK_COUNT }, () =>
     getWeekDates(today).map((_, dayIndex) => {
       const goal = calculateDayGoal(data.settings, dayIndex === HIGH_DAY_INDEX);
-      return createDayMenu(courses, recipes, goal, random);
+      return createDayMenu(courses, goal, catalogue, random);
     }),
   );
 

@@ -12,6 +12,7 @@ const JSON_OBJECT_START = /^\{\s*("|$)/;
 // Android saves a value over 1 MB and then fails to read it. A UTF-16 unit takes up to 3 bytes.
 const MAX_STORED_VALUE_LENGTH = 300_000;
 
+/** `truncated` also covers other damage to the JSON syntax or to the header of a backup. */
 export type BackupError =
   | {
       status: 'invalid';
@@ -45,13 +46,13 @@ function parseBackup(fileText: string): BackupResult {
   if (text === '') return { status: 'invalid', reason: 'empty' };
 
   const backup = parseJson(text);
-  if (backup === undefined && JSON_OBJECT_START.test(text)) {
+  if (backup === undefined && (JSON_OBJECT_START.test(text) || text.includes(`"${APP_ID}"`))) {
     return { status: 'invalid', reason: 'truncated' };
   }
   if (!isRecord(backup) || backup.app !== APP_ID) return { status: 'invalid', reason: 'foreign' };
   if (isNewerVersion(backup.formatVersion)) return { status: 'invalid', reason: 'newerVersion' };
   if (backup.formatVersion !== FORMAT_VERSION || !isInstant(backup.exportedAt)) {
-    return { status: 'invalid', reason: 'foreign' };
+    return { status: 'invalid', reason: 'truncated' };
   }
 
   let firstError: BackupError | undefined;

@@ -4,7 +4,7 @@ import type { FetchPhoto } from '../../src/services/photos';
 export const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0xff, 0xd9);
 
 export interface FakeMediaStore {
-  /** Mutable. `hang` never answers, so that no photo updates a screen after a test's assertions. */
+  /** Mutable. `hang` never answers, which leaves every photo in its loading state. */
   mode: 'succeed' | 'fail' | 'hang';
   /** Mutable: the response body in mode `succeed`. */
   bytes: Uint8Array;
