@@ -9,13 +9,20 @@ import {
   getProtocolSignatures,
 } from './signatures';
 
+/** Spec files are named after their module. Codegen skips the other platform's suffix. */
+function listModuleNames(excludedSuffix: 'Android' | 'IOS'): string[] {
+  return listFiles(codegenConfig.jsSrcsDir, ['.ts'])
+    .map(specPath => path.basename(specPath, '.ts'))
+    .filter(moduleName => !moduleName.endsWith(excludedSuffix));
+}
+
 function checkImplementation(
   sourcePath: string,
   expectedSignatures: string[],
   getSignatures: (source: string) => string[],
 ): string[] {
   if (!existsSync(sourcePath)) return [`${sourcePath}: file is missing`];
-  if (expectedSignatures.length === 0) return [`${sourcePath}: generated spec has no methods`];
+  if (expectedSignatures.length === 0) return [`${sourcePath}: codegen produced no method for it`];
   const signatures = getSignatures(readFileSync(sourcePath, 'utf8'));
   return expectedSignatures
     .filter(signature => !signatures.includes(signature))
@@ -26,9 +33,9 @@ function checkImplementation(
 export function checkIosModules(headerPath: string): string[] {
   const providers: Record<string, string> = codegenConfig.ios.modulesProvider;
   const protocols = getProtocolSignatures(readFileSync(headerPath, 'utf8'));
-  if (protocols.size === 0) return [`${headerPath}: declares no spec protocol`];
 
-  return [...protocols].flatMap(([moduleName, signatures]) => {
+  return listModuleNames('Android').flatMap(moduleName => {
+    const signatures = protocols.get(moduleName) ?? [];
     const className = `RCT${moduleName}`;
     const sourcePath = `${IOS_SOURCE_DIRECTORY}/Modules/${className}.mm`;
     const errors = checkImplementation(sourcePath, signatures, getObjectiveCSignatures);
@@ -43,11 +50,10 @@ export function checkIosModules(headerPath: string): string[] {
 export function checkAndroidModules(javaDirectory: string): string[] {
   const packagePath = `${ANDROID_SOURCE_DIRECTORY}/modules/GramwisePackage.kt`;
   const packageSource = readFileSync(packagePath, 'utf8');
-  const specPaths = listFiles(javaDirectory, ['.java']);
-  if (specPaths.length === 0) return [`${javaDirectory}: holds no spec class`];
 
-  return specPaths.flatMap(specPath => {
-    const moduleName = path.basename(specPath, 'Spec.java');
+  return listModuleNames('IOS').flatMap(moduleName => {
+    const specPath = `${javaDirectory}/${moduleName}Spec.java`;
+    if (!existsSync(specPath)) return [`${specPath}: codegen did not produce this file`];
     const signatures = getJavaSpecSignatures(readFileSync(specPath, 'utf8'));
     const sourcePath = `${ANDROID_SOURCE_DIRECTORY}/modules/${moduleName}Module.kt`;
     const errors = checkImplementation(sourcePath, signatures, getKotlinOverrideSignatures);

@@ -2,6 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { rmSync } from 'node:fs';
 
 const OUTPUT_DIRECTORY = 'build/codegen';
+// Unlike Gradle, the command line ignores `javaPackageName`.
+const JAVA_PACKAGE_PATH = 'com/facebook/fbreact/specs';
 
 export interface GeneratedSpecs {
   iosHeaderPath: string;
@@ -17,6 +19,6 @@ export function runCodegen(): GeneratedSpecs {
   });
   return {
     iosHeaderPath: `${OUTPUT_DIRECTORY}/build/generated/ios/ReactCodegen/AppSpecs/AppSpecs.h`,
-    javaDirectory: `${OUTPUT_DIRECTORY}/android/app/build/generated/source/codegen/java`,
+    javaDirectory: `${OUTPUT_DIRECTORY}/android/app/build/generated/source/codegen/java/${JAVA_PACKAGE_PATH}`,
   };
 }
