@@ -1,0 +1,167 @@
+import type { DishTable } from '../dish';
+import {
+  CREAM_SAUCE,
+  EGG_NOODLE,
+  PAPRIKA_RUB,
+  SPAGHETTI,
+  TOMATO_SAUCE,
+  YOGHURT,
+  YOGHURT_DRIZZLE,
+} from './colors';
+
+export const DISHES: DishTable = {
+  'beef-tomato-penne': {
+    style: 'tossed',
+    mix: ['penne', 'beef-mince', 'chopped-tomatoes'],
+    sauce: TOMATO_SAUCE,
+    isSaucy: true,
+    garnish: ['parmesan', 'basil'],
+  },
+  'chicken-burrito-bowl': {
+    style: 'sectors',
+    sectors: [
+      { food: 'chicken-thigh:strips', coating: PAPRIKA_RUB },
+      'avocado',
+      'black-beans',
+      'basmati-rice',
+      'tomato',
+      'sweetcorn',
+    ],
+    garnish: ['cheddar'],
+  },
+  'chicken-biryani-almonds': {
+    style: 'tossed',
+    mix: [
+      { food: 'basmati-rice', coating: '#eab848' },
+      { food: 'chicken-thigh:chunks', coating: '#c07424' },
+      { food: 'onion', coating: '#9c5a20', share: 0.4 },
+    ],
+    garnish: ['almonds', 'mint'],
+  },
+  'chicken-chorizo-jambalaya': {
+    style: 'tossed',
+    vessel: 'skillet',
+    mix: [
+      { food: 'basmati-rice', coating: '#d86c28' },
+      'chicken-breast:chunks',
+      'chorizo',
+      'red-pepper:chunks',
+    ],
+    garnish: ['thyme'],
+  },
+  'ham-pea-spaghetti-carbonara': {
+    style: 'tossed',
+    mix: [{ noodles: 'spaghetti', color: SPAGHETTI, coating: '#f2d27c' }, 'ham:diced', 'peas'],
+    garnish: ['parmesan'],
+  },
+  'butter-chicken-rice': {
+    style: 'stew',
+    liquid: { color: '#dc7428', texture: 'creamy', swirl: '#f4dcb8' },
+    pieces: ['chicken-breast:chunks'],
+    side: 'basmati-rice',
+    garnish: ['almonds'],
+  },
+  'steak-eggs': {
+    style: 'plate',
+    main: 'beef-steak',
+    sides: ['egg:fried', 'sweet-potato', { mix: ['spinach:wilted', 'avocado:cubes'] }],
+  },
+  'massaman-beef-potato-curry': {
+    style: 'stew',
+    liquid: { color: '#b8742c', texture: 'creamy', flecks: ['#6c3412'] },
+    pieces: ['beef-steak:chunks', 'potato:boiled'],
+    side: 'basmati-rice',
+    garnish: ['lime', 'peanuts'],
+  },
+  'swedish-meatballs-mash': {
+    style: 'plate',
+    main: { mix: ['pork-mince:meatballs'], sauce: '#b88448' },
+    sides: [{ puree: 'potato', color: '#f0dda4', texture: 'mash' }, 'peas'],
+    drizzle: { color: '#cfa468', isOpaque: true },
+  },
+  'pork-yakisoba': {
+    style: 'tossed',
+    mix: [
+      { noodles: 'egg-noodles', color: EGG_NOODLE },
+      'pork-tenderloin:strips',
+      'white-cabbage',
+      'carrot:grated',
+    ],
+    sauce: '#a45e24',
+    garnish: ['spring-onion'],
+  },
+  'lamb-chickpea-pilaf': {
+    style: 'tossed',
+    mix: [
+      { food: 'basmati-rice', coating: '#dcb068' },
+      'lamb-leg',
+      'chickpeas',
+      'carrot:diced',
+      'dates',
+    ],
+    dollop: YOGHURT,
+    garnish: ['cumin'],
+  },
+  'honey-soy-salmon': {
+    style: 'sectors',
+    sectors: [{ food: 'salmon', coating: '#b45e1e' }, 'avocado', 'basmati-rice', 'edamame'],
+    garnish: ['sesame-seeds'],
+  },
+  'tuna-sweetcorn-pasta-bake': {
+    style: 'tossed',
+    vessel: 'tray',
+    mix: ['penne', 'tinned-tuna', 'sweetcorn'],
+    sauce: CREAM_SAUCE,
+    isSaucy: true,
+    garnish: ['cheddar:melted', 'cheddar', 'spring-onion'],
+  },
+  'nasi-goreng-prawns-egg': {
+    style: 'plate',
+    main: { mix: [{ food: 'basmati-rice', coating: '#b8702c' }, 'prawns', 'white-cabbage'] },
+    sides: ['egg:fried', 'cucumber'],
+    garnish: ['peanuts'],
+  },
+  'halloumi-chickpea-couscous': {
+    style: 'tossed',
+    mix: [
+      'couscous',
+      { food: 'chickpeas', coating: PAPRIKA_RUB },
+      'red-pepper:chunks',
+      'courgette',
+    ],
+    top: 'halloumi',
+    drizzle: YOGHURT_DRIZZLE,
+    garnish: ['lemon'],
+  },
+  'tempeh-rendang-rice': {
+    style: 'sectors',
+    sectors: [{ mix: ['tempeh'], sauce: '#944c1a', isSaucy: true }, 'basmati-rice', 'green-beans'],
+    garnish: ['lime', 'chilli'],
+  },
+  'seitan-black-bean-feijoada': {
+    style: 'stew',
+    liquid: { color: '#54301e', texture: 'chunky' },
+    pieces: ['black-beans', { food: 'seitan:chunks', coating: '#a86434' }],
+    side: { mix: ['basmati-rice'] },
+    garnish: ['orange:segments', 'white-cabbage'],
+  },
+  'peanut-butter-date-power-porridge': {
+    style: 'cream',
+    cream: { color: '#e2d0ac', texture: 'porridge' },
+    toppings: ['banana', 'dates'],
+    drizzle: { color: '#b87a38', isOpaque: true },
+    garnish: ['oats'],
+  },
+  'big-breakfast-eggs-ham-beans': {
+    style: 'plate',
+    main: 'egg:fried',
+    sides: ['ham', { mix: ['white-beans'], sauce: TOMATO_SAUCE, isSaucy: true }, 'mushrooms'],
+  },
+  'chocolate-almond-granola-parfait': {
+    style: 'cream',
+    cream: { color: '#9a6c52', texture: 'whipped' },
+    toppings: ['banana', 'granola'],
+    drizzle: { color: '#f0b84c' },
+    garnish: ['almonds'],
+  },
+};

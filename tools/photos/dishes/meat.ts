@@ -1,0 +1,160 @@
+import type { DishTable } from '../dish';
+import { EGG_NOODLE, HERB_FLECK, TOMATO_STEW, YOGHURT } from './colors';
+
+export const DISHES: DishTable = {
+  'steak-chimichurri-potatoes': {
+    style: 'plate',
+    main: 'beef-steak',
+    sides: ['potato:cubes', 'cherry-tomatoes'],
+    drizzle: { color: '#5d7a1e', isOpaque: true },
+    garnish: ['parsley', 'chilli-flakes'],
+  },
+  'beef-broccoli-noodles': {
+    style: 'tossed',
+    mix: [{ noodles: 'egg-noodles', color: EGG_NOODLE }, 'beef-steak:strips', 'broccoli'],
+    sauce: '#a8662a',
+    garnish: ['ginger'],
+  },
+  'chilli-con-carne': {
+    style: 'stew',
+    liquid: { color: '#963616', texture: 'chunky', flecks: ['#40200e'] },
+    pieces: ['beef-mince', 'kidney-beans', 'red-pepper:diced'],
+    side: 'basmati-rice',
+    garnish: ['chilli-flakes'],
+  },
+  'korean-beef-bowl': {
+    style: 'sectors',
+    sectors: [
+      { food: 'beef-mince', coating: '#8c3e16' },
+      'cucumber',
+      'short-grain-rice',
+      'carrot:grated',
+    ],
+    garnish: ['sesame-seeds'],
+  },
+  'thai-beef-salad': {
+    style: 'tossed',
+    mix: ['romaine', 'cucumber:halfMoons', 'cherry-tomatoes', 'red-onion'],
+    top: 'beef-steak',
+    garnish: ['lime', 'mint', 'chilli'],
+  },
+  'steak-tagliata-rocket': {
+    style: 'tossed',
+    vessel: 'plate',
+    mix: ['rocket'],
+    top: { food: 'beef-steak', scale: 1.1 },
+    drizzle: { color: '#70381c' },
+    garnish: ['parmesan:shavings'],
+  },
+  'beef-stroganoff-noodles': {
+    style: 'sectors',
+    vessel: 'shallowBowl',
+    sectors: [
+      { mix: ['beef-steak:strips', 'mushrooms', 'gherkins'], sauce: '#cfa068', isSaucy: true },
+      { noodles: 'egg-noodles', color: EGG_NOODLE, width: 0.6, isFlat: true },
+    ],
+    garnish: ['smoked-paprika'],
+  },
+  'hungarian-beef-goulash-soup': {
+    style: 'stew',
+    liquid: { color: '#a83e14', texture: 'creamy', flecks: ['#54200c'] },
+    pieces: ['beef-steak:chunks', 'potato:boiled', 'red-pepper:chunks', 'carrot'],
+  },
+  'beef-kofta-tabbouleh': {
+    style: 'plate',
+    main: 'beef-mince:kofte',
+    sides: [
+      { mix: ['bulgur', 'tomato', 'cucumber:cubes', 'parsley'] },
+      { puree: 'greek-yoghurt', ...YOGHURT },
+    ],
+    garnish: ['lemon', 'parsley'],
+  },
+  'keema-curry-peas': {
+    style: 'tossed',
+    vessel: 'bowl',
+    mix: ['beef-mince', 'peas', 'tomato'],
+    sauce: '#a8621e',
+    isSaucy: true,
+    dollop: YOGHURT,
+    garnish: ['coriander'],
+  },
+  'peruvian-beef-potato-stir-fry': {
+    style: 'tossed',
+    vessel: 'skillet',
+    mix: [
+      { food: 'beef-steak:strips', coating: '#7c421c' },
+      'potato:chips',
+      'tomato:wedges',
+      'red-onion',
+    ],
+    garnish: ['coriander', 'chilli'],
+  },
+  'unstuffed-cabbage-pan': {
+    style: 'tossed',
+    vessel: 'skillet',
+    mix: [
+      { food: 'basmati-rice', coating: '#dc8848' },
+      'beef-mince',
+      { food: 'white-cabbage', coating: '#e0a458' },
+      'chopped-tomatoes',
+    ],
+    garnish: ['dill'],
+  },
+  'pork-medallions-apple-mustard': {
+    style: 'plate',
+    main: 'pork-tenderloin:medallions',
+    sides: ['potato:boiled', 'green-beans', 'apple:cooked'],
+    drizzle: { color: '#e8d08e', isOpaque: true },
+    garnish: ['thyme'],
+  },
+  'sweet-sour-pork': {
+    style: 'sectors',
+    sectors: [
+      {
+        mix: [
+          { food: 'pork-tenderloin:chunks', coating: '#c8501a' },
+          'pineapple',
+          'red-pepper:chunks',
+        ],
+      },
+      'basmati-rice',
+    ],
+    drizzle: { color: '#f0a060' },
+  },
+  'pork-larb-lettuce-cups': {
+    style: 'plate',
+    main: 'romaine:porkCups',
+    sides: ['cucumber'],
+    garnish: ['lime', 'red-onion', 'mint', 'chilli-flakes'],
+  },
+  'miso-pork-ramen': {
+    style: 'stew',
+    liquid: { color: '#c4924c', texture: 'broth' },
+    pieces: [
+      { noodles: 'egg-noodles', color: EGG_NOODLE },
+      'pork-tenderloin:strips',
+      'pak-choi',
+      'sweetcorn',
+    ],
+    top: ['egg:halves'],
+    garnish: ['spring-onion'],
+  },
+  'spanish-pork-chickpea-stew': {
+    style: 'stew',
+    liquid: { ...TOMATO_STEW, color: '#bc4c18' },
+    pieces: ['pork-tenderloin:chunks', 'chickpeas', 'chorizo', 'spinach:wilted'],
+  },
+  'lamb-tagine-dates-couscous': {
+    style: 'stew',
+    liquid: { color: '#9c4618', texture: 'chunky', flecks: ['#4a220c'] },
+    pieces: ['lamb-leg', 'carrot', 'dates'],
+    side: 'couscous',
+    garnish: ['almonds'],
+  },
+  'lamb-skewers-minted-peas': {
+    style: 'plate',
+    main: 'lamb-leg:skewers',
+    sides: ['peas', { puree: 'greek-yoghurt', ...YOGHURT, flecks: [HERB_FLECK] }],
+    garnish: ['lemon', 'mint'],
+  },
+};

@@ -1,0 +1,173 @@
+import type { DishTable } from '../dish';
+import {
+  PAPRIKA_RUB,
+  RICE_NOODLE,
+  SOY_DRIZZLE,
+  SPAGHETTI,
+  TOMATO_SAUCE,
+  TOMATO_STEW,
+  YOGHURT,
+  YOGHURT_DRIZZLE,
+} from './colors';
+
+export const DISHES: DishTable = {
+  'salmon-potato-wedges': {
+    style: 'plate',
+    main: 'salmon',
+    sides: ['potato', 'green-beans'],
+    garnish: ['lemon', 'dill', 'parsley'],
+  },
+  'seared-salmon-poke-bowl': {
+    style: 'sectors',
+    sectors: ['salmon:chunks', 'cucumber', 'mango', 'short-grain-rice', 'edamame', 'radishes'],
+    garnish: ['sesame-seeds'],
+  },
+  'miso-salmon-sesame-greens': {
+    style: 'plate',
+    main: { food: 'salmon', coating: '#c06c24' },
+    sides: ['pak-choi', 'broccoli'],
+    garnish: ['sesame-seeds'],
+  },
+  'smoked-salmon-pea-spaghetti': {
+    style: 'tossed',
+    mix: [
+      { noodles: 'spaghetti', color: SPAGHETTI, coating: '#f3e6c2' },
+      'smoked-salmon:strips',
+      'peas',
+    ],
+    garnish: ['dill', 'lemon:zest'],
+  },
+  'garlic-prawn-spaghetti': {
+    style: 'tossed',
+    mix: [{ noodles: 'spaghetti', color: SPAGHETTI }, 'prawns', 'cherry-tomatoes'],
+    garnish: ['parsley', 'garlic', 'chilli-flakes'],
+  },
+  'prawn-pad-thai': {
+    style: 'tossed',
+    mix: [
+      { noodles: 'rice-noodles', color: '#e8c88c', coating: '#d48c40', width: 0.5, isFlat: true },
+      'prawns',
+      'egg:scrambled',
+      'carrot:grated',
+    ],
+    garnish: ['lime', 'peanuts', 'spring-onion'],
+  },
+  'prawn-saganaki-feta': {
+    style: 'stew',
+    vessel: 'skillet',
+    liquid: TOMATO_STEW,
+    pieces: [{ food: 'prawns', coating: '#f0a070' }],
+    garnish: ['feta', 'parsley', 'chilli-flakes'],
+  },
+  'prawn-mango-salad': {
+    style: 'tossed',
+    mix: ['romaine', 'prawns:poached', 'mango', 'avocado:cubes', 'cucumber:halfMoons'],
+    garnish: ['coriander', 'chilli'],
+  },
+  'prawn-mussel-paella': {
+    style: 'tossed',
+    vessel: 'skillet',
+    mix: [
+      { food: 'short-grain-rice', coating: '#e8a020' },
+      'prawns',
+      'mussels',
+      'red-pepper',
+      'peas',
+    ],
+    garnish: ['lemon'],
+  },
+  'tom-yum-prawn-mushroom-soup': {
+    style: 'stew',
+    liquid: { color: '#cc7428', texture: 'broth', flecks: ['#a02c10'] },
+    pieces: [
+      { noodles: 'rice-noodles', color: RICE_NOODLE },
+      'prawns:poached',
+      'mushrooms',
+      'cherry-tomatoes',
+    ],
+    garnish: ['lime', 'coriander'],
+  },
+  'baked-cod-tomatoes-olives': {
+    style: 'tossed',
+    vessel: 'tray',
+    mix: ['cherry-tomatoes:roasted', 'courgette', 'olives'],
+    top: 'cod',
+    garnish: ['basil', 'capers'],
+  },
+  'cod-crushed-peas-lemon': {
+    style: 'tossed',
+    vessel: 'plate',
+    mix: ['peas'],
+    top: 'cod',
+    garnish: ['lemon', 'mint'],
+  },
+  'goan-coconut-fish-curry': {
+    style: 'stew',
+    liquid: { color: '#dc8a30', texture: 'creamy', flecks: ['#8c3c14'] },
+    pieces: ['pollock:chunks', 'tomato'],
+    side: 'basmati-rice',
+    garnish: ['coriander'],
+  },
+  'fish-tacos-lime-slaw': {
+    style: 'plate',
+    main: { food: 'pollock:chunks', coating: PAPRIKA_RUB },
+    sides: ['tortilla', 'red-cabbage'],
+    drizzle: YOGHURT_DRIZZLE,
+    garnish: ['lime', 'coriander'],
+  },
+  'fish-sweetcorn-chowder': {
+    style: 'stew',
+    liquid: { color: '#eedfb0', texture: 'creamy' },
+    pieces: ['pollock:chunks', 'potato:boiled', 'sweetcorn', 'leek'],
+    garnish: ['chives'],
+  },
+  'steamed-fish-ginger-soy': {
+    style: 'plate',
+    main: 'pollock:steamed',
+    sides: ['pak-choi', 'basmati-rice'],
+    drizzle: SOY_DRIZZLE,
+    garnish: ['spring-onion', 'ginger'],
+  },
+  'herb-crusted-pollock-carrots': {
+    style: 'plate',
+    main: 'pollock:herbCrusted',
+    sides: ['potato:halves', 'carrot:sticks'],
+    garnish: ['lemon', 'parsley'],
+  },
+  'tuna-nicoise-salad': {
+    style: 'sectors',
+    sectors: [
+      'tinned-tuna',
+      'egg:halves',
+      'green-beans',
+      'potato:boiledHalves',
+      'romaine',
+      'tomato:wedges',
+    ],
+    garnish: ['olives'],
+  },
+  'tuscan-tuna-white-bean-salad': {
+    style: 'tossed',
+    mix: ['white-beans', 'tinned-tuna', 'red-onion'],
+    garnish: ['lemon'],
+  },
+  'tuna-puttanesca-penne': {
+    style: 'tossed',
+    mix: ['penne', 'tinned-tuna', 'chopped-tomatoes'],
+    sauce: TOMATO_SAUCE,
+    isSaucy: true,
+    garnish: ['olives', 'capers', 'chilli-flakes'],
+  },
+  'sesame-crusted-tuna-edamame': {
+    style: 'plate',
+    main: 'tuna-steak:sesameCrusted',
+    sides: ['cucumber', 'edamame', 'radishes'],
+    garnish: ['lime', 'sesame-seeds'],
+  },
+  'mackerel-beetroot-lentil-salad': {
+    style: 'tossed',
+    mix: ['green-lentils', 'beetroot', 'smoked-mackerel', 'rocket'],
+    dollop: YOGHURT,
+    garnish: ['dill'],
+  },
+};

@@ -1,0 +1,129 @@
+// Liquids as a level filling, as a mound, and as sauce between the pieces of a heap.
+import type { Liquid } from '../dish';
+import { HeightField } from '../heightField';
+import type { MaterialName } from '../materials';
+import { createRotation, parseColor, sampleFractal, sampleSpecks, smoothStep } from '../math';
+import type { Mesh } from '../mesh';
+import type { PlatingContext } from '../plating';
+import { sampleLiquid } from './liquidSurface';
+import { buildRegionMesh, getDomeHeight } from './mound';
+import { type Region, getMinorRadius, growRegion } from './region';
+
+const VERTEX_SPACING = 0.04;
+const MENISCUS_HEIGHT = 0.17;
+
+const getMaterial = ({ texture }: Liquid): MaterialName =>
+  texture === 'whipped' || texture === 'porridge' || texture === 'mash' ? 'dairy' : 'sauce';
+
+/** Fills the vessel to `level`. `region` is the vessel's cross-section at that height. */
+export function addFilling(
+  { scene, random }: PlatingContext,
+  liquid: Liquid,
+  region: Region,
+  level: number,
+): Mesh {
+  const seed = random.sampleUniform(0, 50);
+  const [spiralX, spiralY] = [random.sampleSigned(1.5), random.sampleUniform(-2.2, -0.5)];
+  const mesh = buildRegionMesh(growRegion(region, 0.15), VERTEX_SPACING, (x, y, inwardness) => {
+    const surface = sampleLiquid(liquid, x - spiralX, y - spiralY, seed);
+    return {
+      ...surface,
+      position: [x, y, level + surface.height * smoothStep(-0.04, 0.1, inwardness)],
+    };
+  });
+  scene.addInstance({ mesh, material: getMaterial(liquid) });
+  return mesh;
+}
+
+/** The clear top layer of a broth, through which submerged pieces show. */
+export function addClearLayer(
+  { scene }: PlatingContext,
+  { color }: Liquid,
+  region: Region,
+  level: number,
+): Mesh {
+  const [red, green, blue] = parseColor(color);
+  const mesh = buildRegionMesh(growRegion(region, 0.15), 0.06, (x, y) => {
+    const droplet = sampleSpecks([x, y, 0], 2.2, 0.4, 3);
+    return {
+      position: [x, y, level + 0.025 * droplet + 0.03 * sampleFractal([x, y, 0], 0.35, 1, 1)],
+      color: [
+        0.94,
+        0.94 * (green / red) ** (0.36 + 0.2 * droplet),
+        0.94 * (blue / red) ** (0.36 + 0.4 * droplet),
+      ],
+      roughness: 0.07,
+      specular: 0.25,
+    };
+  });
+  scene.addInstance({ mesh, material: 'syrup' }, false);
+  return mesh;
+}
+
+/** Raises a filling around the pieces that were added to it. */
+export function addMeniscus({ scene }: PlatingContext, filling: Mesh): void {
+  const surface = new HeightField();
+  surface.rasterizeMesh(filling, createRotation(0, 0, 0), [0, 0, 0]);
+  const isCovered = surface.heights.map((height, cell) =>
+    height > 0 && scene.heightField.heights[cell] > height + 0.12 ? 1 : 0,
+  );
+  const coverage = new HeightField(isCovered).createCopy(0.35);
+  filling.mapPositions(([x, y, z]) => [
+    x,
+    y,
+    z + MENISCUS_HEIGHT * smoothStep(0, 0.8, coverage.getHeight(x, y)),
+  ]);
+  scene.heightField.rasterizeMesh(filling, createRotation(0, 0, 0), [0, 0, 0]);
+}
+
+/** A soft mound on whatever is in `region`: mash, hummus or a spoonful of yoghurt. */
+export function addPuree(
+  { scene, random }: PlatingContext,
+  liquid: Liquid,
+  region: Region,
+  height: number,
+): void {
+  const seed = random.sampleUniform(0, 50);
+  const support = scene.heightField.createCopy(1.2);
+  const [centerX, centerY] = region.center;
+  const radius = getMinorRadius(region);
+  const detail = radius < 2.6 ? 1.7 : 1;
+  const mesh = buildRegionMesh(
+    region,
+    VERTEX_SPACING,
+    (regularX, regularY, inwardness) => {
+      const wobble = 1 + 0.07 * sampleFractal([regularX, regularY, seed], 0.9 / radius, 1, 2);
+      const x = centerX + (regularX - centerX) * wobble;
+      const y = centerY + (regularY - centerY) * wobble;
+      const surface = sampleLiquid(liquid, (x - centerX) * detail, (y - centerY) * detail, seed);
+      const relief = (surface.height / detail) * smoothStep(0, 0.2, inwardness);
+      const elevation = (height + 0.3) * getDomeHeight(inwardness) ** 0.6 - 0.3 + relief;
+      return { ...surface, position: [x, y, support.getHeight(x, y) + elevation] };
+    },
+    0.4,
+  );
+  scene.addInstance({ mesh, material: getMaterial(liquid) });
+}
+
+/** Sauce that collects in the hollows of the heap in `region`, most of all at its centre. */
+export function addPooledSauce(
+  { scene, random }: PlatingContext,
+  color: string,
+  region: Region,
+): void {
+  const seed = random.sampleUniform(0, 50);
+  const support = scene.heightField.createCopy(0.7);
+  const [red, , blue] = parseColor(color);
+  const isPale = blue > 0.15 && red > 0.45;
+  const liquid: Liquid = { color, texture: isPale ? 'creamy' : 'chunky', flecks: ['#3a3414'] };
+  const mesh = buildRegionMesh(region, 0.05, (x, y, inwardness) => {
+    const surface = sampleLiquid(liquid, x, y, seed);
+    const depth = 0.14 + 0.9 * smoothStep(0.45, 0, inwardness);
+    const height = Math.max(
+      support.getHeight(x, y) + surface.height * 0.8 - depth,
+      scene.vesselHeightField.getHeight(x, y) - 0.1,
+    );
+    return { ...surface, position: [x, y, height] };
+  });
+  scene.addInstance({ mesh, material: 'sauce' });
+}

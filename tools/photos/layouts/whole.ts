@@ -1,0 +1,75 @@
+// Large pieces such as fillets and eggs, laid one by one with their presentation side up.
+import { DEGREE, type Random, type Vector2, clampValue, getLength } from '../math';
+import type { PlatingContext } from '../plating';
+import { type Serving, getFootprint } from './portion';
+import { addPiece, confinePose, createPieces, settlePose } from './pose';
+import { type Region, getArea, getRegionPoint, samplePoint } from './region';
+import { orientRegion } from './row';
+
+const MAXIMUM_COUNT = 9;
+
+/** `count` evenly spread positions, by Lloyd's algorithm. */
+function spreadPositions(region: Region, count: number, random: Random): Vector2[] {
+  const samples = Array.from({ length: 600 }, () => samplePoint(region, random));
+  let positions = samples.slice(0, count);
+  for (let iteration = 0; iteration < 14; iteration++) {
+    const clusters = positions.map(position => [position]);
+    for (const sample of samples) {
+      const distances = positions.map(([x, y]) => getLength(x - sample[0], y - sample[1]));
+      clusters[distances.indexOf(Math.min(...distances))].push(sample);
+    }
+    positions = clusters.map(cluster => [
+      cluster.reduce((sum, [x]) => sum + x, 0) / cluster.length,
+      cluster.reduce((sum, [, y]) => sum + y, 0) / cluster.length,
+    ]);
+  }
+  return positions;
+}
+
+/** Elongated pieces lie side by side: along the region if they fit, otherwise across it. */
+function arrangeSideBySide(region: Region, count: number, width: number) {
+  const isLengthwise = count * width < region.radii[1] * 2.5;
+  const spacing = Math.min(width * 1.02, (region.radii[0] * 1.8) / count);
+  const positions = Array.from({ length: count }, (_, index) => {
+    const offset = index - (count - 1) / 2;
+    return isLengthwise
+      ? getRegionPoint(region, offset * 1.2, offset * width * 0.95)
+      : getRegionPoint(region, offset * spacing, 0);
+  });
+  return { positions, yawDegrees: (region.angle ?? 0) + (isLengthwise ? 0 : 78) };
+}
+
+/** `sinkDepth` is added to the food's penetration. */
+export function addWholePieces(
+  context: PlatingContext,
+  serving: Serving,
+  area: Region,
+  sinkDepth = 0,
+): void {
+  const { scene, random } = context;
+  const region = orientRegion(area);
+  const count = Math.min(serving.count, MAXIMUM_COUNT);
+  const fit = clampValue(
+    Math.sqrt((0.85 * getArea(region)) / (count * getFootprint(serving))),
+    0.8,
+    1.15,
+  );
+  const isElongated = serving.size[0] > serving.size[1] * 1.5 && serving.size[0] > 6;
+  const { positions, yawDegrees } = isElongated
+    ? arrangeSideBySide(region, count, serving.size[1] * fit)
+    : { positions: spreadPositions(region, count, random), yawDegrees: region.angle ?? 0 };
+  const initialSupport = scene.heightField.createCopy(0.8);
+  createPieces(serving, count).forEach((piece, index) => {
+    const [x, y] = positions[index];
+    const yaw = (yawDegrees + random.sampleSigned(isElongated || count === 1 ? 6 : 50)) * DEGREE;
+    const initial = confinePose(
+      scene,
+      piece,
+      { x, y, yaw, pitch: 0, roll: 0, scale: serving.scale * fit },
+      1,
+    );
+    const { pose, height } = settlePose(initialSupport, piece, initial, 14, random);
+    // The small rise per piece keeps overlapping flat pieces from sharing a plane.
+    addPiece(context, piece, pose, height - serving.food.penetration - sinkDepth + 0.06 * index);
+  });
+}

@@ -1,0 +1,86 @@
+// Converts the denoised linear image to a JPEG: highlights, tone curve, local contrast, sharpening and grain.
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import sharp from 'sharp';
+import { Random, clampValue, mixValues, smoothStep } from '../math';
+import { blurGrid } from '../mesh';
+import { MAXIMUM_FILE_BYTES } from './quality';
+
+const SHOULDER_START = 0.55;
+const CONTRAST = 0.26;
+const LOCAL_CONTRAST = 0.16;
+const SATURATION = 0.93;
+const GRAIN_DEVIATION = 1.1;
+const JPEG_QUALITIES = [86, 82, 78, 74, 68, 60, 50];
+
+const readPass = (sceneDirectory: string, name: string) =>
+  new Float32Array(new Uint8Array(readFileSync(join(sceneDirectory, `${name}.raw`))).buffer);
+
+const getLuma = (pixels: Float32Array, offset: number) =>
+  0.3 * pixels[offset] + 0.59 * pixels[offset + 1] + 0.11 * pixels[offset + 2];
+
+/** The highlight pass has no shadows, so it is masked by the light that reaches each pixel. */
+function addHighlights(pixels: Float32Array, albedo: Float32Array, highlight: Float32Array) {
+  for (let offset = 0; offset < pixels.length; offset += 3) {
+    const illumination = getLuma(pixels, offset) / (getLuma(albedo, offset) + 0.01);
+    const glint = highlight[offset] * smoothStep(0.35, 0.85, illumination);
+    for (let channel = 0; channel < 3; channel++) pixels[offset + channel] += glint;
+  }
+}
+
+function applyToneCurve(linear: number): number {
+  const range = 1 - SHOULDER_START;
+  const compressed =
+    linear < SHOULDER_START
+      ? Math.max(0, linear)
+      : SHOULDER_START + range * (1 - Math.exp((SHOULDER_START - linear) / range));
+  const encoded =
+    compressed <= 0.0031308 ? compressed * 12.92 : 1.055 * compressed ** (1 / 2.4) - 0.055;
+  return mixValues(encoded, smoothStep(0, 1, encoded), CONTRAST);
+}
+
+function convertToBytes(pixels: Float32Array, resolution: number): Buffer {
+  const luma = new Float32Array(resolution ** 2).map((_, index) => getLuma(pixels, index * 3));
+  const blurredLuma = blurGrid(
+    luma.slice(),
+    [resolution, resolution],
+    Math.round(resolution / 110),
+  );
+  const random = new Random(1);
+  const bytes = Buffer.alloc(pixels.length);
+  luma.forEach((value, index) => {
+    const gain = 255 * (1 + LOCAL_CONTRAST * (value - blurredLuma[index]) * (1.15 - value) * 3);
+    const grain = random.sampleNormal(GRAIN_DEVIATION);
+    for (let channel = index * 3; channel < index * 3 + 3; channel++)
+      bytes[channel] = clampValue(
+        mixValues(value, pixels[channel], SATURATION) * gain + grain + 0.5,
+        0,
+        255,
+      );
+  });
+  return bytes;
+}
+
+/** Returns the JPEG of the highest quality that fits in `MAXIMUM_FILE_BYTES`. */
+export async function encodePicture(
+  sceneDirectory: string,
+  outputSize: number,
+  exposure: number,
+): Promise<Buffer> {
+  const linear = readPass(sceneDirectory, 'output');
+  const resolution = Math.sqrt(linear.length / 3);
+  addHighlights(linear, readPass(sceneDirectory, 'albedo'), readPass(sceneDirectory, 'highlight'));
+  const bytes = convertToBytes(
+    linear.map(value => applyToneCurve(value * exposure)),
+    resolution,
+  );
+  const image = sharp(bytes, { raw: { width: resolution, height: resolution, channels: 3 } })
+    .flip()
+    .resize(outputSize)
+    .sharpen({ sigma: 0.6, m1: 0.4, m2: 0.6 });
+  for (const quality of JPEG_QUALITIES) {
+    const jpeg = await image.clone().jpeg({ quality, mozjpeg: true }).toBuffer();
+    if (jpeg.length <= MAXIMUM_FILE_BYTES) return jpeg;
+  }
+  throw new Error(`The picture exceeds ${MAXIMUM_FILE_BYTES} bytes at every JPEG quality`);
+}

@@ -1,0 +1,28 @@
+// The contract between the pipeline and a plating style.
+import type { Random, Vector3 } from './math';
+import type { Scene } from './scene';
+
+export interface PlatingContext {
+  /** Empty when the style starts. The pipeline adds the table and the cloth afterwards. */
+  scene: Scene;
+  random: Random;
+  /** Grams per serving. Throws if the recipe does not list `ingredientId`. */
+  getGrams: (ingredientId: string) => number;
+  /** Glaze colours that the table setting assigns to this dish. */
+  glaze: { color: string; rimColor: string };
+}
+
+/** The camera looks at `target` from -Y. */
+export interface Framing {
+  target: Vector3;
+  /** Width of the picture in centimetres at the target. */
+  frameWidth: number;
+  /** Degrees above the table. The pipeline varies it by a few degrees per dish. */
+  elevation: number;
+  /** Moves the focal plane from `target` towards the camera. */
+  focusOffset?: number;
+  exposure?: number;
+}
+
+/** Adds the vessel and the food, garnish included, to `context.scene`. */
+export type PlatingStyle<Description> = (context: PlatingContext, dish: Description) => Framing;

@@ -1,0 +1,24 @@
+import { plateAssembledDish } from '../assembled';
+import type { Dish } from '../dish';
+import type { PlatingStyle } from '../plating';
+import { plateCream } from './cream';
+import { plateMainAndSides, plateSectors } from './sectors';
+import { plateStew } from './stew';
+import { plateTossed } from './tossed';
+
+export const plateDish: PlatingStyle<Dish> = (context, dish) => {
+  switch (dish.style) {
+    case 'sectors':
+      return plateSectors(context, dish);
+    case 'plate':
+      return plateMainAndSides(context, dish);
+    case 'tossed':
+      return plateTossed(context, dish);
+    case 'stew':
+      return plateStew(context, dish);
+    case 'cream':
+      return plateCream(context, dish);
+    default:
+      return plateAssembledDish(context, dish);
+  }
+};

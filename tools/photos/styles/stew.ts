@@ -1,0 +1,70 @@
+// Curries, stews, soups and eggs in sauce: pieces half sunk in a liquid.
+import type { StewDish } from '../dish';
+import { addComponent } from '../layouts/component';
+import { getCoveredArea, selectPieces } from '../layouts/coverage';
+import { embedPieces } from '../layouts/embed';
+import { addFinish } from '../layouts/finish';
+import { isNoodles, isPortion } from '../layouts/heap';
+import { addClearLayer, addFilling, addMeniscus } from '../layouts/liquid';
+import { addStrands } from '../layouts/noodles';
+import { resolvePortion } from '../layouts/portion';
+import { type Region, createRegion, getArea, getDepth, growRegion } from '../layouts/region';
+import { addWholePieces } from '../layouts/whole';
+import { DEGREE, clampValue } from '../math';
+import type { PlatingContext, PlatingStyle } from '../plating';
+import { addVessel } from '../setting/vessel';
+import { frameVessel } from './framing';
+
+/** Depth to which a broth is clear. */
+const BROTH_DEPTH = 0.4;
+
+/** Splits `surface` along a chord into a smaller part at the back and a larger one in front. */
+function splitSurface(surface: Region, angle: number): [Region, Region] {
+  const getOffset = (x: number, y: number) =>
+    x * Math.cos(angle * DEGREE) + y * Math.sin(angle * DEGREE) - 1.6;
+  return [
+    createRegion((x, y) => Math.min(getDepth(surface, x, y), getOffset(x, y) + 0.5)),
+    createRegion((x, y) => Math.min(getDepth(surface, x, y), -getOffset(x, y))),
+  ];
+}
+
+function addSunkPieces(context: PlatingContext, { liquid, pieces, top }: StewDish, region: Region) {
+  const isBroth = liquid.texture === 'broth';
+  for (const noodles of pieces.filter(isNoodles))
+    addStrands(context, noodles, growRegion(region, -0.1), 1);
+  const servings = pieces
+    .filter(isPortion)
+    .map(portion => resolvePortion(context, portion, isBroth ? undefined : liquid.color));
+  if (servings.length === 0) return;
+  const isFine = ({ radius }: { radius: number }) => radius < 0.4;
+  const fine = servings.filter(isFine);
+  const coarse = servings.filter(serving => !isFine(serving));
+  const area = getArea(region);
+  // Lentils and rice are too small to share a count limit with the other pieces.
+  for (let layer = 0; layer < 3 && fine.length > 0; layer++)
+    embedPieces(context, selectPieces(fine, area * 0.16), region, [0.1, 0.7]);
+  if (coarse.length === 0) return;
+  const coverage = clampValue((1.3 * getCoveredArea(coarse)) / area, 0.62, top ? 0.62 : 0.9);
+  embedPieces(context, selectPieces(coarse, area * coverage), region, [0.25, 0.6]);
+  if (!top)
+    embedPieces(context, selectPieces(coarse, area * 0.16), growRegion(region, -1.5), [0.35, 0.55]);
+}
+
+export const plateStew: PlatingStyle<StewDish> = (context, dish) => {
+  const vessel = addVessel(context, dish.vessel ?? (dish.side ? 'shallowBowl' : 'bowl'));
+  const level = Math.max(1.1, vessel.height - 1.2);
+  const surface = vessel.getRegion(level);
+  const [sideRegion, stewRegion] = dish.side
+    ? splitSurface(surface, context.random.sampleItem([40, 140, 160, 20]))
+    : [surface, surface];
+  const isBroth = dish.liquid.texture === 'broth';
+  const opaqueLevel = isBroth ? level - BROTH_DEPTH : level;
+  const filling = addFilling(context, dish.liquid, vessel.getRegion(opaqueLevel), opaqueLevel);
+  addSunkPieces(context, dish, stewRegion);
+  addMeniscus(context, isBroth ? addClearLayer(context, dish.liquid, surface, level) : filling);
+  if (dish.side) addComponent(context, dish.side, growRegion(sideRegion, 0.2));
+  for (const portion of dish.top ?? [])
+    addWholePieces(context, resolvePortion(context, portion), growRegion(stewRegion, -0.9), 0.25);
+  addFinish(context, dish, growRegion(stewRegion, -0.6));
+  return frameVessel(context, vessel);
+};
