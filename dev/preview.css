@@ -101,7 +101,7 @@ body.phone-insets::after {
 .frame aside {
   display: grid;
   gap: 12px;
-  width: 280px;
+  width: 320px;
 }
 .frame h1 {
   margin: 0;

@@ -47,6 +47,7 @@ function buildBundle(platform: 'ios' | 'android'): string[] {
     '--minify=true',
     `--bundle-output=${scriptPath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, `${platform}-assets`)}`,
   ]);
   runProgram(getHermesCompilerPath(), [
     '-O',
