@@ -14,16 +14,15 @@ export interface Candidate {
   profile: RecipeProfile;
   /** The part of the score that is independent of the other meals. */
   baseScore: number;
-  /** Added when the week already has the recipe. */
-  repeatScore: number;
+  /** What `baseScore` was lowered by for a favourite. It applies to the first use in a week only. */
+  favouriteBonus: number;
 }
 
 /** Points per euro that 1000 kcal of the recipe cost, in proportion to the size of the meal. */
-const COST_POINTS: Record<Category, number> = { breakfast: 2.4, main: 3, dessert: 1, snack: 1 };
-const MAX_RANDOM_POINTS = 7;
-const REPEAT_POINTS = 5;
-/** Applies to a favourite's first use in the week, and outweighs most differences in cost. */
-const FAVOURITE_BONUS_POINTS = 25;
+const COST_POINTS: Record<Category, number> = { breakfast: 4, main: 5.5, dessert: 1.5, snack: 1.5 };
+const MAX_RANDOM_POINTS = 10;
+/** Outweighs most differences in cost. */
+const FAVOURITE_BONUS_POINTS = 45;
 
 /** The allowed recipes that suit `slot`, by ascending `baseScore`. */
 export function listCandidates(
@@ -37,15 +36,17 @@ export function listCandidates(
   return catalogue.recipes
     .filter(recipe => categories.includes(recipe.category))
     .filter(recipe => !hasExcludedIngredient(recipe.ingredients, excludedIngredientIds))
-    .map((recipe, index) => {
-      const profile = getRecipeProfile(recipe, catalogue.ingredientsById);
-      const bonus = favouriteRecipeIds.has(recipe.id) ? FAVOURITE_BONUS_POINTS : 0;
+    .map(recipe => getRecipeProfile(recipe, catalogue.ingredientsById))
+    .sort((first, second) => first.costEurPerKcal - second.costEurPerKcal)
+    .map((profile, costRank) => {
+      const { recipe } = profile.plain;
+      const favouriteBonus = favouriteRecipeIds.has(recipe.id) ? FAVOURITE_BONUS_POINTS : 0;
       const baseScore =
         profile.costEurPerKcal * 1000 * COST_POINTS[recipe.category] +
         random() * MAX_RANDOM_POINTS +
-        (scoreRecency?.(recipe, index) ?? 0) -
-        bonus;
-      return { recipe, profile, baseScore, repeatScore: REPEAT_POINTS + bonus };
+        (scoreRecency?.(recipe, costRank) ?? 0) -
+        favouriteBonus;
+      return { recipe, profile, baseScore, favouriteBonus };
     })
     .sort((first, second) => first.baseScore - second.baseScore);
 }

@@ -5,11 +5,11 @@ import type { Target } from './target';
 
 // Points per percent of the day's kcal goal. Protein is counted by its energy.
 const KCAL_IMBALANCE_POINTS = 0.5;
-const PROTEIN_IMBALANCE_POINTS = 2.5;
+const PROTEIN_IMBALANCE_POINTS = 9;
 const KCAL_MISS_POINTS = 100;
 const PROTEIN_MISS_POINTS = 40;
 /** For any miss, so that no preference outweighs a small one. */
-const MISS_POINTS = 20;
+const MISS_POINTS = 40;
 
 export function isOnTarget({ kcal, protein }: Intake, target: Target): boolean {
   return (

@@ -12,16 +12,18 @@ import type { WeekUsage } from './weekUsage';
 export type RecipeScorer = (candidate: Candidate) => number;
 
 const NEW_INGREDIENT_POINTS = 2;
+/** Divided by the day's meal count, since a week of few meals has less variety to spare. */
+const REPEAT_POINTS = 26;
 const CONSECUTIVE_MAIN_POINTS = 40;
 const CONSECUTIVE_DAY_POINTS = 3;
-const IGNORED_LEFTOVER_POINTS = 50;
-const SECOND_DESSERT_POINTS = 8;
-const SLOW_MEAL_POINTS = 3;
+const IGNORED_LEFTOVER_POINTS = 80;
+const SECOND_DESSERT_POINTS = 6;
+const SLOW_MEAL_POINTS = 2;
 
-// For each key food that a recipe shares with a nearby dish.
-const SAME_DAY_FOOD_POINTS = 4;
-const SAME_DAY_MAIN_FOOD_POINTS = 10;
-const ADJACENT_DAY_MAIN_FOOD_POINTS = 2;
+// For each key food that a recipe shares with a nearby dish. A course is the categories of a slot.
+const SAME_DAY_FOOD_POINTS = 2;
+const SAME_DAY_COURSE_FOOD_POINTS = 10;
+const ADJACENT_DAY_COURSE_FOOD_POINTS = 1.5;
 
 /** On a weekday, a hot meal that takes longer than this is slow. */
 const QUICK_MINUTES: Record<Slot, number> = { breakfast: 20, lunch: 30, dinner: 60, snack: 20 };
@@ -50,14 +52,13 @@ function calculateFoodPoints(
     getRecipeProfile(recipe, ingredientsById).keyFoods.forEach(food =>
       pointsByFood.set(food, (pointsByFood.get(food) ?? 0) + points),
     );
-  const isMainSlot = SLOT_CATEGORIES[slot].includes('main');
-  const isOtherMain = (recipe: Recipe) => isMainSlot && recipe.category === 'main';
+  const isSameCourse = (recipe: Recipe) => SLOT_CATEGORIES[slot].includes(recipe.category);
   dayRecipes.forEach(recipe =>
-    addPoints(recipe, isOtherMain(recipe) ? SAME_DAY_MAIN_FOOD_POINTS : SAME_DAY_FOOD_POINTS),
+    addPoints(recipe, isSameCourse(recipe) ? SAME_DAY_COURSE_FOOD_POINTS : SAME_DAY_FOOD_POINTS),
   );
   adjacentRecipes
-    .filter(isOtherMain)
-    .forEach(recipe => addPoints(recipe, ADJACENT_DAY_MAIN_FOOD_POINTS));
+    .filter(isSameCourse)
+    .forEach(recipe => addPoints(recipe, ADJACENT_DAY_COURSE_FOOD_POINTS));
   return pointsByFood;
 }
 
@@ -102,12 +103,13 @@ export function createRecipeScorer(
   context: SearchContext,
 ): RecipeScorer {
   const dayScorers = meals.map(meal => createDayScorer(meal, context));
+  const repeatPoints = REPEAT_POINTS / Math.max(...meals.map(meal => meal.day.meals.length));
   return candidate => {
     const useCount = context.usage.recipeCounts.get(candidate.recipe.id) ?? 0;
     if (useCount + meals.length > MAX_WEEKLY_USE_COUNT) return Infinity;
     return (
       candidate.baseScore +
-      useCount * candidate.repeatScore +
+      useCount * (repeatPoints + candidate.favouriteBonus) +
       dayScorers.reduce((sum, scoreOnDay) => sum + scoreOnDay(candidate), 0) +
       scoreNewIngredients(candidate.recipe.ingredients, context.usage)
     );

@@ -3,7 +3,6 @@ import { listOtherPortions } from './draft';
 import type { MealDraft } from './draft';
 import { createPortion, sumPortions } from './portion';
 import type { Variant } from './recipeProfile';
-import { getDistanceToRange } from './target';
 
 /** Judges the nutrition of one day with a variant in the place of one of its meals. */
 export interface VariantScorer {
@@ -14,8 +13,15 @@ export interface VariantScorer {
 }
 
 const USUAL_SCALE_RANGE = { min: 0.75, max: 1.5 };
-// Per unit of scale outside `USUAL_SCALE_RANGE`.
-const UNUSUAL_SCALE_POINTS = 15;
+// Per unit of scale below and above `USUAL_SCALE_RANGE`.
+const SMALL_SCALE_POINTS = 18;
+const LARGE_SCALE_POINTS = 7;
+
+function scoreScale(scale: number): number {
+  const { min, max } = USUAL_SCALE_RANGE;
+  if (scale < min) return (min - scale) * SMALL_SCALE_POINTS;
+  return scale > max ? (scale - max) * LARGE_SCALE_POINTS : 0;
+}
 
 export function createVariantScorer(meal: MealDraft): VariantScorer {
   const { openSlot } = meal;
@@ -30,10 +36,7 @@ export function createVariantScorer(meal: MealDraft): VariantScorer {
       kcal: otherIntake.kcal + portion.kcal,
       protein: otherIntake.protein + portion.kcal * portion.proteinPerKcal,
     };
-    const { min, max } = USUAL_SCALE_RANGE;
-    const score =
-      scoreImbalance(intake, target) +
-      getDistanceToRange(portion.kcal / variant.kcal, min, max) * UNUSUAL_SCALE_POINTS;
+    const score = scoreImbalance(intake, target) + scoreScale(portion.kcal / variant.kcal);
     if (score >= scoreLimit || isOnTarget(intake, target)) return score;
     return score + scoreMiss(otherPortions.concat(portion), target);
   };
