@@ -1,0 +1,88 @@
+import { createEllipse } from '../../layouts/region';
+import { TAU, type Vector3, addVectors, parseColor } from '../../math';
+import { type Mesh, buildSweptMesh } from '../../mesh';
+import type { PlatingStyle } from '../../plating';
+import type { Scene } from '../../scene';
+import { FILLING_THICKNESS, buildCreamTopMesh } from '../bodies/filling';
+import { GLASSES, buildContentsMesh, buildGlassMesh, getGlassRadius } from '../bodies/glass';
+import type { GlassDish } from '../dishTypes';
+import { createSuperellipse } from '../geometry/outlines';
+import { addTablePieces, addToppings, sampleSeed } from './toppings';
+
+function buildStrawMesh(level: number, side: number, stripeColor: string): Mesh {
+  const getCenter = (t: number): Vector3 => [
+    side * (1.7 + 1.9 * t),
+    1.5 + 0.9 * t,
+    level - 1 + 6.5 * t,
+  ];
+  return buildSweptMesh(
+    40,
+    160,
+    getCenter,
+    () => 0.32,
+    () => ({ color: [0, 0, 0] }),
+  ).applyShader(([, , z], normal) => ({
+    color: parseColor(
+      Math.sin((z / 1.5) * TAU + Math.atan2(normal[1], normal[0])) > 0 ? stripeColor : '#f0ece2',
+    ),
+    roughness: 0.6,
+    specular: 0.15,
+  }));
+}
+
+/** Repeats everything in the scene as a second serving in the background. */
+function addSecondServing(scene: Scene, offset: Vector3) {
+  for (const instance of [...scene.instances]) {
+    scene.addInstance(
+      { ...instance, translation: addVectors(instance.translation, offset) },
+      false,
+    );
+  }
+}
+
+export const plateGlass: PlatingStyle<GlassDish> = (context, dish) => {
+  const { scene, random } = context;
+  const { layers, isDrink = false } = dish;
+  const glass = GLASSES[dish.glass];
+  const level = glass.height - (isDrink ? 0.6 : 0.75);
+  const radius = getGlassRadius(glass, level);
+  const seed = sampleSeed(context);
+  const side = random.sampleItem([-1, 1]);
+  scene.markVessel(radius + 0.3);
+  scene.addInstance({ mesh: buildGlassMesh(glass), material: 'glass' }, false);
+  scene.addInstance({
+    mesh: buildContentsMesh(glass, layers, level - 0.1, seed),
+    material: 'glassContents',
+  });
+  scene.addInstance({
+    mesh: buildCreamTopMesh(
+      createSuperellipse(radius - 0.07),
+      layers[layers.length - 1][0],
+      isDrink ? 0.12 : 1,
+      seed,
+    ),
+    material: 'dairy',
+    translation: [0, 0, level - FILLING_THICKNESS],
+  });
+  addToppings(
+    context,
+    dish,
+    createEllipse(0.25 * side, 0.5, radius * (isDrink ? 0.55 : 0.74)),
+    createEllipse(0, 0, radius - 0.5),
+  );
+  if (isDrink)
+    scene.addInstance(
+      { mesh: buildStrawMesh(level, -side, context.glaze.rimColor), material: 'matte' },
+      false,
+    );
+  addSecondServing(scene, [side * (radius + 3.2), radius + 4.6, 0]);
+  addTablePieces(context, dish.loosePieces ?? [], radius + 0.2);
+  scene.vesselRadius = radius + 4.5;
+  return {
+    target: [side * 0.3, 0, glass.height * 0.58],
+    frameWidth: 8 + glass.height * 0.86,
+    elevation: isDrink ? 31 : 36,
+    focusOffset: 2.6,
+    exposure: 1,
+  };
+};

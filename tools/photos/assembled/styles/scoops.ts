@@ -1,0 +1,44 @@
+import { addFinish } from '../../layouts/finish';
+import { createEllipse } from '../../layouts/region';
+import { type Vector3, createRotation } from '../../math';
+import type { PlatingStyle } from '../../plating';
+import { addVessel } from '../../setting/vessel';
+import { buildScoopMesh } from '../bodies/scoop';
+import type { ScoopDish } from '../dishTypes';
+import { addLoosePieces, addTablePieces, sampleSeed } from './toppings';
+
+const BOWL = { radius: 6.6, height: 3.8, baseFraction: 0.3 };
+const SCOOP_RADIUS = 2.7;
+const SCOOP_CENTERS: Vector3[] = [
+  [-2.6, -1.7, 3.6],
+  [2.7, -1.4, 3.6],
+  [-0.2, 3, 3.6],
+  [0, 0.5, 6.3],
+];
+
+export const plateScoops: PlatingStyle<ScoopDish> = (context, dish) => {
+  const { scene, random } = context;
+  addVessel(context, BOWL);
+  for (const translation of SCOOP_CENTERS) {
+    const matrix = createRotation(
+      random.sampleSigned(1.2),
+      random.sampleSigned(0.25),
+      random.sampleSigned(0.25),
+    );
+    scene.addInstance({
+      mesh: buildScoopMesh(SCOOP_RADIUS, dish.paste, sampleSeed(context)),
+      material: 'baked',
+      matrix,
+      translation,
+    });
+  }
+  addLoosePieces(context, dish.toppings ?? [], [
+    createEllipse(0.2, -4.7, 1.9, 1.1),
+    createEllipse(4.1, 2.6, 1.8, 1.2, 120),
+    createEllipse(-4.3, 2.2, 1.8, 1.2, 60),
+  ]);
+  addFinish(context, dish, createEllipse(0, -0.4, 4.6));
+  addTablePieces(context, dish.loosePieces ?? [], BOWL.radius - 0.6);
+  scene.vesselRadius += 2.5;
+  return { target: [0, 0, 4.2], frameWidth: 14.6, elevation: 42, focusOffset: 2.4 };
+};

@@ -1,0 +1,49 @@
+// Lays pieces next to each other without intersections; those that find no room are left out.
+import { type Piece, addPiece, confinePose, samplePose, settlePose } from '../../layouts/pose';
+import { type Region, samplePoint } from '../../layouts/region';
+import { getLength } from '../../math';
+import type { PlatingContext } from '../../plating';
+
+const ATTEMPT_COUNT = 90;
+/** Smallest distance between two pieces, divided by the sum of their radii. */
+const MINIMUM_SEPARATION = 0.84;
+
+/** `sinkFraction` is the fraction of a piece's thickness that lies below the surface. */
+export function spacePieces(
+  context: PlatingContext,
+  pieces: Piece[],
+  region: Region,
+  sinkFraction: number,
+): void {
+  const { scene, random } = context;
+  const support = scene.heightField.createCopy(0.3);
+  const circles: { x: number; y: number; radius: number }[] = [];
+  const ordered = [...pieces].sort((first, second) => first.variantIndex - second.variantIndex);
+  for (const piece of ordered) {
+    const { serving } = piece;
+    const [initial] = Array.from({ length: ATTEMPT_COUNT }, () =>
+      samplePose(serving, samplePoint(region, random, serving.radius * 0.3), random),
+    )
+      .map(pose => ({
+        pose,
+        separation: Math.min(
+          9,
+          ...circles.map(
+            ({ x, y, radius }) => getLength(x - pose.x, y - pose.y) / (radius + serving.radius),
+          ),
+        ),
+      }))
+      .filter(({ separation }) => separation >= MINIMUM_SEPARATION)
+      .sort((first, second) => (serving.radius > 0.55 ? first.separation - second.separation : 0));
+    if (!initial) continue;
+    const { pose, height } = settlePose(
+      support,
+      piece,
+      confinePose(scene, piece, initial.pose, 0.1),
+      35,
+      random,
+    );
+    circles.push({ x: pose.x, y: pose.y, radius: serving.radius });
+    addPiece(context, piece, pose, height - sinkFraction * Math.min(...serving.size));
+  }
+}

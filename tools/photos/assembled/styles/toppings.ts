@@ -1,0 +1,126 @@
+// Arranges fruit, spoonfuls and garnish on and around a body.
+import type { Portion } from '../../dish';
+import { addComponent } from '../../layouts/component';
+import { getCoveredArea, selectPieces } from '../../layouts/coverage';
+import { embedPieces } from '../../layouts/embed';
+import { addFinish } from '../../layouts/finish';
+import { resolvePortion } from '../../layouts/portion';
+import {
+  type Region,
+  createEllipse,
+  createSector,
+  getArea,
+  getMinorRadius,
+  growRegion,
+} from '../../layouts/region';
+import { type Vector2, clampValue } from '../../math';
+import type { PlatingContext } from '../../plating';
+import { buildDollopMesh } from '../bodies/spread';
+import type { ToppedDish } from '../dishTypes';
+import type { Paste } from '../surfaces/pastes';
+import { spacePieces } from './spacing';
+
+const MAXIMUM_PIECE_COUNT = 40;
+
+export const sampleSeed = ({ random }: PlatingContext): number => random.sampleUniform(0, 50);
+
+/** Spreads the portions over at most `coverage` of `region`; `sinkRange` is as in `embedPieces`. */
+export function embedPortions(
+  context: PlatingContext,
+  portions: Portion[],
+  region: Region,
+  coverage: number,
+  sinkRange: Vector2,
+): void {
+  if (portions.length === 0) return;
+  const servings = portions.map(portion => resolvePortion(context, portion));
+  const area = Math.min(getCoveredArea(servings), getArea(region) * coverage);
+  embedPieces(context, selectPieces(servings, area), region, sinkRange);
+}
+
+function spacePortions(
+  context: PlatingContext,
+  portions: Portion[],
+  region: Region,
+  coverage: number,
+  sinkFraction: number,
+) {
+  if (portions.length === 0) return;
+  const servings = portions.map(portion => resolvePortion(context, portion));
+  const area = Math.min(getCoveredArea(servings), getArea(region) * coverage);
+  spacePieces(
+    context,
+    selectPieces(servings, area).slice(0, MAXIMUM_PIECE_COUNT),
+    region,
+    sinkFraction,
+  );
+}
+
+function addTopping(context: PlatingContext, portion: Portion, region: Region) {
+  const { food, radius, count } = resolvePortion(context, portion);
+  if (food.kind === 'slice' || food.kind === 'whole') return addComponent(context, portion, region);
+  spacePortions(context, [portion], region, 1.3, 0.2);
+  if (count > 12 && getMinorRadius(region) > radius * 2.8) {
+    spacePortions(context, [portion], growRegion(region, -radius * 1.5), 0.6, 0.25);
+  }
+}
+
+function addSpoonful(context: PlatingContext, paste: Paste, [x, y]: Vector2, radius: number) {
+  const { scene } = context;
+  const support = scene.heightField.createCopy(1.2);
+  const mesh = buildDollopMesh([radius, radius * 0.62], paste, sampleSeed(context));
+  mesh.mapPositions(([dx, dy, z]) => [
+    x + dx,
+    y + dy,
+    z + support.getHeight(x + dx * 0.7, y + dy * 0.7) - 0.15,
+  ]);
+  scene.addInstance({ mesh, material: 'dairy' });
+}
+
+/** Adds the spoonful and the toppings within `region`, and the finish within `finishRegion`. */
+export function addToppings(
+  context: PlatingContext,
+  dish: ToppedDish,
+  region: Region,
+  finishRegion = region,
+): void {
+  const { toppings = [], spoonful } = dish;
+  const radius = getMinorRadius(region);
+  const [x, y] = region.center;
+  const hasBoth = spoonful !== undefined && toppings.length > 0;
+  if (spoonful) {
+    const center: Vector2 = hasBoth ? [x - radius * 0.3, y + radius * 0.25] : [x, y];
+    addSpoonful(context, spoonful, center, clampValue(radius * 0.68, 1.5, 2.9));
+  }
+  const area = hasBoth
+    ? createEllipse(x + radius * 0.32, y - radius * 0.28, radius * 0.9, radius * 0.52, 48)
+    : region;
+  const span = 360 / toppings.length;
+  toppings.forEach((portion, index) => {
+    const sector =
+      toppings.length > 1 ? createSector(area, 160 + index * span, span + 14, area.center) : area;
+    addTopping(context, portion, sector);
+  });
+  addFinish(context, dish, finishRegion);
+}
+
+/** Lays a few pieces of each portion in each of the regions. */
+export function addLoosePieces(
+  context: PlatingContext,
+  portions: Portion[],
+  regions: Region[],
+): void {
+  for (const region of regions) spacePortions(context, portions, region, 0.9, 0.03);
+}
+
+/** Lays pieces on the table around a vessel of `radius`. */
+export function addTablePieces(context: PlatingContext, portions: Portion[], radius: number): void {
+  const { scene } = context;
+  const distance = radius + 2.1;
+  scene.getVesselDepth = () => Infinity;
+  const regions = [
+    createEllipse(distance * 0.82, -distance * 0.56, 2.5, 1.3, 56),
+    createEllipse(-distance * 0.94, -distance * 0.3, 1.8, 1.2, 105),
+  ];
+  for (const region of regions) spacePortions(context, portions, region, 0.4, -0.04);
+}

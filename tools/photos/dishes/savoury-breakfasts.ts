@@ -1,0 +1,149 @@
+import { PASTES } from '../assembled/pasteLibrary';
+import { BATTERS } from '../assembled/surfaces/batters';
+import type { DishTable } from '../dish';
+import { YOGHURT } from './sweetLiquids';
+
+export const DISHES: DishTable = {
+  'shakshuka-feta': {
+    style: 'stew',
+    vessel: 'skillet',
+    liquid: { color: '#bc4420', texture: 'chunky' },
+    pieces: ['red-pepper', 'onion', 'chopped-tomatoes'],
+    top: ['egg:poached'],
+    garnish: ['feta', 'parsley'],
+  },
+  'turkish-eggs-garlic-yoghurt': {
+    style: 'platter',
+    bread: 'wholemeal',
+    components: [{ puree: 'greek-yoghurt', ...YOGHURT, color: '#efe6d0', swirl: '#eca04c' }],
+    top: 'egg:poached',
+    drizzle: { color: '#f4a848' },
+    garnish: ['chilli-flakes', 'dill'],
+  },
+  'smoked-salmon-egg-breakfast-plate': {
+    style: 'platter',
+    bread: 'rye',
+    components: [
+      'cucumber',
+      { food: 'smoked-salmon', share: 2.5 },
+      { food: 'egg:halves', scale: 0.9 },
+      'cottage-cheese',
+    ],
+    garnish: ['dill'],
+  },
+  'spinach-feta-egg-white-omelette': {
+    style: 'omelette',
+    filling: ['spinach:wilted', 'feta'],
+    side: { food: 'cherry-tomatoes:halves', share: 2 },
+    garnish: ['feta'],
+  },
+  'ham-potato-hash': {
+    style: 'tossed',
+    vessel: 'skillet',
+    mix: [{ food: 'potato:cubes', scale: 0.8 }, 'ham:diced', 'red-pepper:diced', 'onion:diced'],
+    top: 'egg:fried',
+    garnish: ['chives'],
+  },
+  'mexican-black-beans': {
+    style: 'plate',
+    vessel: 'shallowBowl',
+    main: 'egg:fried',
+    sides: [
+      'black-beans',
+      { mix: ['tomato', 'red-onion:diced'] },
+      { puree: 'greek-yoghurt', ...YOGHURT },
+    ],
+    garnish: ['coriander', 'chilli'],
+  },
+  'cottage-cheese-tomato-rye-toast': {
+    style: 'toast',
+    bread: 'rye',
+    spread: PASTES.cottageCheese,
+    toppings: [{ food: 'tomato:slices', scale: 0.72 }],
+    garnish: ['basil'],
+  },
+  'chive-scrambled-eggs': {
+    style: 'plate',
+    main: 'egg:scrambled',
+    sides: ['mushrooms'],
+    garnish: ['chives'],
+  },
+  'savoury-miso-oats': {
+    style: 'cream',
+    cream: { color: '#dcc494', texture: 'porridge' },
+    toppings: ['edamame', 'egg:halves'],
+    drizzle: { color: '#ecc078' },
+    garnish: ['spring-onion'],
+  },
+  'masala-egg-bhurji': {
+    style: 'plate',
+    main: {
+      mix: [{ food: 'egg:scrambled', coating: '#ecb440', share: 2.4 }, 'tomato', 'onion:diced'],
+    },
+    sides: ['pitta'],
+    garnish: ['coriander', 'chilli'],
+  },
+  'herb-quark-radishes-egg': {
+    style: 'platter',
+    bread: 'rye',
+    components: [
+      'cucumber',
+      { puree: 'quark', ...YOGHURT, flecks: ['#5c8428'] },
+      'egg:halves',
+      'radishes',
+    ],
+    garnish: ['chives'],
+  },
+  'smoky-beans-poached-eggs': {
+    style: 'tossed',
+    vessel: 'shallowBowl',
+    mix: ['white-beans', 'onion:diced'],
+    sauce: '#c4542a',
+    isSaucy: true,
+    top: 'egg:poached',
+    garnish: ['smoked-paprika'],
+  },
+  'turkey-sweet-potato-breakfast-pan': {
+    style: 'tossed',
+    vessel: 'skillet',
+    mix: ['turkey-mince', { food: 'sweet-potato', scale: 0.8 }, 'red-onion', 'spinach:wilted'],
+    top: 'egg:fried',
+    garnish: ['thyme'],
+  },
+  'smoked-mackerel-kedgeree': {
+    style: 'tossed',
+    mix: [{ food: 'basmati-rice', coating: '#e8c050' }, 'smoked-mackerel', 'peas'],
+    top: 'egg:halves',
+    garnish: ['parsley', 'lemon'],
+  },
+  'courgette-pea-mint-frittata': {
+    style: 'frittata',
+    batter: { ...BATTERS.egg, inclusions: ['herb'] },
+    pieces: ['courgette:halfMoons', 'peas', 'feta'],
+    garnish: ['mint', 'spring-onion'],
+  },
+  'chicken-ginger-congee': {
+    style: 'cream',
+    vessel: 'bowl',
+    cream: { color: '#eee6d0', texture: 'porridge' },
+    toppings: ['chicken-breast:shredded'],
+    drizzle: { color: '#a86030' },
+    garnish: ['spring-onion', 'ginger'],
+  },
+  'turmeric-tofu-scramble': {
+    style: 'platter',
+    bread: 'wholemeal',
+    components: [{ mix: ['tofu:scrambled', 'cherry-tomatoes', 'spinach:wilted'] }],
+    garnish: ['nutritional-yeast'],
+  },
+  'maple-tempeh-tomatoes-beans': {
+    style: 'plate',
+    main: { food: 'tempeh:slices', coating: '#a05824' },
+    sides: ['white-beans', 'cherry-tomatoes:roasted', 'mushrooms'],
+  },
+  'smoked-tofu-potato-breakfast-hash': {
+    style: 'tossed',
+    mix: ['smoked-tofu', { food: 'potato:cubes', scale: 0.8 }, 'red-pepper:diced', 'onion:diced'],
+    garnish: ['parsley'],
+  },
+};

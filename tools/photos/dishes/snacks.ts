@@ -1,0 +1,168 @@
+import { PASTES } from '../assembled/pasteLibrary';
+import { BATTERS } from '../assembled/surfaces/batters';
+import type { DishTable } from '../dish';
+import { YOGHURT } from './sweetLiquids';
+
+const OLIVE_OIL = { color: '#ecdc74' };
+
+export const DISHES: DishTable = {
+  'chilli-lime-edamame': {
+    style: 'tossed',
+    vessel: 'smallBowl',
+    mix: ['edamame'],
+    garnish: ['chilli-flakes', 'lime'],
+  },
+  'tzatziki-vegetable-sticks': {
+    style: 'dip',
+    paste: PASTES.tzatziki,
+    dippers: ['carrot:rawSticks', 'cucumber:sticks'],
+    drizzle: OLIVE_OIL,
+    garnish: ['dill'],
+  },
+  'devilled-eggs-smoked-paprika': {
+    style: 'sectors',
+    vessel: 'plate',
+    sectors: ['egg:devilled'],
+    garnish: ['smoked-paprika', 'chives'],
+  },
+  'tuna-cucumber-boats': {
+    style: 'sectors',
+    vessel: 'plate',
+    sectors: ['cucumber:tunaBoats'],
+    drizzle: { color: '#cc3c18', isOpaque: true },
+    garnish: ['spring-onion'],
+  },
+  'cottage-cheese-pineapple-mint': {
+    style: 'pot',
+    pot: 'bowl',
+    filling: PASTES.cottageCheese,
+    toppings: ['pineapple'],
+    garnish: ['mint'],
+  },
+  'apple-slices-peanut-yoghurt-dip': {
+    style: 'dip',
+    paste: PASTES.peanutCream,
+    dippers: ['apple:slices'],
+    garnish: ['cinnamon'],
+  },
+  'smoky-roasted-chickpeas': {
+    style: 'cream',
+    cream: YOGHURT,
+    toppings: ['chickpeas:roasted', 'chickpeas:roasted'],
+    drizzle: OLIVE_OIL,
+    garnish: ['smoked-paprika'],
+  },
+  'smoked-salmon-cucumber-bites': {
+    style: 'sectors',
+    vessel: 'plate',
+    sectors: ['cucumber:salmonCanapes'],
+    garnish: ['dill'],
+  },
+  'ham-gherkin-roll-ups': {
+    style: 'hamRolls',
+    paste: PASTES.cottageCheese,
+    loosePieces: ['gherkins'],
+  },
+  'caprese-skewers': {
+    style: 'sectors',
+    vessel: 'plate',
+    sectors: ['mozzarella:capreseSkewers'],
+    drizzle: { color: '#5c2c1c' },
+    garnish: ['basil'],
+  },
+  'garlic-prawns-lemon': {
+    style: 'tossed',
+    vessel: 'smallBowl',
+    mix: ['prawns'],
+    garnish: ['garlic', 'parsley', 'lemon'],
+  },
+  'sticky-sriracha-chicken-bites': {
+    style: 'tossed',
+    vessel: 'smallBowl',
+    mix: ['chicken-breast:chunks'],
+    sauce: '#b8481c',
+  },
+  'crispy-sesame-tofu-bites': {
+    style: 'tossed',
+    vessel: 'smallBowl',
+    mix: [{ food: 'tofu', coating: '#c88838' }],
+    garnish: ['sesame-seeds'],
+  },
+  'cocoa-date-protein-balls': {
+    style: 'tossed',
+    vessel: 'smallBowl',
+    mix: ['dates:cocoaBalls'],
+    garnish: ['oats'],
+  },
+  'blueberry-skyr-shake': {
+    style: 'glass',
+    glass: 'highball',
+    isDrink: true,
+    layers: [[PASTES.blueberryShake, 1]],
+    toppings: [{ food: 'blueberries', share: 0.15 }],
+    loosePieces: ['blueberries'],
+  },
+  'salted-mint-lassi': {
+    style: 'glass',
+    glass: 'highball',
+    isDrink: true,
+    layers: [[PASTES.mintLassi, 1]],
+    toppings: ['mint:tip'],
+    garnish: ['cumin'],
+    loosePieces: ['cucumber'],
+  },
+  'beetroot-feta-dip': {
+    style: 'dip',
+    paste: PASTES.beetrootDip,
+    dippers: ['pitta'],
+    garnish: ['feta', 'cumin'],
+  },
+  'white-bean-tofu-hummus': {
+    style: 'dip',
+    paste: PASTES.hummus,
+    dippers: ['red-pepper:sticks'],
+    garnish: ['white-beans', 'cumin'],
+  },
+  'spinach-cheddar-egg-muffins': {
+    style: 'muffins',
+    batter: { ...BATTERS.egg, inclusions: ['spinach', 'redPepper'] },
+    pieces: ['red-pepper:diced'],
+    garnish: ['cheddar'],
+  },
+  'chilled-tofu-ginger-soy': {
+    style: 'stew',
+    vessel: 'smallBowl',
+    liquid: { color: '#54280f', texture: 'broth' },
+    pieces: ['edamame'],
+    top: ['silken-tofu:block'],
+    garnish: ['spring-onion', 'ginger'],
+  },
+  'mussels-tomato-vinaigrette': {
+    style: 'tossed',
+    vessel: 'smallBowl',
+    mix: ['mussels', 'tomato', 'red-pepper:diced', 'red-onion:diced'],
+  },
+  'smoked-mackerel-pate-rye': {
+    style: 'toast',
+    bread: 'rye',
+    spread: PASTES.mackerelPate,
+    toppings: ['radishes'],
+    garnish: ['lemon:zest'],
+  },
+  'chicken-sweetcorn-egg-drop-soup': {
+    style: 'stew',
+    vessel: 'smallBowl',
+    liquid: { color: '#e4c878', texture: 'broth', swirl: '#f6e8b4' },
+    pieces: ['chicken-breast:shredded', 'sweetcorn'],
+    garnish: ['spring-onion'],
+  },
+  'banana-cinnamon-soya-shake': {
+    style: 'glass',
+    glass: 'highball',
+    isDrink: true,
+    layers: [[PASTES.bananaShake, 1]],
+    toppings: ['banana'],
+    garnish: ['cinnamon'],
+    loosePieces: ['banana'],
+  },
+};
