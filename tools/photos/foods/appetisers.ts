@@ -1,6 +1,6 @@
 // Small assemblies of several ingredients. Each is a cut of its main ingredient.
 import { defineChunk } from '../shapes/chunk';
-import { defineRadialFace, shadeEggFace } from '../shapes/cutFaces';
+import { defineForkedFace, defineRadialFace, shadeEggFace } from '../shapes/cutFaces';
 import { defineDollop } from '../shapes/dollop';
 import { defineMeatPiece } from '../shapes/meatPiece';
 import { defineOvoid } from '../shapes/ovoid';
@@ -175,6 +175,34 @@ export const LETTUCE_CUP = createWhole(
             1 - distance * distance + 0.2 * (index % 3),
           ];
         }),
+      },
+    ],
+  ),
+);
+
+export const FILLED_JACKET_POTATO = createWhole(
+  'pasta',
+  140,
+  defineStack(
+    defineOvoid({
+      length: 10,
+      width: 6.6,
+      face: defineForkedFace(['#f4e4ac', '#f0d484', '#e4b458', '#b87430']),
+      skinColors: ['#c08c48', '#9c642c', '#6c401c'],
+      skinThickness: 0.3,
+      wrinkle: 0.06,
+      skinRoughness: 0.45,
+    }),
+    [
+      {
+        shape: defineDollop({
+          radius: 2.3,
+          height: 2.1,
+          colors: FRESH_CHEESE,
+          swirl: 0.3,
+          fleckColor: '#5c8428',
+        }),
+        positions: [[0, 0, 1.45]],
       },
     ],
   ),

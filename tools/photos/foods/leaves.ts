@@ -9,7 +9,7 @@ import { defineTube } from '../shapes/tube';
 import { LETTUCE_CUP } from './appetisers';
 import { createLeaf, createShred, createSprinkle, createWhole } from './foodKinds';
 
-const HERB_GREENS = ['#34581a', '#4e7c22', '#6c962e'];
+const HERB_GREENS = ['#385418', '#507422', '#6c8c2e'];
 const HERB_LEAF: Partial<Food> = { variantCount: 5, penetration: 0.1, settleAngle: 30 };
 
 const basilLeaf = defineLeaf({
@@ -23,7 +23,7 @@ const basilLeaf = defineLeaf({
 const mintLeaf = defineLeaf({
   length: 2.6,
   width: 1.7,
-  colors: ['#447024', '#5c8c30', '#7ca440'],
+  colors: ['#446824', '#5c8030', '#7c983c'],
   veinColor: '#44681e',
   dome: 0.3,
   serration: 0.22,
@@ -46,8 +46,8 @@ const createChoppedHerb = (colors: string[]): Food =>
   );
 const createLobedHerb = (colors: string[]): Food => {
   const leaflet = defineLeaf({
-    length: 1.2,
-    width: 0.95,
+    length: 1.35,
+    width: 0.85,
     colors,
     veinColor: '#7ca444',
     dome: 0.15,
@@ -98,7 +98,7 @@ export const LEAVES: FoodLibrary = {
     ),
   },
   coriander: {
-    leaves: createLobedHerb(['#44701e', '#5c8c28', '#78a034']),
+    leaves: createLobedHerb(['#40641c', '#587c26', '#749030']),
     chopped: createChoppedHerb(HERB_GREENS),
   },
   dill: {

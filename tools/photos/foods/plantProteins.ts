@@ -18,7 +18,7 @@ import {
   createWhole,
 } from './foodKinds';
 
-const TOFU = ['#f4e6bc', '#ecc878', '#dca048', '#b46c26', '#743c14'];
+const TOFU = ['#f0deac', '#e6ba64', '#cc8834', '#9c581c', '#643210'];
 const SMOKED_TOFU = ['#ecd8ac', '#dcb470', '#c08440', '#945424', '#5c3012'];
 const TEMPEH = ['#e0bc78', '#c89048', '#a86428', '#784018', '#44220c'];
 const SEITAN = ['#dcbc8c', '#c49458', '#a46830', '#70401a', '#3c1e0c'];
@@ -59,16 +59,16 @@ const createPatties = (colors: string[], fleckColors: string[], gramsPerPiece: n
   );
 
 function createBlockCuts(colors: string[], texture: Partial<CubeOptions>): Record<string, Food> {
-  const fried = { colors, browning: 1, seasoning: 0.15, ...texture };
+  const fried = { colors, browning: 1.15, seasoning: 0.15, ...texture };
   return {
     cubes: createPiece('pasta', 10, defineCube({ ...fried, size: 2 })),
     slices: createSlice(
       'pasta',
-      28,
+      22,
       defineCube({
         ...fried,
-        size: [3.2, 6, 1.05],
-        browning: 0.8,
+        size: [2.6, 6, 0.9],
+        browning: 1,
         grillMarkStrength: 0.8,
         rounding: 0.25,
       }),
@@ -147,7 +147,7 @@ export const PLANT_PROTEINS: FoodLibrary = {
       0.9,
       definePulse({
         size: [1.35, 0.95, 0.7],
-        colors: ['#a8c058', '#8cac44', '#749834'],
+        colors: ['#a8b858', '#8ca444', '#748c34'],
         bend: 0.06,
         hilumColor: '#c8d48c',
       }),
@@ -191,7 +191,7 @@ export const PLANT_PROTEINS: FoodLibrary = {
       0.5,
       definePulse({
         size: [0.88, 0.84, 0.8],
-        colors: ['#94b440', '#749c2c', '#5c8824'],
+        colors: ['#94ac40', '#78942c', '#608024'],
         bluntness: 0,
       }),
     ),
@@ -254,7 +254,7 @@ export const PLANT_PROTEINS: FoodLibrary = {
     cubes: createPiece(
       'dairy',
       9,
-      defineCube({ size: 1.9, colors: ['#f4eedc', '#eee4c8'], rounding: 0.18, roughness: 0.18 }),
+      defineCube({ size: 1.9, colors: ['#eee4c8', '#e4d6b0'], rounding: 0.09, roughness: 0.18 }),
       { tintVariation: 0.01 },
     ),
     block: createWhole(
@@ -275,13 +275,18 @@ export const PLANT_PROTEINS: FoodLibrary = {
       variantCount: 3,
     }),
   },
-  tempeh: createBlockCuts(TEMPEH, { beanColor: '#e4bc74' }),
+  tempeh: createBlockCuts(TEMPEH, { beanColor: '#d8a858' }),
   tofu: {
     ...createBlockCuts(TOFU, { crumble: 0.25 }),
     plain: createPiece(
       'dairy',
       8,
-      defineCube({ size: 1.8, colors: ['#f4ecd4', '#ece0bc'], crumble: 0.2 }),
+      defineCube({
+        size: 1.8,
+        colors: ['#ece0bc', '#e0cc9c', '#d4b880'],
+        crumble: 0.45,
+        rounding: 0.07,
+      }),
       { tintVariation: 0.01 },
     ),
     scrambled: createCrumbles(['#f6e08c', '#f0cc5c', '#e4b040'], 1.9),

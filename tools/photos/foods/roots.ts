@@ -9,6 +9,7 @@ import { defineOvoid } from '../shapes/ovoid';
 import { defineRoundSlice } from '../shapes/roundSlice';
 import { defineTube } from '../shapes/tube';
 import { defineWedge } from '../shapes/wedge';
+import { FILLED_JACKET_POTATO } from './appetisers';
 import {
   createLongPiece,
   createPiece,
@@ -23,7 +24,7 @@ const POTATO_FLESH = ['#f5de9c', '#efc870', '#dfa244', '#b86c20', '#7c3e12', '#4
 const POTATO_SKIN = ['#dcaa58', '#b87c30', '#7c481a'];
 const SWEET_POTATO_FLESH = ['#f4a848', '#ea8a2c', '#c4641c', '#7c3a12', '#3c1c0a'];
 const SWEET_POTATO_SKIN = ['#a85c34', '#84402a', '#582818'];
-const CARROT_FLESH = ['#f09838', '#ea8428', '#dc701c'];
+const CARROT_FLESH = ['#e89034', '#e07c24', '#cc681a'];
 const ONION_FLESH = ['#ecd8a4', '#e4c484', '#d8ac60'];
 const RED_ONION_FLESH = ['#ecdce0', '#dcb8c8', '#a04870'];
 
@@ -128,7 +129,7 @@ export const ROOTS: FoodLibrary = {
     diced: createSmallPiece(
       'vegetable',
       1.3,
-      defineCube({ size: 0.95, colors: CARROT_FLESH, rounding: 0.25 }),
+      defineCube({ size: 0.85, colors: CARROT_FLESH, rounding: 0.25, browning: 0.6, crumble: 0.3 }),
     ),
   },
   garlic: {
@@ -236,6 +237,7 @@ export const ROOTS: FoodLibrary = {
       defineCube({ size: [6.5, 1.1, 1.05], colors: POTATO_FLESH, browning: 1, seasoning: 0.25 }),
       { variantCount: 4 },
     ),
+    quarkFilled: FILLED_JACKET_POTATO,
     baked: createWhole(
       'pasta',
       140,

@@ -32,7 +32,7 @@ const COURGETTE_SKIN = ['#2c4416', '#46641e', '#7c9438'];
 const CUCUMBER_SKIN = ['#22401a', '#345c22', '#5c8034'];
 const TOMATO_SKIN = ['#dc5424', '#cc3818', '#b42812'];
 const AVOCADO_FLESH = ['#e6dc88', '#dcd878', '#bcc858', '#7ca034'];
-const PEPPER_FLESH = ['#e2643a', '#d4401e', '#c02c14'];
+const PEPPER_FLESH = ['#d86838', '#c4401c', '#ac2c12'];
 const MUSHROOM = {
   fleshColors: ['#e0c8a0', '#c8a068', '#a06c38', '#643c1c'],
   capColors: ['#8c5c30', '#5c381c', '#3c2412'],
@@ -179,11 +179,11 @@ export const VEGETABLES: FoodLibrary = {
   broccoli: { florets: createPiece('floret', 16, defineFloret(broccoli), FLORET) },
   cauliflower: {
     florets: createPiece(
-      'starch',
+      'crumb',
       18,
       defineCauliflower({
         radius: 1.85,
-        colors: ['#eee6cc', '#ecdcac', '#dcb068', '#b47434', '#6c3c18'],
+        colors: ['#eee6cc', '#ecdcac', '#dcb068', '#a8682c', '#542c12'],
       }),
       {
         ...FLORET,
@@ -351,8 +351,9 @@ export const VEGETABLES: FoodLibrary = {
         size: [5.4, 0.55, 0.85],
         bendRadius: 4.2,
         colors: PEPPER_FLESH,
+        taper: 0.35,
         limpness: 0.22,
-        browning: 0.7,
+        browning: 1.1,
       }),
       { tiltRange: [8, 70], variantCount: 8 },
     ),
@@ -363,8 +364,9 @@ export const VEGETABLES: FoodLibrary = {
         size: [2.8, 0.5, 2.2],
         bendRadius: 2.6,
         colors: PEPPER_FLESH,
+        taper: 0.2,
         limpness: 0.2,
-        browning: 0.9,
+        browning: 1.2,
       }),
       { tiltRange: [30, 100] },
     ),
@@ -378,10 +380,12 @@ export const VEGETABLES: FoodLibrary = {
       1.3,
       defineCube({
         size: [1.1, 1, 0.55],
-        colors: ['#dc5028', '#c83418'],
-        skinColors: ['#c82c14', '#b42410'],
-        rounding: 0.3,
-        roughness: 0.18,
+        colors: ['#d45428', '#bc3818', '#8c2810'],
+        skinColors: ['#bc3014', '#a42410'],
+        rounding: 0.45,
+        crumble: 0.5,
+        browning: 0.6,
+        roughness: 0.28,
       }),
     ),
     halves: createWhole(

@@ -13,7 +13,7 @@ import {
 import { buildCenteredMesh, getLatticeDirection, getSegmentDistance } from './geometry';
 import type { ShapeGenerator } from './shapeGenerator';
 
-const LOBE_COUNT = 9;
+const LOBE_COUNT = 13;
 
 /** Roasted cauliflower floret: a knobbly head of lobes on a short, branching stalk. */
 export function defineCauliflower({
@@ -33,20 +33,20 @@ export function defineCauliflower({
         0.12,
       );
       return {
-        center: scaleVector([x * 1.1, y, z * 0.75], radius * 0.62),
-        radius: radius * random.sampleUniform(0.36, 0.47),
+        center: scaleVector([x * 1.1, y, z * 0.75], radius * 0.7),
+        radius: radius * random.sampleUniform(0.28, 0.39),
       };
     });
     const getHeadDistance = (point: Vector3) =>
       Math.min(...lobes.map(lobe => getDistance(point, lobe.center) - lobe.radius));
     const getStalkDistance = (point: Vector3) =>
-      Math.min(...lobes.map(lobe => getSegmentDistance(point, root, lobe.center))) - radius * 0.17;
-    const mesh = buildCenteredMesh([radius, radius, radius], radius * 0.35, 0.05, point =>
-      smoothMinimum(getHeadDistance(point), getStalkDistance(point), 0.12),
+      Math.min(...lobes.map(lobe => getSegmentDistance(point, root, lobe.center))) - radius * 0.13;
+    const mesh = buildCenteredMesh([radius, radius, radius], radius * 0.35, 0.042, point =>
+      smoothMinimum(getHeadDistance(point), getStalkDistance(point), 0.06),
     );
     return mesh.applyShader((point, normal) => {
       const head = smoothStep(0.08, 0, getHeadDistance(point));
-      const knob = smoothStep(0.9, 0.1, sampleCells(point, 2.2, seed).distance);
+      const knob = smoothStep(0.9, 0.1, sampleCells(point, 3, seed).distance);
       const grain = sampleFractal(point, 6, seed, 1);
       const exposure =
         smoothStep(0.72, 1.08, getLength(point[0], point[1], point[2] * 1.2) / radius) *
@@ -55,11 +55,12 @@ export function defineCauliflower({
         0.1 +
         head *
           exposure *
-          (0.25 + 0.28 * knob + 0.3 * sampleFractal(point, 0.6, seed + 1, 2) + 0.08 * grain);
+          (0.2 + 0.4 * knob + 0.42 * sampleFractal(point, 0.5, seed + 1, 2) + 0.16 * grain);
       return {
         color: sampleRamp(colors, tone),
-        roughness: 0.32,
-        height: head * (0.13 * knob + 0.02 * grain),
+        roughness: 0.42,
+        subsurface: 1 - 0.8 * head,
+        height: head * (0.11 * knob + 0.035 * grain),
       };
     });
   };

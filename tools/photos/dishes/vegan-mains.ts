@@ -1,0 +1,144 @@
+import type { DishTable } from '../dish';
+import { SPAGHETTI } from './colors';
+
+export const DISHES: DishTable = {
+  'crispy-tofu-peanut-noodles': {
+    style: 'sectors',
+    sectors: [
+      { food: 'tofu:cubes', share: 0.75 },
+      { noodles: 'rice-noodles', color: '#e4bc78', width: 0.45, isFlat: true, coating: '#cc9044' },
+      { food: 'red-cabbage', share: 0.45 },
+      'edamame',
+      { food: 'carrot:grated', share: 0.5 },
+    ],
+    garnish: ['lime'],
+  },
+  'smoky-soya-bean-chilli': {
+    style: 'stew',
+    liquid: { color: '#9c4418', texture: 'chunky', flecks: ['#6c3418', '#c8581c', '#d8a058'] },
+    pieces: ['soy-mince', 'kidney-beans', { food: 'red-pepper:diced', share: 0.5 }],
+    garnish: ['lime', 'coriander:chopped', 'coriander'],
+  },
+  'soya-mince-spaghetti-bolognese': {
+    style: 'tossed',
+    mix: [{ noodles: 'spaghetti', color: SPAGHETTI }],
+    top: {
+      mix: ['soy-mince', { food: 'carrot:diced', scale: 0.7, share: 0.25 }, 'chopped-tomatoes'],
+      sauce: '#ac4018',
+      isSaucy: true,
+    },
+    garnish: ['nutritional-yeast', 'oregano'],
+  },
+  'mapo-tofu-mushrooms': {
+    style: 'stew',
+    liquid: { color: '#b4481a', texture: 'chunky', flecks: ['#6c3418', '#8c2410'] },
+    pieces: [
+      { food: 'tofu:plain', coating: '#e8a860', share: 0.7 },
+      'soy-mince',
+      'mushrooms:chopped',
+    ],
+    side: 'basmati-rice',
+    garnish: ['spring-onion'],
+  },
+  'sticky-tempeh-green-beans': {
+    style: 'sectors',
+    sectors: [{ food: 'tempeh:cubes', coating: '#a4541c' }, 'basmati-rice', 'green-beans:pieces'],
+    garnish: ['lime', 'chilli'],
+  },
+  'black-pepper-seitan-stir-fry': {
+    style: 'tossed',
+    mix: [
+      { food: 'seitan:strips', coating: '#94541c', scale: 0.85, share: 1.6 },
+      { food: 'broccoli', scale: 0.8 },
+      'red-pepper:strips',
+      { food: 'onion', coating: '#c48c44', share: 0.6 },
+    ],
+  },
+  'tofu-chickpea-coconut-curry': {
+    style: 'stew',
+    liquid: {
+      color: '#dc8c30',
+      texture: 'creamy',
+      flecks: ['#b8481c', '#8c5c1c'],
+      swirl: '#f2e4c4',
+    },
+    pieces: ['tofu:cubes', 'chickpeas', 'spinach:wilted'],
+  },
+  'miso-soup-tofu-edamame': {
+    style: 'stew',
+    liquid: { color: '#c49c58', texture: 'broth' },
+    pieces: [
+      { food: 'tofu:plain', share: 0.6 },
+      { food: 'edamame', share: 0.5 },
+      { food: 'mushrooms', share: 0.6 },
+      { food: 'pak-choi', scale: 0.8, share: 0.4 },
+    ],
+    garnish: ['spring-onion'],
+  },
+  'smoked-tofu-lentil-stew': {
+    style: 'stew',
+    liquid: { color: '#9c5c28', texture: 'chunky', flecks: ['#70542c', '#4c5424'] },
+    pieces: [
+      'green-lentils',
+      { food: 'smoked-tofu:cubes', coating: '#d09848', scale: 0.7 },
+      { food: 'carrot:diced', coating: '#e88428', share: 0.6 },
+      'leek',
+    ],
+    garnish: ['thyme'],
+  },
+  'tempeh-quinoa-bowl': {
+    style: 'sectors',
+    sectors: ['tempeh:slices', 'quinoa', 'broccoli', 'sweet-potato'],
+    drizzle: { color: '#e8d4a8', isOpaque: true },
+  },
+  'dan-dan-noodles': {
+    style: 'tossed',
+    vessel: 'bowl',
+    mix: [
+      { noodles: 'spaghetti', color: SPAGHETTI, coating: '#cc8c40' },
+      { food: 'pak-choi', share: 0.5 },
+    ],
+    top: { food: 'soy-mince', coating: '#84481c' },
+    garnish: ['spring-onion', 'chilli-flakes'],
+  },
+  'west-african-peanut-stew': {
+    style: 'stew',
+    liquid: { color: '#c46c2c', texture: 'creamy', flecks: ['#a83c18', '#e0b070'] },
+    pieces: ['seitan:chunks', { food: 'sweet-potato', coating: '#ec8c2c' }, 'spinach:wilted'],
+    garnish: ['chilli'],
+  },
+  'gado-gado-salad-tempeh': {
+    style: 'sectors',
+    sectors: [
+      'tempeh:cubes',
+      'green-beans',
+      'potato:boiled',
+      'cucumber',
+      { food: 'white-cabbage', share: 0.5 },
+    ],
+    drizzle: { color: '#c88844', isOpaque: true },
+    garnish: ['lime'],
+  },
+  'harissa-tofu-roast-vegetables': {
+    style: 'plate',
+    main: { food: 'tofu:cubes', coating: '#cc5420' },
+    sides: ['couscous', { mix: ['courgette', 'red-pepper:chunks'] }],
+    garnish: ['lemon', 'mint'],
+  },
+  'silken-tofu-alfredo': {
+    style: 'tossed',
+    mix: [
+      { food: 'penne', coating: '#f2e2b4' },
+      { food: 'peas', share: 0.6 },
+    ],
+    sauce: '#f0e4c0',
+    isSaucy: true,
+    garnish: [{ food: 'smoked-tofu:cubes', scale: 0.55 }, 'nutritional-yeast'],
+  },
+  'red-lentil-soup': {
+    style: 'stew',
+    liquid: { color: '#e08c34', texture: 'creamy', flecks: ['#f0b458', '#c05c1c'] },
+    pieces: [{ food: 'smoked-tofu:cubes', scale: 0.7, coating: '#b87034' }],
+    garnish: ['lemon', 'cumin'],
+  },
+};

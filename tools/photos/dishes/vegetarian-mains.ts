@@ -1,0 +1,163 @@
+import { BATTERS } from '../assembled/surfaces/batters';
+import type { DishTable, Liquid } from '../dish';
+
+import { EGG_NOODLE, HERB_FLECK, YOGHURT } from './colors';
+
+const HERB_YOGHURT: Liquid = { ...YOGHURT, flecks: ['#88ac50', HERB_FLECK] };
+
+export const DISHES: DishTable = {
+  'palak-tofu-yoghurt-rice': {
+    style: 'stew',
+    liquid: {
+      color: '#587424',
+      texture: 'chunky',
+      flecks: ['#34501a', '#7c9030'],
+      swirl: YOGHURT.color,
+    },
+    pieces: [{ food: 'tofu:cubes', coating: '#e0b860', share: 0.5 }],
+    side: 'basmati-rice',
+  },
+  'red-lentil-dal': {
+    style: 'stew',
+    liquid: { color: '#e0a434', texture: 'porridge', flecks: ['#c8541c', '#f0c460', '#7c5424'] },
+    pieces: ['red-lentils', { food: 'tomato', share: 0.4 }],
+    top: ['egg:halves'],
+    dollop: HERB_YOGHURT,
+    garnish: ['cumin'],
+  },
+  'creamy-tomato-cottage-cheese-penne': {
+    style: 'tossed',
+    mix: ['penne'],
+    sauce: '#e47c44',
+    isSaucy: true,
+    top: { food: 'cottage-cheese', share: 0.4, scale: 0.7 },
+    garnish: ['basil', 'chilli-flakes'],
+  },
+  'jacket-potato-herb-quark': {
+    style: 'plate',
+    main: 'potato:quarkFilled',
+    sides: [
+      {
+        mix: [
+          { food: 'radishes', share: 1.5 },
+          { food: 'cucumber', share: 1.5 },
+        ],
+      },
+    ],
+    garnish: ['chives', 'pumpkin-seeds'],
+  },
+  'halloumi-lentil-beetroot-salad': {
+    style: 'tossed',
+    mix: ['green-lentils', 'rocket', 'beetroot'],
+    top: { food: 'halloumi:slices', share: 1.4 },
+    garnish: ['mint'],
+  },
+  'egg-fried-rice': {
+    style: 'tossed',
+    vessel: 'bowl',
+    mix: [
+      { food: 'basmati-rice', coating: '#dcb878' },
+      { food: 'egg:scrambled', scale: 0.8, share: 2 },
+      { food: 'edamame', share: 0.6 },
+      { food: 'carrot:diced', share: 0.6 },
+    ],
+    garnish: ['spring-onion'],
+  },
+  'seitan-gyros-bowl': {
+    style: 'sectors',
+    sectors: [
+      'seitan:strips',
+      'tomato:wedges',
+      'pitta',
+      { ...HERB_YOGHURT, puree: 'greek-yoghurt' },
+      'cucumber',
+    ],
+    garnish: ['red-onion', 'oregano'],
+  },
+  'spanish-omelette-tomato-salad': {
+    style: 'frittata',
+    batter: { ...BATTERS.egg, browning: 0.38, inclusions: ['potato'] },
+    side: 'tomato:slices',
+  },
+  'mushroom-seitan-paprikash': {
+    style: 'stew',
+    liquid: { color: '#cc6430', texture: 'creamy', flecks: ['#a03014'], swirl: '#f0dcc0' },
+    pieces: ['seitan:strips', { food: 'mushrooms', coating: '#c88c50' }],
+    side: { noodles: 'egg-noodles', color: EGG_NOODLE, width: 0.6, isFlat: true },
+    garnish: ['parsley'],
+  },
+  'broccoli-cheddar-macaroni-pan': {
+    style: 'tossed',
+    vessel: 'skillet',
+    mix: ['penne', { food: 'broccoli', scale: 0.85 }],
+    sauce: '#f2cc68',
+    isSaucy: true,
+    garnish: ['cheddar'],
+  },
+  'roast-cauliflower-whipped-feta': {
+    style: 'stew',
+    vessel: 'shallowBowl',
+    liquid: YOGHURT,
+    pieces: [],
+    top: [{ food: 'cauliflower' }, 'chickpeas:roasted'],
+    garnish: ['lemon', 'feta', 'parsley'],
+  },
+  'bibimbap-tofu-fried-egg': {
+    style: 'sectors',
+    sectors: ['tofu:cubes', 'carrot:grated', 'short-grain-rice', 'spinach:wilted', 'mushrooms'],
+    garnish: ['egg:fried'],
+    drizzle: { color: '#c43414', isOpaque: true },
+  },
+  'greek-cottage-cheese-chickpea-salad': {
+    style: 'tossed',
+    mix: ['chickpeas', 'tomato:wedges', 'cucumber:halfMoons', 'red-onion', 'olives'],
+    top: { food: 'cottage-cheese', share: 0.45, scale: 1.2 },
+    garnish: ['oregano'],
+  },
+  'soya-taco-bowl': {
+    style: 'sectors',
+    sectors: [
+      { food: 'soy-mince', coating: '#9c441c' },
+      'sweetcorn',
+      'romaine:shredded',
+      'tomato',
+      'black-beans',
+    ],
+    dollop: YOGHURT,
+    garnish: ['lime', 'cheddar'],
+  },
+  'aubergine-mozzarella-lentil-bake': {
+    style: 'stew',
+    vessel: 'skillet',
+    liquid: { color: '#b4441c', texture: 'chunky', flecks: ['#70542c'] },
+    pieces: ['green-lentils'],
+    top: ['aubergine:slices', 'mozzarella:melted'],
+    garnish: ['basil'],
+  },
+  'chilled-beetroot-soup': {
+    style: 'stew',
+    liquid: { color: '#d0507c', texture: 'creamy', flecks: ['#901c44'], swirl: '#f0d4dc' },
+    pieces: [
+      { food: 'beetroot', scale: 0.6, share: 0.6 },
+      { food: 'cucumber:cubes', scale: 0.7, share: 0.6, coating: '#d4e0a8' },
+    ],
+    top: ['egg:halves'],
+    garnish: ['dill'],
+  },
+  'tandoori-tofu-tray-bake': {
+    style: 'tossed',
+    vessel: 'tray',
+    mix: [{ food: 'tofu:cubes', coating: '#c85c20' }, 'cauliflower', 'red-onion:roasted'],
+    dollop: HERB_YOGHURT,
+    garnish: ['lemon', 'mint'],
+  },
+  'turkish-soya-mince-yoghurt-pasta': {
+    style: 'tossed',
+    mix: ['penne'],
+    sauce: '#f2ead0',
+    isSaucy: true,
+    top: { food: 'soy-mince', coating: '#9c441c' },
+    drizzle: { color: '#e87830' },
+    garnish: ['mint', 'chilli-flakes'],
+  },
+};
