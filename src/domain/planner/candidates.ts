@@ -20,7 +20,9 @@ export interface Candidate {
 
 /** Points per euro that 1000 kcal of the recipe cost, in proportion to the size of the meal. */
 const COST_POINTS: Record<Category, number> = { breakfast: 4, main: 5.5, dessert: 1.5, snack: 1.5 };
-const MAX_RANDOM_POINTS = 10;
+const MAX_RANDOM_POINTS = 16;
+/** Most random points are small, but a few are large enough to leave even the cheapest recipe out. */
+const RANDOM_EXPONENT = 3;
 /** Outweighs most differences in cost. */
 const FAVOURITE_BONUS_POINTS = 45;
 
@@ -43,7 +45,7 @@ export function listCandidates(
       const favouriteBonus = favouriteRecipeIds.has(recipe.id) ? FAVOURITE_BONUS_POINTS : 0;
       const baseScore =
         profile.costEurPerKcal * 1000 * COST_POINTS[recipe.category] +
-        random() * MAX_RANDOM_POINTS +
+        random() ** RANDOM_EXPONENT * MAX_RANDOM_POINTS +
         (scoreRecency?.(recipe, costRank) ?? 0) -
         favouriteBonus;
       return { recipe, profile, baseScore, favouriteBonus };

@@ -12,8 +12,6 @@ import type { WeekUsage } from './weekUsage';
 export type RecipeScorer = (candidate: Candidate) => number;
 
 const NEW_INGREDIENT_POINTS = 2;
-/** Divided by the day's meal count, since a week of few meals has less variety to spare. */
-const REPEAT_POINTS = 26;
 const CONSECUTIVE_MAIN_POINTS = 40;
 const CONSECUTIVE_DAY_POINTS = 3;
 const IGNORED_LEFTOVER_POINTS = 80;
@@ -24,6 +22,10 @@ const SLOW_MEAL_POINTS = 2;
 const SAME_DAY_FOOD_POINTS = 2;
 const SAME_DAY_COURSE_FOOD_POINTS = 10;
 const ADJACENT_DAY_COURSE_FOOD_POINTS = 1.5;
+
+/** A week of few meals has less variety to spare, so a repeat costs more in it. */
+const REPEAT_POINTS = { fewMeals: 7, manyMeals: 4 };
+const MAX_FEW_MEALS_PER_DAY = 4;
 
 /** On a weekday, a hot meal that takes longer than this is slow. */
 const QUICK_MINUTES: Record<Slot, number> = { breakfast: 20, lunch: 30, dinner: 60, snack: 20 };
@@ -103,7 +105,8 @@ export function createRecipeScorer(
   context: SearchContext,
 ): RecipeScorer {
   const dayScorers = meals.map(meal => createDayScorer(meal, context));
-  const repeatPoints = REPEAT_POINTS / Math.max(...meals.map(meal => meal.day.meals.length));
+  const hasFewMeals = meals.some(meal => meal.day.meals.length <= MAX_FEW_MEALS_PER_DAY);
+  const repeatPoints = hasFewMeals ? REPEAT_POINTS.fewMeals : REPEAT_POINTS.manyMeals;
   return candidate => {
     const useCount = context.usage.recipeCounts.get(candidate.recipe.id) ?? 0;
     if (useCount + meals.length > MAX_WEEKLY_USE_COUNT) return Infinity;

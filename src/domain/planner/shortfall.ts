@@ -72,20 +72,28 @@ function listMisses(
     .filter(miss => miss !== null);
 }
 
-/** Plans again with one constraint fewer each time, and blames the one whose removal ends `kind`. */
+/**
+ * Removes the request's constraints one after another, and blames the first whose removal ends
+ * every miss of `kind`. When a plan without any constraint still misses, the goals are the cause.
+ */
 function findCause(
   kind: ShortfallKind,
   request: PlanRequest,
   catalogue: Catalogue,
 ): ShortfallCause {
-  let relaxedRequest = request;
-  for (const { cause, isSet, remove } of CONSTRAINTS) {
-    if (!isSet(request)) continue;
-    relaxedRequest = remove(relaxedRequest);
-    const misses = listMisses(relaxedRequest, findMeals(relaxedRequest, catalogue), catalogue);
-    if (misses.every(miss => miss.kind !== kind)) return cause;
-  }
-  return 'goals';
+  const isResolvedWithout = (removed: readonly Constraint[]) => {
+    const relaxed = removed.reduce((result, constraint) => constraint.remove(result), request);
+    const misses = listMisses(relaxed, findMeals(relaxed, catalogue), catalogue);
+    return misses.every(miss => miss.kind !== kind);
+  };
+
+  const constraints = CONSTRAINTS.filter(constraint => constraint.isSet(request));
+  const lastConstraint = constraints[constraints.length - 1];
+  if (!lastConstraint || !isResolvedWithout(constraints)) return 'goals';
+  const earlierConstraint = constraints
+    .slice(0, -1)
+    .find((_, index) => isResolvedWithout(constraints.slice(0, index + 1)));
+  return (earlierConstraint ?? lastConstraint).cause;
 }
 
 /** The way in which most requested days miss their goal with `meals`, or null when none does. */
