@@ -19,12 +19,12 @@ export interface Candidate {
 }
 
 /** Points per euro that 1000 kcal of the recipe cost, in proportion to the size of the meal. */
-const COST_POINTS: Record<Category, number> = { breakfast: 4, main: 5.5, dessert: 1.5, snack: 1.5 };
+const COST_POINTS: Record<Category, number> = { breakfast: 5, main: 6.5, dessert: 2, snack: 2 };
 const MAX_RANDOM_POINTS = 16;
 /** Most random points are small, but a few are large enough to leave even the cheapest recipe out. */
 const RANDOM_EXPONENT = 3;
 /** Outweighs most differences in cost. */
-const FAVOURITE_BONUS_POINTS = 45;
+const FAVOURITE_BONUS_POINTS = 50;
 
 /** The allowed recipes that suit `slot`, by ascending `baseScore`. */
 export function listCandidates(

@@ -5,7 +5,7 @@ import type { Target } from './target';
 
 // Points per percent of the day's kcal goal. Protein is counted by its energy.
 const KCAL_IMBALANCE_POINTS = 0.5;
-const PROTEIN_IMBALANCE_POINTS = 9;
+const PROTEIN_IMBALANCE_POINTS = 10;
 const KCAL_MISS_POINTS = 100;
 const PROTEIN_MISS_POINTS = 40;
 /** For any miss, so that no preference outweighs a small one. */

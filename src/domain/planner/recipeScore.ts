@@ -1,9 +1,9 @@
-import type { IngredientAmount, IngredientsById, Recipe } from '../catalogue';
+import type { IngredientAmount } from '../catalogue';
 import type { Slot } from '../planEntry';
 import type { Candidate } from './candidates';
 import type { MealDraft } from './draft';
-import { MAX_WEEKLY_USE_COUNT, SLOT_CATEGORIES } from './limits';
-import { getRecipeProfile } from './recipeProfile';
+import { calculateFoodPoints } from './foodScore';
+import { MAX_WEEKLY_USE_COUNT } from './limits';
 import type { SearchContext } from './searchContext';
 import { getDishes } from './weekUsage';
 import type { WeekUsage } from './weekUsage';
@@ -11,20 +11,15 @@ import type { WeekUsage } from './weekUsage';
 /** The result is Infinity for a recipe that would break a limit. */
 export type RecipeScorer = (candidate: Candidate) => number;
 
-const NEW_INGREDIENT_POINTS = 2;
+const NEW_INGREDIENT_POINTS = 2.5;
 const CONSECUTIVE_MAIN_POINTS = 40;
 const CONSECUTIVE_DAY_POINTS = 3;
 const IGNORED_LEFTOVER_POINTS = 80;
 const SECOND_DESSERT_POINTS = 6;
 const SLOW_MEAL_POINTS = 2;
 
-// For each key food that a recipe shares with a nearby dish. A course is the categories of a slot.
-const SAME_DAY_FOOD_POINTS = 2;
-const SAME_DAY_COURSE_FOOD_POINTS = 10;
-const ADJACENT_DAY_COURSE_FOOD_POINTS = 1.5;
-
 /** A week of few meals has less variety to spare, so a repeat costs more in it. */
-const REPEAT_POINTS = { fewMeals: 7, manyMeals: 4 };
+const REPEAT_POINTS = { fewMeals: 8, manyMeals: 5 };
 const MAX_FEW_MEALS_PER_DAY = 4;
 
 /** On a weekday, a hot meal that takes longer than this is slow. */
@@ -42,28 +37,6 @@ export function scoreNewIngredients(
   return score;
 }
 
-/** The points that each key food would cost in `slot`, such as pasta at dinner after pasta at lunch. */
-function calculateFoodPoints(
-  slot: Slot,
-  dayRecipes: readonly Recipe[],
-  adjacentRecipes: readonly Recipe[],
-  ingredientsById: IngredientsById,
-): Map<string, number> {
-  const pointsByFood = new Map<string, number>();
-  const addPoints = (recipe: Recipe, points: number) =>
-    getRecipeProfile(recipe, ingredientsById).keyFoods.forEach(food =>
-      pointsByFood.set(food, (pointsByFood.get(food) ?? 0) + points),
-    );
-  const isSameCourse = (recipe: Recipe) => SLOT_CATEGORIES[slot].includes(recipe.category);
-  dayRecipes.forEach(recipe =>
-    addPoints(recipe, isSameCourse(recipe) ? SAME_DAY_COURSE_FOOD_POINTS : SAME_DAY_FOOD_POINTS),
-  );
-  adjacentRecipes
-    .filter(isSameCourse)
-    .forEach(recipe => addPoints(recipe, ADJACENT_DAY_COURSE_FOOD_POINTS));
-  return pointsByFood;
-}
-
 /** Scores a recipe for `meal` beside the dishes of the same day and of the adjacent days. */
 function createDayScorer({ day, openSlot }: MealDraft, context: SearchContext): RecipeScorer {
   const { slot } = openSlot;
@@ -71,12 +44,7 @@ function createDayScorer({ day, openSlot }: MealDraft, context: SearchContext): 
   const nextDishes = getDishes(context.usage, day.dayIndex + 1);
   const dayRecipes = getDishes(context.usage, day.dayIndex).map(dish => dish.recipe);
   const adjacentRecipes = previousDishes.concat(nextDishes).map(dish => dish.recipe);
-  const pointsByFood = calculateFoodPoints(
-    slot,
-    dayRecipes,
-    adjacentRecipes,
-    context.ingredientsById,
-  );
+  const pointsByFood = calculateFoodPoints(day.dayIndex, slot, context);
   const hasDessert = dayRecipes.some(recipe => recipe.category === 'dessert');
   const quickMinutes = day.isWeekday ? QUICK_MINUTES[slot] : Infinity;
   const leftoverRecipe =

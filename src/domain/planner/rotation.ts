@@ -6,8 +6,8 @@ import type { PlanEntry } from '../planEntry';
 /** Penalizes a recipe that was probably planned recently. `costRank` is its index by cost. */
 export type RecencyScorer = (recipe: Recipe, costRank: number) => number;
 
-const PREVIOUS_WEEK_POINTS = 24;
-const OFF_ROTATION_POINTS = 11;
+const PREVIOUS_WEEK_POINTS = 28;
+const OFF_ROTATION_POINTS = 13;
 
 const ROTATION_WEEK_COUNT = 4;
 /** Any Monday before every plan would do. */
