@@ -129,7 +129,7 @@ export const DISHES: DishTable = {
     style: 'tossed',
     mix: [
       { food: 'penne', coating: '#f2e2b4' },
-      { food: 'peas', share: 0.6 },
+      { food: 'peas', share: 0.3 },
     ],
     sauce: '#f0e4c0',
     isSaucy: true,

@@ -20,7 +20,7 @@ export const DISHES: DishTable = {
   'red-lentil-dal': {
     style: 'stew',
     liquid: { color: '#e0a434', texture: 'porridge', flecks: ['#c8541c', '#f0c460', '#7c5424'] },
-    pieces: ['red-lentils', { food: 'tomato', share: 0.4 }],
+    pieces: ['red-lentils'],
     top: ['egg:halves'],
     dollop: HERB_YOGHURT,
     garnish: ['cumin'],
@@ -48,7 +48,7 @@ export const DISHES: DishTable = {
   },
   'halloumi-lentil-beetroot-salad': {
     style: 'tossed',
-    mix: ['green-lentils', 'rocket', 'beetroot'],
+    mix: ['green-lentils', { food: 'rocket', share: 1.5 }, 'beetroot'],
     top: { food: 'halloumi:slices', share: 1.4 },
     garnish: ['mint'],
   },
@@ -98,8 +98,10 @@ export const DISHES: DishTable = {
     style: 'stew',
     vessel: 'shallowBowl',
     liquid: YOGHURT,
-    pieces: [],
-    top: [{ food: 'cauliflower' }, 'chickpeas:roasted'],
+    pieces: [
+      { food: 'cauliflower', coating: '#e4b068' },
+      { food: 'chickpeas:roasted', coating: '#cc7c30', share: 0.6 },
+    ],
     garnish: ['lemon', 'feta', 'parsley'],
   },
   'bibimbap-tofu-fried-egg': {
@@ -136,10 +138,10 @@ export const DISHES: DishTable = {
   },
   'chilled-beetroot-soup': {
     style: 'stew',
-    liquid: { color: '#d0507c', texture: 'creamy', flecks: ['#901c44'], swirl: '#f0d4dc' },
+    liquid: { color: '#cc6078', texture: 'creamy', flecks: ['#8c2438'], swirl: '#f0d4dc' },
     pieces: [
-      { food: 'beetroot', scale: 0.6, share: 0.6 },
-      { food: 'cucumber:cubes', scale: 0.7, share: 0.6, coating: '#d4e0a8' },
+      { food: 'beetroot', scale: 0.45, share: 0.6 },
+      { food: 'cucumber:cubes', scale: 0.5, share: 0.5, coating: '#d4e0a8' },
     ],
     top: ['egg:halves'],
     garnish: ['dill'],

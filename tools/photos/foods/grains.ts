@@ -40,7 +40,7 @@ const createCroutons = (colors: string[]): Food =>
   createPiece(
     'crumb',
     2.2,
-    defineCube({ size: 1.7, colors, browning: 0.9, crumble: 1.5, roughness: 0.55 }),
+    defineCube({ size: 1.7, colors, browning: 1.1, crumble: 0.7, rounding: 0.08, roughness: 0.55 }),
   );
 const createTriangles = (thickness: number, gramsPerPiece: number): Food =>
   createSlice(

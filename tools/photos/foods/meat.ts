@@ -13,16 +13,16 @@ import type { ShapeGenerator } from '../shapes/shapeGenerator';
 import { defineSkewer } from '../shapes/skewer';
 import { FACE_UP, createCarved, createPiece, createSmallPiece, createWhole } from './foodKinds';
 
-const POULTRY = ['#f0dcb8', '#e4bc7c', '#cc9048', '#a45c24', '#683214', '#30180a'];
-const POACHED_POULTRY = ['#f2e4cc', '#e6d0ac', '#d4b488', '#b88c58'];
-const THIGH = ['#e0bc88', '#d09c54', '#b4702c', '#884418', '#54280e', '#26150a'];
-const BEEF = ['#c49480', '#a87450', '#84502a', '#583018', '#2c160c'];
+const POULTRY = ['#f0deb8', '#e6c07c', '#d09840', '#a86420', '#6c3812', '#30180a'];
+const POACHED_POULTRY = ['#ecdab8', '#e0c494', '#cca870', '#b0844c'];
+const THIGH = ['#e8c890', '#d8a450', '#bc7828', '#904c16', '#582a0c', '#26150a'];
+const BEEF = ['#c8987c', '#ac7848', '#885222', '#562c10', '#281408'];
 const PORK = ['#e8ccac', '#d8a870', '#bc7c3c', '#8c4c20', '#502610'];
 const BROWNED_MINCE = ['#b8885a', '#986238', '#744220', '#4a260e', '#28140a'];
 const PALE_MINCE = ['#e0c090', '#cca064', '#ac7438', '#7c481e', '#44240e'];
 const HAM = ['#e8b0a0', '#dc9488', '#d08078'];
 const POULTRY_CRUST = ['#e8c892', '#d4a056', '#b4722e', '#824618', '#4e280e', '#26150a'];
-const RED_MEAT_CRUST = ['#a07050', '#845030', '#64381e', '#482412', '#2c160c', '#1a0e08'];
+const RED_MEAT_CRUST = ['#b07c48', '#8c5426', '#683816', '#48240e', '#2c1608', '#1a0e06'];
 
 const defineMeatChunk = (colors: string[]): ShapeGenerator =>
   defineMeatPiece({ size: [3, 2.3, 1.7], colors, browning: 1, squareness: 4 });
@@ -69,12 +69,13 @@ function createPoultryCuts(): Record<string, Food> {
       'meat',
       4,
       defineMeatPiece({
-        size: [3.8, 0.95, 0.55],
+        size: [3.5, 1.3, 0.65],
         colors: POACHED_POULTRY,
         browning: 0.55,
         seasoning: 0.05,
         fibreDepth: 0.06,
-        squareness: 2.2,
+        squareness: 3,
+        curl: 0.15,
         roughness: 0.3,
       }),
       { variantCount: 7, tiltRange: [12, 60] },
@@ -189,7 +190,7 @@ export const MEAT: FoodLibrary = {
       size: [12, 6.8, 2.5],
       sliceCount: 9,
       crustColors: RED_MEAT_CRUST,
-      interiorColors: ['#cc8c78', '#b86858', '#94503c'],
+      interiorColors: ['#dc9470', '#c86c50', '#a45434'],
       grillMarkStrength: 0.8,
     }),
     ...createMuscleCuts(BEEF),
@@ -212,12 +213,13 @@ export const MEAT: FoodLibrary = {
       'meat',
       95,
       defineMeatPiece({
-        size: [8, 5.6, 2.2],
+        size: [7.4, 6, 2.2],
         colors: THIGH,
         browning: 1,
         seasoning: 0.9,
-        fibreDepth: 0.035,
-        squareness: 2.5,
+        grillMarkStrength: 0.4,
+        squareness: 2.8,
+        curl: 0.2,
       }),
     ),
     sliced: createCarved(180, {
@@ -232,12 +234,13 @@ export const MEAT: FoodLibrary = {
       'meat',
       4,
       defineMeatPiece({
-        size: [3.8, 0.95, 0.55],
+        size: [3.5, 1.3, 0.65],
         colors: THIGH,
         browning: 0.4,
         seasoning: 0.1,
         fibreDepth: 0.06,
-        squareness: 2.2,
+        squareness: 3,
+        curl: 0.15,
       }),
       { variantCount: 7, tiltRange: [12, 60] },
     ),
@@ -305,7 +308,7 @@ export const MEAT: FoodLibrary = {
       size: [11, 6.2, 2.7],
       sliceCount: 8,
       crustColors: RED_MEAT_CRUST,
-      interiorColors: ['#d8907c', '#c47064', '#a05448'],
+      interiorColors: ['#e09c78', '#cc785c', '#a85c3c'],
       grillMarkStrength: 0.6,
     }),
   },

@@ -35,7 +35,7 @@ const carrotDisc = {
   skinColors: CARROT_FLESH,
   face: defineRadialFace({ colors: ['#ec9434', '#ea8c2c', '#f2a848', '#e87c22', '#e47820'] }),
 };
-const potatoFace = defineRadialFace({ colors: ['#f0d890', '#f2dc98', '#ecd080'], fibre: 0.2 });
+const potatoFace = defineRadialFace({ colors: ['#f0d088', '#f2d490', '#ecc878'], fibre: 0.2 });
 const newPotato = {
   length: 4.2,
   width: 3.3,
@@ -57,9 +57,10 @@ export const ROOTS: FoodLibrary = {
       5,
       defineCube({
         size: 1.6,
-        colors: ['#841834', '#640e28', '#40081a'],
-        browning: 0.4,
-        roughness: 0.17,
+        colors: ['#7c1c2c', '#5c1020', '#3c0a14'],
+        browning: 0.7,
+        crumble: 0.35,
+        roughness: 0.26,
       }),
     ),
     slices: createSlice(
@@ -90,7 +91,7 @@ export const ROOTS: FoodLibrary = {
     ),
   },
   carrot: {
-    slices: createPiece('vegetable', 4, defineRoundSlice({ ...carrotDisc, browning: 0.15 }), {
+    slices: createPiece('vegetable', 4, defineRoundSlice({ ...carrotDisc, browning: 0.3 }), {
       variantCount: 4,
     }),
     grated: createShred(
@@ -156,14 +157,16 @@ export const ROOTS: FoodLibrary = {
       'vegetable',
       6,
       defineRoundSlice({
-        radius: 1.2,
-        thickness: 0.6,
+        radius: 1.05,
+        thickness: 0.55,
+        stretch: 1.3,
+        holeFraction: 0.25,
         face: defineRadialFace({
           colors: ['#d4cc68', '#dcdc94', '#c8d480', '#98b450'],
-          ringCount: 5,
+          ringCount: 4,
         }),
-        skinColors: ['#c4d084', '#8cac48'],
-        browning: 0.2,
+        skinColors: ['#b8c470', '#7c9c3c'],
+        browning: 0.4,
       }),
       { variantCount: 4 },
     ),
@@ -202,14 +205,16 @@ export const ROOTS: FoodLibrary = {
     ),
     boiled: createPiece(
       'pasta',
-      14,
-      defineCube({
-        size: [2.6, 2.2, 1.9],
-        colors: ['#f2e0a0', '#ecd080', '#e0bc68'],
-        rounding: 0.45,
-        crumble: 0.3,
-        roughness: 0.36,
+      15,
+      defineOvoid({
+        ...newPotato,
+        length: 3.7,
+        width: 2.9,
+        browning: 0.15,
+        seasoning: 0.12,
+        wrinkle: 0.012,
       }),
+      { tiltRange: [30, 100] },
     ),
     halves: createPiece(
       'pasta',

@@ -30,7 +30,7 @@ import {
 const AUBERGINE_SKIN = ['#24101c', '#3c1c2c', '#54303a'];
 const COURGETTE_SKIN = ['#2c4416', '#46641e', '#7c9438'];
 const CUCUMBER_SKIN = ['#22401a', '#345c22', '#5c8034'];
-const TOMATO_SKIN = ['#dc5424', '#cc3818', '#b42812'];
+const TOMATO_SKIN = ['#dc642c', '#c8401c', '#b03014'];
 const AVOCADO_FLESH = ['#e6dc88', '#dcd878', '#bcc858', '#7ca034'];
 const PEPPER_FLESH = ['#d86838', '#c4401c', '#ac2c12'];
 const MUSHROOM = {
@@ -125,8 +125,9 @@ export const VEGETABLES: FoodLibrary = {
         thickness: 0.8,
         face: aubergineFace,
         skinColors: AUBERGINE_SKIN,
-        browning: 0.55,
-        grillMarkStrength: 0.8,
+        skinThickness: 0.2,
+        browning: 0.95,
+        grillMarkStrength: 0.35,
         seasoning: 0.3,
       }),
       { variantCount: 3 },
@@ -212,7 +213,12 @@ export const VEGETABLES: FoodLibrary = {
     roasted: createPiece(
       'redFruit',
       13,
-      defineOvoid({ ...cherryTomato, wrinkle: 0.04, browning: 0.45 }),
+      defineOvoid({
+        ...cherryTomato,
+        skinColors: ['#e48038', '#cc4c20', '#b03414'],
+        wrinkle: 0.022,
+        browning: 0.75,
+      }),
       { variantCount: 3, penetration: 0.4 },
     ),
     whole: createPiece('redFruit', 13, defineOvoid(cherryTomato), { variantCount: 2 }),
@@ -409,7 +415,8 @@ export const VEGETABLES: FoodLibrary = {
       3.5,
       defineRoundSlice({
         radius: 1.6,
-        thickness: 1,
+        thickness: 1.3,
+        wedge: 0.45,
         portion: 'quarter',
         face: defineTomatoFace(3),
         skinColors: TOMATO_SKIN,
@@ -431,8 +438,9 @@ export const VEGETABLES: FoodLibrary = {
       'redFruit',
       15,
       defineRoundSlice({
-        radius: 2.3,
-        thickness: 1.1,
+        radius: 2.2,
+        thickness: 1.7,
+        wedge: 0.85,
         portion: 'half',
         face: defineTomatoFace(5),
         skinColors: TOMATO_SKIN,

@@ -46,7 +46,12 @@ export function defineRadialFace({
     const angle = Math.atan2(y, x);
     const radius = getLength(x, y) * (1 + 0.05 * sampleFractal(point, 1.3, seed, 2));
     const fibres = sampleRadialFibres(x, y, seed);
-    const gap = ringCount ? evaluateGaussian(getFraction(radius * ringCount) - 0.5, 0.2) : 0;
+    const gap = ringCount
+      ? evaluateGaussian(
+          getFraction(radius * ringCount + 0.5 * sampleFractal(point, 0.9, seed + 2, 2)) - 0.5,
+          0.2,
+        )
+      : 0;
     let color = sampleRamp(
       colors,
       radius +
@@ -65,10 +70,14 @@ export function defineRadialFace({
       color = mixColors(color, seeds.color, seedWeight);
     }
     return {
-      color: scaleVector(color, 1 - 0.3 * gap),
+      color: scaleVector(color, 1 - 0.2 * gap),
       roughness: 0.2,
-      specular: 0.55,
-      height: 0.005 * fibres + 0.015 * seedWeight - 0.05 * gap,
+      specular: 0.35,
+      height:
+        0.012 * sampleFractal(point, 2.5, seed + 3, 2) +
+        0.006 * fibres +
+        0.015 * seedWeight -
+        0.05 * gap,
     };
   };
 }
@@ -89,10 +98,10 @@ export function defineTomatoFace(chamberCount: number): CutFace {
     const pip =
       jelly * smoothStep(0.42, 0.28, sampleCells(point, 2.5 * chamberCount, seed).distance);
     const flesh = sampleRamp(
-      ['#ec9468', '#de5c38', '#d84c2c', '#cc3a1e'],
-      radius + 0.12 * sampleFractal(point, 6, seed, 2),
+      ['#eca078', '#dc6844', '#dc6040', '#c84424'],
+      radius + 0.22 * sampleFractal(point, 6, seed, 2),
     );
-    const color = mixColors(mixColors(flesh, '#a83812', jelly), '#e8b448', pip);
+    const color = mixColors(mixColors(flesh, '#ac3c14', jelly), '#dca848', 0.85 * pip);
     return {
       color,
       roughness: mixValues(0.26, 0.1, jelly),

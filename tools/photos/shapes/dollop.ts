@@ -12,6 +12,7 @@ import {
   smoothStep,
 } from '../math';
 import { buildSphericalMesh } from '../mesh';
+import { applyBrowning } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';
 
 export interface DollopOptions {
@@ -23,6 +24,8 @@ export interface DollopOptions {
   /** Height of curds or coarse pieces. */
   curdHeight?: number;
   fleckColor?: string;
+  /** Strength of the browned patches of melted cheese. */
+  browning?: number;
   roughness?: number;
 }
 
@@ -34,6 +37,7 @@ export function defineDollop({
   fleckColor,
   swirl = 0.25,
   curdHeight = 0,
+  browning = 0,
   roughness = 0.24,
 }: DollopOptions): ShapeGenerator {
   return random => {
@@ -41,7 +45,8 @@ export function defineDollop({
     const segmentCount = Math.round(clampValue(radius * 70, 100, 280));
     const mesh = buildSphericalMesh(segmentCount, segmentCount, ([x, y, z]) => {
       const fraction = getLength(x, y);
-      const outline = radius * (1 + 0.09 * sampleFractal([x, y, z * 0.3], 0.8, seed, 2));
+      const outline =
+        radius * (1 + (0.09 + 0.16 * browning) * sampleFractal([x, y, z * 0.3], 0.8, seed, 2));
       const phase =
         fraction * 2.1 + Math.atan2(y, x) / TAU + 0.2 * sampleNoise(x * 1.2, y * 1.2, seed);
       const ridge =
@@ -59,11 +64,12 @@ export function defineDollop({
       const grain = sampleFractal(point, 2, seed, 3);
       let color = sampleRamp(colors, 0.5 + 0.25 * grain - 0.3 * curd);
       if (fleckColor) color = mixColors(color, fleckColor, sampleSpecks(point, 4.5, 0.35, seed));
+      const blister = browning * smoothStep(-0.3, 1.1, sampleFractal(point, 0.85, seed + 1, 3));
       return {
-        color,
+        color: applyBrowning(color, blister),
         roughness,
         specular: 0.5,
-        height: curdHeight * (curd + 0.2 * grain) + 0.008 * grain,
+        height: 0.08 * blister + curdHeight * (curd + 0.2 * grain) + 0.008 * grain,
       };
     });
   };

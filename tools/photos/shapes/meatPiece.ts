@@ -42,17 +42,17 @@ export function defineMeatPiece(options: MeatPieceOptions): ShapeGenerator {
     roughness = 0.2,
   } = options;
   const meanEdge = Math.cbrt(size[0] * size[1] * size[2]);
-  const warpAmplitude = Math.min(0.5, meanEdge * 0.11);
+  const warpAmplitude = Math.min(0.62, meanEdge * 0.135);
   return random => {
     const seed = random.sampleUniform(0, 99);
     const radii = size.map(edge => (edge / 2) * random.sampleUniform(0.85, 1.12)) as Vector3;
-    const taper = random.sampleSigned(0.22);
+    const taper = random.sampleItem([-1, 1]) * random.sampleUniform(0.1, 0.28);
     const mesh = buildCenteredMesh(
       scaleVector(radii, 1.2),
       warpAmplitude + 0.2,
       clampValue(meanEdge / 50, 0.035, 0.052),
       point => {
-        const [x, y, z] = warpPoint(point, 0.62 / meanEdge, warpAmplitude, seed);
+        const [x, y, z] = warpPoint(point, 0.5 / meanEdge + 0.08, warpAmplitude, seed);
         const narrowing = 1 + taper * clampValue(x / radii[0], -1, 1);
         return getSuperellipsoidDistance([x, y / narrowing, z], radii, squareness);
       },
@@ -82,13 +82,21 @@ export function defineMeatPiece(options: MeatPieceOptions): ShapeGenerator {
         0.17 * sampleFractal(point, 0.4, seed + 4, 1) +
         0.07 * detail -
         0.18 * crack;
-      const tone = 0.12 - 1.3 * fibreDepth * fibre + browning * sear + 0.4 * mark;
-      const height = fibreDepth * (fibre - 2.5 * crack) + 0.05 * lump + 0.01 * detail - 0.05 * mark;
+      const tone =
+        0.12 -
+        1.3 * fibreDepth * fibre * (1 - 0.7 * browning * contact) +
+        browning * sear +
+        0.4 * mark;
+      const height =
+        fibreDepth * (fibre * (1 - 0.6 * browning * contact) - 2.5 * crack) +
+        0.06 * lump +
+        0.014 * detail -
+        0.05 * mark;
       return applySeasoning(
         {
           color: sampleRamp(colors, tone),
           roughness: roughness + 0.12 * mark,
-          specular: 0.62,
+          specular: 0.42,
           subsurface: clampValue(0.9 - tone),
           height,
         },

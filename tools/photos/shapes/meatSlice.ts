@@ -117,7 +117,7 @@ export function defineMeatSlice({
           {
             color: mixColors(interior, sampleRamp(crustColors, browning), crustWeight),
             roughness: mixValues(0.24, 0.17 + 0.15 * mark, crustWeight),
-            specular: mixValues(0.7, 0.65 - 0.35 * mark, crustWeight),
+            specular: mixValues(0.35, 0.5 - 0.3 * mark, crustWeight),
             subsurface: mixValues(0.9, 0.3, crustWeight),
             height: mixValues(
               0.012 * fibre - 0.06 * crack + 0.006 * detail + 0.02 * lump,

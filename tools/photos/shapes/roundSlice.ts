@@ -25,12 +25,13 @@ export interface RoundSliceOptions {
   stretch?: number;
   /** Radius of a central hole divided by `radius`. */
   holeFraction?: number;
+  /** Thins a half or quarter towards its straight edge, 0..1. */
+  wedge?: number;
+  skinThickness?: number;
   browning?: number;
   grillMarkStrength?: number;
   seasoning?: number;
 }
-
-const SKIN_THICKNESS = 0.07;
 
 /** Disc with a patterned face and a skin: cucumber, courgette, carrot, tomato, kiwi, sausage. */
 export function defineRoundSlice(options: RoundSliceOptions): ShapeGenerator {
@@ -42,6 +43,8 @@ export function defineRoundSlice(options: RoundSliceOptions): ShapeGenerator {
     portion = 'whole',
     stretch = 1.05,
     holeFraction = 0,
+    wedge = 0,
+    skinThickness = 0.07,
     browning = 0,
     grillMarkStrength = 0,
     seasoning = 0,
@@ -61,15 +64,26 @@ export function defineRoundSlice(options: RoundSliceOptions): ShapeGenerator {
         if (holeFraction) side = Math.max(side, holeFraction * radius - distanceFromAxis);
         if (portion !== 'whole') side = smoothMaximum(side, -y - 0.05, 0.08);
         if (portion === 'quarter') side = smoothMaximum(side, -x - 0.05, 0.08);
-        return smoothMaximum(side, Math.abs(z) - thickness / 2, 0.07 + 0.12 * browning);
+        const halfThickness = (thickness / 2) * (1 - wedge * (1 - y / radius));
+        return smoothMaximum(
+          side + (wedge * z * z) / radius,
+          Math.abs(z) - halfThickness,
+          0.07 + 0.12 * browning + 0.15 * wedge,
+        );
       },
     );
     mesh.applyShader((point, normal) => {
       const [x, y, z] = point;
       const outlineRadius = getOutlineRadius(x, y);
-      const inset = outlineRadius - getLength(x, y);
-      const skin = smoothStep(SKIN_THICKNESS * 1.3, SKIN_THICKNESS * 0.6, inset);
-      const flesh = face(x / outlineRadius, y / outlineRadius, seed);
+      const inset = outlineRadius - getLength(x, y) - (wedge * z * z) / radius;
+      const skin = smoothStep(skinThickness * 1.3, skinThickness * 0.6, inset);
+      // The depth shifts the pattern, which would otherwise form stripes on the straight edges.
+      const depth = portion === 'whole' ? 0 : thickness / 2 - Math.abs(z);
+      const flesh = face(
+        x / outlineRadius,
+        (y + depth * (1 - Math.abs(normal[2]))) / outlineRadius,
+        seed,
+      );
       const mark = grillMarkStrength && grillMarkStrength * sampleGrillMarks(point, 1.3, seed);
       const patch =
         0.5 +
