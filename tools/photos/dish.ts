@@ -85,6 +85,8 @@ export interface PlateDish extends PlatedDishBase {
   style: 'plate';
   main: Component;
   sides: Component[];
+  /** A pool of sauce under the main component. */
+  sauce?: Liquid;
 }
 
 /** One heap: pasta, noodles, stir-fry, fried rice, salad or tray bake. */

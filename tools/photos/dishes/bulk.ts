@@ -1,6 +1,6 @@
+import { BATTERS } from '../assembled/surfaces/batters';
 import type { DishTable } from '../dish';
 import {
-  CREAM_SAUCE,
   EGG_NOODLE,
   PAPRIKA_RUB,
   SPAGHETTI,
@@ -12,7 +12,7 @@ import {
 export const DISHES: DishTable = {
   'beef-tomato-penne': {
     style: 'tossed',
-    mix: ['penne', 'beef-mince', 'chopped-tomatoes'],
+    mix: [{ food: 'penne', share: 2.4 }, 'beef-mince', 'chopped-tomatoes'],
     sauce: TOMATO_SAUCE,
     isSaucy: true,
     garnish: ['parmesan', 'basil'],
@@ -36,7 +36,7 @@ export const DISHES: DishTable = {
       { food: 'chicken-thigh:chunks', coating: '#c07424' },
       { food: 'onion', coating: '#9c5a20', share: 0.4 },
     ],
-    garnish: ['almonds', 'mint'],
+    garnish: ['almonds:chopped', 'mint'],
   },
   'chicken-chorizo-jambalaya': {
     style: 'tossed',
@@ -69,15 +69,15 @@ export const DISHES: DishTable = {
   'massaman-beef-potato-curry': {
     style: 'stew',
     liquid: { color: '#b8742c', texture: 'creamy', flecks: ['#6c3412'] },
-    pieces: ['beef-steak:chunks', 'potato:boiled'],
+    pieces: ['beef-steak:chunks', 'potato:cubes'],
     side: 'basmati-rice',
-    garnish: ['lime', 'peanuts'],
+    garnish: ['peanuts:halves'],
   },
   'swedish-meatballs-mash': {
     style: 'plate',
-    main: { mix: ['pork-mince:meatballs'], sauce: '#b88448' },
-    sides: [{ puree: 'potato', color: '#f0dda4', texture: 'mash' }, 'peas'],
-    drizzle: { color: '#cfa468', isOpaque: true },
+    main: { food: 'pork-mince:meatballs', coating: '#9c6430', scale: 0.9 },
+    sides: [{ puree: 'potato', color: '#f4deaa', texture: 'mash' }, 'peas'],
+    sauce: { color: '#c49a5c', texture: 'creamy' },
   },
   'pork-yakisoba': {
     style: 'tossed',
@@ -108,12 +108,12 @@ export const DISHES: DishTable = {
     garnish: ['sesame-seeds'],
   },
   'tuna-sweetcorn-pasta-bake': {
-    style: 'tossed',
-    vessel: 'tray',
-    mix: ['penne', 'tinned-tuna', 'sweetcorn'],
-    sauce: CREAM_SAUCE,
-    isSaucy: true,
-    garnish: ['cheddar:melted', 'cheddar', 'spring-onion'],
+    style: 'pot',
+    pot: 'ovalDish',
+    filling: BATTERS.gratin,
+    pieces: ['penne', 'tinned-tuna', 'sweetcorn'],
+    pieceCoverage: 0.9,
+    garnish: ['spring-onion'],
   },
   'nasi-goreng-prawns-egg': {
     style: 'plate',
@@ -150,7 +150,6 @@ export const DISHES: DishTable = {
     cream: { color: '#e2d0ac', texture: 'porridge' },
     toppings: ['banana', 'dates'],
     drizzle: { color: '#b87a38', isOpaque: true },
-    garnish: ['oats'],
   },
   'big-breakfast-eggs-ham-beans': {
     style: 'plate',
@@ -161,7 +160,6 @@ export const DISHES: DishTable = {
     style: 'cream',
     cream: { color: '#9a6c52', texture: 'whipped' },
     toppings: ['banana', 'granola'],
-    drizzle: { color: '#f0b84c' },
     garnish: ['almonds'],
   },
 };

@@ -5,20 +5,23 @@ export const DISHES: DishTable = {
   'steak-chimichurri-potatoes': {
     style: 'plate',
     main: 'beef-steak',
-    sides: ['potato:cubes', 'cherry-tomatoes'],
-    drizzle: { color: '#5d7a1e', isOpaque: true },
+    sides: ['potato:cubes', 'cherry-tomatoes:roasted'],
+    sauce: { color: '#7c8424', texture: 'chunky', flecks: ['#2c4410', '#3c5c14', '#a83414'] },
     garnish: ['parsley', 'chilli-flakes'],
   },
   'beef-broccoli-noodles': {
     style: 'tossed',
-    mix: [{ noodles: 'egg-noodles', color: EGG_NOODLE }, 'beef-steak:strips', 'broccoli'],
+    mix: [
+      { noodles: 'egg-noodles', color: EGG_NOODLE },
+      'beef-steak:strips',
+      { food: 'broccoli', share: 2 },
+    ],
     sauce: '#a8662a',
-    garnish: ['ginger'],
   },
   'chilli-con-carne': {
     style: 'stew',
     liquid: { color: '#963616', texture: 'chunky', flecks: ['#40200e'] },
-    pieces: ['beef-mince', 'kidney-beans', 'red-pepper:diced'],
+    pieces: ['beef-mince', 'kidney-beans', { food: 'red-pepper:diced', share: 0.4 }],
     side: 'basmati-rice',
     garnish: ['chilli-flakes'],
   },
@@ -42,15 +45,18 @@ export const DISHES: DishTable = {
     style: 'tossed',
     vessel: 'plate',
     mix: ['rocket'],
-    top: { food: 'beef-steak', scale: 1.1 },
-    drizzle: { color: '#70381c' },
+    top: 'beef-steak',
     garnish: ['parmesan:shavings'],
   },
   'beef-stroganoff-noodles': {
     style: 'sectors',
     vessel: 'shallowBowl',
     sectors: [
-      { mix: ['beef-steak:strips', 'mushrooms', 'gherkins'], sauce: '#cfa068', isSaucy: true },
+      {
+        mix: ['beef-steak:strips', { food: 'mushrooms', share: 0.5 }, 'gherkins'],
+        sauce: '#dcb478',
+        isSaucy: true,
+      },
       { noodles: 'egg-noodles', color: EGG_NOODLE, width: 0.6, isFlat: true },
     ],
     garnish: ['smoked-paprika'],
@@ -58,13 +64,25 @@ export const DISHES: DishTable = {
   'hungarian-beef-goulash-soup': {
     style: 'stew',
     liquid: { color: '#a83e14', texture: 'creamy', flecks: ['#54200c'] },
-    pieces: ['beef-steak:chunks', 'potato:boiled', 'red-pepper:chunks', 'carrot'],
+    pieces: [
+      { food: 'beef-steak:chunks', share: 1.5, scale: 0.85 },
+      'potato:cubes',
+      'red-pepper:diced',
+      'carrot:diced',
+    ],
   },
   'beef-kofta-tabbouleh': {
     style: 'plate',
-    main: 'beef-mince:kofte',
+    main: { food: 'beef-mince:kofte', share: 1.4 },
     sides: [
-      { mix: ['bulgur', 'tomato', 'cucumber:cubes', 'parsley'] },
+      {
+        mix: [
+          'bulgur',
+          { food: 'tomato', scale: 0.6 },
+          { food: 'cucumber:cubes', scale: 0.6 },
+          'parsley',
+        ],
+      },
       { puree: 'greek-yoghurt', ...YOGHURT },
     ],
     garnish: ['lemon', 'parsley'],
@@ -72,8 +90,8 @@ export const DISHES: DishTable = {
   'keema-curry-peas': {
     style: 'tossed',
     vessel: 'bowl',
-    mix: ['beef-mince', 'peas', 'tomato'],
-    sauce: '#a8621e',
+    mix: ['beef-mince', { food: 'peas', share: 0.35 }],
+    sauce: '#94581c',
     isSaucy: true,
     dollop: YOGHURT,
     garnish: ['coriander'],
@@ -94,7 +112,7 @@ export const DISHES: DishTable = {
     vessel: 'skillet',
     mix: [
       { food: 'basmati-rice', coating: '#dc8848' },
-      'beef-mince',
+      { food: 'beef-mince', share: 3 },
       { food: 'white-cabbage', coating: '#e0a458' },
       'chopped-tomatoes',
     ],
@@ -103,8 +121,8 @@ export const DISHES: DishTable = {
   'pork-medallions-apple-mustard': {
     style: 'plate',
     main: 'pork-tenderloin:medallions',
-    sides: ['potato:boiled', 'green-beans', 'apple:cooked'],
-    drizzle: { color: '#e8d08e', isOpaque: true },
+    sides: ['potato:boiled', 'green-beans', { food: 'apple', coating: '#d8a050' }],
+    sauce: { color: '#e2c884', texture: 'creamy', flecks: ['#a87428'] },
     garnish: ['thyme'],
   },
   'sweet-sour-pork': {
@@ -119,7 +137,6 @@ export const DISHES: DishTable = {
       },
       'basmati-rice',
     ],
-    drizzle: { color: '#f0a060' },
   },
   'pork-larb-lettuce-cups': {
     style: 'plate',
@@ -147,9 +164,13 @@ export const DISHES: DishTable = {
   'lamb-tagine-dates-couscous': {
     style: 'stew',
     liquid: { color: '#9c4618', texture: 'chunky', flecks: ['#4a220c'] },
-    pieces: ['lamb-leg', 'carrot', 'dates'],
+    pieces: [
+      { food: 'lamb-leg', share: 1.5 },
+      { food: 'carrot', share: 0.5, scale: 0.85 },
+      'dates',
+    ],
     side: 'couscous',
-    garnish: ['almonds'],
+    garnish: ['almonds:chopped'],
   },
   'lamb-skewers-minted-peas': {
     style: 'plate',

@@ -4,7 +4,6 @@ import {
   HERB_FLECK,
   PAPRIKA_RUB,
   RICE_NOODLE,
-  SOY_DRIZZLE,
   SOY_GLAZE,
   TOMATO_STEW,
   YOGHURT,
@@ -57,13 +56,19 @@ export const DISHES: DishTable = {
   },
   'basil-chilli-turkey': {
     style: 'sectors',
-    sectors: [{ mix: ['turkey-mince', 'green-beans:pieces'], sauce: '#a8702e' }, 'basmati-rice'],
+    sectors: [
+      { mix: ['turkey-mince', { food: 'green-beans:pieces', share: 0.4 }], sauce: '#a8702e' },
+      'basmati-rice',
+    ],
     garnish: ['basil', 'chilli'],
   },
   'teriyaki-chicken-pak-choi': {
     style: 'sectors',
-    sectors: [{ food: 'chicken-thigh:sliced', coating: '#8c4414' }, 'short-grain-rice', 'pak-choi'],
-    drizzle: SOY_DRIZZLE,
+    sectors: [
+      { food: 'chicken-thigh:sliced', coating: '#8c4414' },
+      'short-grain-rice',
+      { food: 'pak-choi', scale: 0.75 },
+    ],
   },
   'chicken-pho-rice-noodles': {
     style: 'stew',
@@ -71,7 +76,7 @@ export const DISHES: DishTable = {
     pieces: [
       { noodles: 'rice-noodles', color: RICE_NOODLE, width: 0.45, isFlat: true },
       'chicken-breast:shredded',
-      'pak-choi',
+      { food: 'pak-choi', scale: 0.7 },
     ],
     garnish: ['lime', 'coriander', 'chilli'],
   },
@@ -112,7 +117,7 @@ export const DISHES: DishTable = {
   'pesto-chicken-penne': {
     style: 'tossed',
     mix: [
-      { food: 'penne', coating: '#93a238' },
+      { food: 'penne', coating: '#9aa040', share: 3 },
       'chicken-breast:chunks',
       'cherry-tomatoes',
       'rocket',
@@ -161,9 +166,9 @@ export const DISHES: DishTable = {
   },
   'chicken-piccata-asparagus': {
     style: 'plate',
-    main: 'chicken-breast:whole',
+    main: { food: 'chicken-breast:whole', share: 1.6 },
     sides: ['asparagus'],
-    drizzle: { color: '#f8e09c' },
+    sauce: { color: '#e6c468', texture: 'creamy', flecks: [HERB_FLECK] },
     garnish: ['lemon', 'capers', 'parsley'],
   },
   'spiced-chicken-pineapple-salsa': {
@@ -179,7 +184,7 @@ export const DISHES: DishTable = {
     style: 'tossed',
     vessel: 'skillet',
     mix: ['cherry-tomatoes:roasted'],
-    top: { food: 'chicken-breast:whole', coating: '#a8642c' },
+    top: { food: 'chicken-breast:whole', coating: '#a8642c', share: 2 },
     drizzle: { color: '#70381c' },
     garnish: ['mozzarella:melted'],
   },
@@ -187,7 +192,7 @@ export const DISHES: DishTable = {
     style: 'tossed',
     mix: [
       { food: 'orzo', coating: '#d4682a' },
-      'turkey-mince:meatballs',
+      { food: 'turkey-mince:meatballs', share: 2 },
       'chopped-tomatoes',
       'spinach:wilted',
     ],
@@ -209,11 +214,11 @@ export const DISHES: DishTable = {
     style: 'tossed',
     mix: ['turkey-breast:strips', 'broccoli', 'carrot'],
     sauce: '#b87430',
-    garnish: ['ginger'],
   },
   'vietnamese-chicken-cabbage-salad': {
     style: 'tossed',
-    mix: ['white-cabbage', 'carrot:grated', 'chicken-breast:shredded', 'red-onion'],
+    mix: ['white-cabbage', 'carrot:grated', 'red-onion'],
+    top: { food: 'chicken-breast:shredded', coating: '#e0b878' },
     garnish: ['mint', 'peanuts', 'chilli'],
   },
   'greek-lemon-chicken-orzo-soup': {

@@ -7,6 +7,7 @@ import {
   parseColor,
   sampleFractal,
   scaleVector,
+  smoothStep,
 } from '../math';
 import { Mesh } from '../mesh';
 
@@ -15,6 +16,8 @@ const getLuminance = ([red, green, blue]: Color) => 0.3 * red + 0.59 * green + 0
 /** Green vegetables take less coating, because a mix of green and red or brown looks spoiled. */
 export function getCoatingStrength(color: Color, coating: string): number {
   if (color[1] > color[0] * 1.05) return 0.14;
+  // Vivid vegetables, such as sweetcorn and peppers, stay recognisable.
+  if (color[2] < color[0] * 0.09) return 0.2;
   // A dark piece shows through a paler coating.
   return clampValue((0.55 * getLuminance(color)) / getLuminance(parseColor(coating)), 0.28, 0.6);
 }
@@ -28,8 +31,14 @@ export function coatColor(color: Color, meanColor: Color, coating: string, weigh
   return [red, green, Math.min(blue, mixColors(color, shaded, Math.sqrt(weight))[2])];
 }
 
-/** Returns a glossy copy of `source` with an uneven coating. */
-export function coatMesh(source: Mesh, meanColor: Color, coating: string, strength: number): Mesh {
+/** Returns a glossy copy of `source` with an uneven coating. A carved piece keeps its pale cut faces. */
+export function coatMesh(
+  source: Mesh,
+  meanColor: Color,
+  coating: string,
+  strength: number,
+  isCarved: boolean,
+): Mesh {
   const mesh = new Mesh();
   mesh.positions = source.positions;
   mesh.quads = source.quads;
@@ -37,14 +46,11 @@ export function coatMesh(source: Mesh, meanColor: Color, coating: string, streng
   for (let index = 0; index < source.vertexCount; index++) {
     const offset = index * 6;
     const patchiness = sampleFractal(source.getPosition(index), 0.8, 3, 3, 0.6);
-    const weight = clampValue(strength * (1 + 0.75 * patchiness), 0, 0.95);
+    const color: Color = [attributes[offset], attributes[offset + 1], attributes[offset + 2]];
+    const exposure = isCarved ? smoothStep(0.36, 0.2, color[2] / color[0]) : 1;
+    const weight = clampValue(exposure * strength * (1 + 0.75 * patchiness), 0, 0.95);
     mesh.addSurface({
-      color: coatColor(
-        [attributes[offset], attributes[offset + 1], attributes[offset + 2]],
-        meanColor,
-        coating,
-        weight,
-      ),
+      color: coatColor(color, meanColor, coating, weight),
       roughness: mixValues(attributes[offset + 3], 0.2, 0.7),
       specular: 0.38,
       subsurface: attributes[offset + 5],

@@ -5,6 +5,7 @@ import { type Piece, createPieces } from './pose';
 
 /** Below 1, this raises the share of minor ingredients so that each one is visible. */
 const SHARE_EXPONENT = 0.7;
+const MEAT_EMPHASIS = 1.3;
 const MAXIMUM_COUNT = 420;
 
 /** Area that all pieces of the servings cover when laid side by side. */
@@ -14,11 +15,15 @@ export const getCoveredArea = (servings: Serving[]): number =>
 /** Pieces that together cover about `area`, shared among the servings by their grams. */
 export function selectPieces(servings: Serving[], area: number): Piece[] {
   const weights = servings.map(
-    ({ grams, count, radius }) => Math.sqrt(grams * count * radius * radius) ** SHARE_EXPONENT,
+    ({ food, grams, count, radius, solidity }) =>
+      Math.sqrt(grams * count * radius * radius * solidity) ** SHARE_EXPONENT *
+      (food.material === 'meat' ? MEAT_EMPHASIS : 1),
   );
   const weightSum = weights.reduce((sum, weight) => sum + weight, 0);
   return servings.flatMap((serving, index) => {
-    const count = Math.round((area * weights[index]) / weightSum / getFootprint(serving));
+    const count = Math.round(
+      (area * weights[index]) / weightSum / (getFootprint(serving) * serving.solidity),
+    );
     return createPieces(serving, clampValue(count, Math.min(2, serving.count), MAXIMUM_COUNT));
   });
 }

@@ -17,11 +17,11 @@ import type { PlatingContext } from '../plating';
 import { type Region, getMinorRadius, getRegionPoint } from './region';
 
 const { SIZE, CELL_SIZE } = HeightField;
-const WIDTH = 0.31;
+const WIDTH = 0.29;
 const THICKNESS = 0.16;
 
 function traceZigzag(region: Region, random: Random): Vector2[] {
-  const turnCount = Math.max(3, Math.round(Math.max(...region.radii) * 1.05));
+  const turnCount = Math.max(3, Math.round(Math.max(...region.radii) * 0.85));
   const seed = random.sampleUniform(0, 50);
   const slant = random.sampleItem([-0.3, 0.3]);
   const pointCount = 3000;
@@ -62,7 +62,7 @@ function computeCoverage(support: HeightField, path: Vector2[], width: number): 
 /** The colour of a clear drizzle is the transmittance of a layer 1 mm thick. */
 function getSurface({ color, isOpaque }: Drizzle, coverage: number, depth: number): Surface {
   if (isOpaque) return { color: parseColor(color), roughness: 0.2, specular: 0.5 };
-  const exponent = depth * 3 + 0.35 * smoothStep(0.1, 0.22, coverage);
+  const exponent = depth * 2.2 + 0.26 * smoothStep(0.1, 0.22, coverage);
   return {
     color: parseColor(color).map(channel => Math.max(channel, 0.02) ** exponent) as Color,
     roughness: 0.08,

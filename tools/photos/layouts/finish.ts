@@ -29,9 +29,12 @@ function addEdgeGarnish(context: PlatingContext, serving: Serving, region: Regio
 }
 
 function addScatteredGarnish(context: PlatingContext, serving: Serving, region: Region) {
+  const isGratedCheese = serving.food.material === 'cheese' && serving.radius < 0.4;
   // Fine garnish looks dense at a smaller coverage than leaves or nuts do.
   const maximumCoverage =
-    clampValue(serving.radius * 0.12, 0.02, 0.08) * (serving.grams >= 8 ? 1.6 : 1);
+    clampValue(serving.radius * 0.12, 0.02, 0.08) *
+    (serving.grams >= 8 ? 1.5 : 1) *
+    (isGratedCheese ? 3.5 : 1);
   const area = clampValue(
     getCoveredArea([serving]),
     getArea(region) * maximumCoverage * 0.55,
@@ -40,7 +43,7 @@ function addScatteredGarnish(context: PlatingContext, serving: Serving, region: 
   const count = clampValue(Math.round(area / getFootprint(serving)), 2, MAXIMUM_GARNISH_COUNT);
   const isLarge = serving.radius > 0.4;
   scatterPieces(context, serving, {
-    region: growRegion(region, isLarge ? -0.8 : 0),
+    region: growRegion(region, -getMinorRadius(region) * (isGratedCheese ? 0.4 : 0.08)),
     count,
     candidateCount: isLarge ? 3 : 1,
     isConcentrated: !isLarge,
@@ -56,7 +59,7 @@ export function addFinish(
   const servings = garnish.map(portion => resolvePortion(context, portion));
   const isWhole = ({ food }: Serving) => food.kind === 'whole';
   if (dollop) {
-    const radius = clampValue(getMinorRadius(region) * 0.29, 1.3, 2.3);
+    const radius = clampValue(getMinorRadius(region) * 0.33, 1.3, 2.5);
     const area = createEllipse(
       region.center[0] + random.sampleSigned(0.8),
       region.center[1] + 0.6,
@@ -64,7 +67,7 @@ export function addFinish(
       radius,
       random.sampleUniform(0, 180),
     );
-    addPuree(context, dollop, area, radius * 0.55);
+    addPuree(context, dollop, area, radius * 0.62);
   }
   if (drizzle)
     addDrizzle(context, drizzle, {

@@ -1,6 +1,6 @@
 // A mound of rice or another grain: a filler covered with clumps and single grains.
 import type { HeightField } from '../heightField';
-import { type Vector2, sampleFractal } from '../math';
+import { type Vector2, mixColors, sampleFractal } from '../math';
 import type { PlatingContext } from '../plating';
 import { addFiller } from './mound';
 import { type Serving, createServing, getFootprint } from './portion';
@@ -19,7 +19,7 @@ function coverSurface(
   liftRange: Vector2,
 ) {
   const { scene, random } = context;
-  const spacing = Math.max(serving.radius * 1.3, Math.sqrt(getArea(region) / MAXIMUM_GRID_COUNT));
+  const spacing = Math.max(serving.radius * 1.2, Math.sqrt(getArea(region) / MAXIMUM_GRID_COUNT));
   const extent = Math.max(...region.radii) * 1.6;
   let variantIndex = 0;
   for (let row = 0; row * spacing * 0.87 < 2 * extent; row++)
@@ -48,7 +48,12 @@ export function addGrainMound(
   height: number,
 ): void {
   const { clump } = serving.food;
-  addFiller(context, growRegion(region, -0.35), height, serving.meanColor);
+  addFiller(
+    context,
+    growRegion(region, -0.35),
+    height,
+    mixColors(serving.meanColor, '#d8b878', 0.15),
+  );
   const support = context.scene.heightField.createCopy(0.3);
   if (clump) {
     const clumps = createServing(clump, serving.grams, serving.scale, serving.coating);

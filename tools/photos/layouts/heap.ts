@@ -49,7 +49,7 @@ function addPieceHeap(
   if (hasRoomForFiller) {
     const color = scaleVector(
       mixColors(getMeanColor(servings), sauce ?? getMeanColor(servings), 0.7),
-      0.7,
+      0.5,
     );
     addFiller(
       context,
@@ -58,11 +58,18 @@ function addPieceHeap(
       color,
     );
   }
-  embedPieces(context, selectPieces(servings, area * 0.95), region, [0.2, 0.45]);
+  embedPieces(
+    context,
+    selectPieces(servings, area * (hasRoomForFiller ? 1.25 : 1)),
+    region,
+    [0.2, 0.45],
+  );
+  // A second layer of large pieces would show far more of them than the recipe makes.
+  if (!hasRoomForFiller && pieceRadius > 1.3 && getCoveredArea(servings) < area * 1.2) return;
   const topRegion = growRegion(region, -inset * 0.4);
   pilePieces(
     context,
-    selectPieces(servings, getArea(topRegion) * (hasRoomForFiller ? 0.75 : 0.5)),
+    selectPieces(servings, getArea(topRegion) * (hasRoomForFiller ? 0.8 : 0.5)),
     topRegion,
   );
 }
@@ -101,11 +108,11 @@ export function addHeap(
     leaves.length > 0 && !isSaucy && getCoveredArea(leaves) > getCoveredArea(pieces) * 0.5;
   if (noodles) {
     addNoodleNest(context, noodles, region, height);
-    addInclusions(context, [...pieces, ...leaves], region, 0.55);
+    addInclusions(context, [...pieces, ...leaves], region, 0.44);
     if (pieces.length + leaves.length > 0) addStrands(context, noodles, region, 0.12);
   } else if (grain) {
     addGrainMound(context, grain, region, height);
-    addInclusions(context, [...pieces, ...leaves], region, 0.68);
+    addInclusions(context, [...pieces, ...leaves], region, 0.6);
   } else if (isSalad) {
     addLeafBed(context, leaves, region, height * 0.6);
     addInclusions(context, pieces, growRegion(region, -0.5), 0.85);

@@ -10,7 +10,7 @@ import { buildRegionMesh, getDomeHeight } from './mound';
 import { type Region, getMinorRadius, growRegion } from './region';
 
 const VERTEX_SPACING = 0.04;
-const MENISCUS_HEIGHT = 0.17;
+const MENISCUS_HEIGHT = 0.22;
 
 const getMaterial = ({ texture }: Liquid): MaterialName =>
   texture === 'whipped' || texture === 'porridge' || texture === 'mash' ? 'dairy' : 'sauce';
@@ -49,11 +49,11 @@ export function addClearLayer(
       position: [x, y, level + 0.025 * droplet + 0.03 * sampleFractal([x, y, 0], 0.35, 1, 1)],
       color: [
         0.94,
-        0.94 * (green / red) ** (0.36 + 0.2 * droplet),
-        0.94 * (blue / red) ** (0.36 + 0.4 * droplet),
+        0.94 * (green / red) ** (0.15 + 0.15 * droplet),
+        0.94 * (blue / red) ** (0.2 + 0.35 * droplet),
       ],
       roughness: 0.07,
-      specular: 0.25,
+      specular: 0.14,
     };
   });
   scene.addInstance({ mesh, material: 'syrup' }, false);
@@ -97,7 +97,8 @@ export function addPuree(
       const y = centerY + (regularY - centerY) * wobble;
       const surface = sampleLiquid(liquid, (x - centerX) * detail, (y - centerY) * detail, seed);
       const relief = (surface.height / detail) * smoothStep(0, 0.2, inwardness);
-      const elevation = (height + 0.3) * getDomeHeight(inwardness) ** 0.6 - 0.3 + relief;
+      const elevation =
+        (height + 0.3) * getDomeHeight(inwardness) ** (height < 0.5 ? 0.3 : 0.6) - 0.3 + relief;
       return { ...surface, position: [x, y, support.getHeight(x, y) + elevation] };
     },
     0.4,

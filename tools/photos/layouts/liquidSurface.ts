@@ -69,12 +69,12 @@ const TEXTURES: Record<Liquid['texture'], Texture> = {
   },
   mash: {
     waves: 0.2,
-    pulp: 0.04,
+    pulp: 0.026,
     lumps: 0.03,
-    spoonMarks: 0.55,
-    mottling: 0.12,
+    spoonMarks: 0.45,
+    mottling: 0.14,
     oil: 0,
-    roughness: 0.42,
+    roughness: 0.3,
   },
   whipped: {
     waves: 0.12,
@@ -120,6 +120,13 @@ const deepenColor = ([red, green, blue]: Color, exponent: number): Color => [
   blue ** exponent,
 ];
 
+/** Offsets the shift towards pure red that interreflection and the tone curve cause in a sauce. */
+const warmColor = ([red, green, blue]: Color): Color => [
+  red * 0.94,
+  green * Math.max(1, red / green / 3) ** 0.33,
+  blue * 0.85,
+];
+
 /** `x` and `y` are relative to the centre of the spoon marks. `height` is the relief. */
 export function sampleLiquid(
   { color: baseColor, texture, flecks = [], swirl }: Liquid,
@@ -132,7 +139,10 @@ export function sampleLiquid(
   const wave = sampleFractal(point, 0.33, 2, 2, 0.45);
   const grain = sampleFractal(point, 1.7, 6, 3, 0.65);
   const phase = getSpiralPhase(x, y, seed);
-  let color = deepenColor(parseColor(baseColor), 1 + mottling * 0.42 * (0.8 * grain - 0.6 * wave));
+  let color = deepenColor(
+    oil > 0 ? warmColor(parseColor(baseColor)) : parseColor(baseColor),
+    1 + mottling * 0.42 * (0.8 * grain - 0.6 * wave),
+  );
   let height =
     waves * wave + pulp * grain + (spoonMarks && spoonMarks * getSpoonMark(x, y, phase, seed));
   if (lumps > 0) {

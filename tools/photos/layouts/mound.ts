@@ -64,5 +64,5 @@ export function addFiller(
     },
     0.3,
   );
-  scene.addInstance({ mesh, material: 'matte' });
+  scene.addInstance({ mesh, material: 'crumb' });
 }

@@ -2,7 +2,7 @@
 import type { Portion, PortionOptions } from '../dish';
 import type { Food } from '../food';
 import { findFood, getIngredientId } from '../foodReference';
-import type { Color, Vector3 } from '../math';
+import { type Color, type Vector3, clampValue, scaleVector } from '../math';
 import type { Mesh } from '../mesh';
 import type { PlatingContext } from '../plating';
 import { coatColor, coatMesh, getCoatingStrength } from './coating';
@@ -19,6 +19,8 @@ export interface Serving {
   size: Vector3;
   /** Radius of the circle with the area that a typical piece covers. */
   radius: number;
+  /** The fraction of that circle which the piece fills; small for a ring or a curved sliver. */
+  solidity: number;
   meanColor: Color;
   coating?: string;
   getMesh: (variantIndex: number) => Mesh;
@@ -30,15 +32,22 @@ export const getPortionOptions = (portion: Portion): PortionOptions =>
 /** Area that one piece covers. */
 export const getFootprint = ({ radius }: Serving): number => Math.PI * radius * radius;
 
-export function createServing(food: Food, grams: number, scale = 1, coating?: string): Serving {
+export function createServing(
+  food: Food,
+  grams: number,
+  scale = 1,
+  coating?: string,
+  coatingFactor = 1,
+): Serving {
   const typical = getVariant(food, food.kind === 'carved' ? food.variantCount >> 1 : 0);
   const [minimumScale, maximumScale] = food.scaleRange ?? [1, 1];
-  const size = typical.size.map(
-    extent => (extent * scale * (minimumScale + maximumScale)) / 2,
-  ) as Vector3;
+  const meanScale = (scale * (minimumScale + maximumScale)) / 2;
+  const size = scaleVector(typical.size, meanScale);
   const [longest, middle] = [...size].sort((a, b) => b - a);
   const strength = coating
-    ? getCoatingStrength(typical.meanColor, coating) * (food.kind === 'carved' ? 0.6 : 1)
+    ? getCoatingStrength(typical.meanColor, coating) *
+      coatingFactor *
+      (food.kind === 'whole' ? 0.55 : 1)
     : 0;
   const coatedMeshes = new Map<Mesh, Mesh>();
   return {
@@ -48,6 +57,14 @@ export function createServing(food: Food, grams: number, scale = 1, coating?: st
     scale,
     size,
     radius: Math.sqrt(longest * middle) / 2,
+    solidity:
+      food.kind === 'leaf'
+        ? 1
+        : clampValue(
+            (typical.projectedArea * meanScale ** 2) / ((Math.PI * longest * middle) / 4),
+            0.45,
+            1,
+          ),
     meanColor: coating
       ? coatColor(typical.meanColor, typical.meanColor, coating, strength)
       : typical.meanColor,
@@ -55,18 +72,21 @@ export function createServing(food: Food, grams: number, scale = 1, coating?: st
     getMesh: variantIndex => {
       const { mesh, meanColor } = getVariant(food, variantIndex);
       if (!coating) return mesh;
-      const coated = coatedMeshes.get(mesh) ?? coatMesh(mesh, meanColor, coating, strength);
+      const coated =
+        coatedMeshes.get(mesh) ??
+        coatMesh(mesh, meanColor, coating, strength, food.kind === 'carved');
       coatedMeshes.set(mesh, coated);
       return coated;
     },
   };
 }
 
-/** `defaultCoating` applies unless the portion has a coating of its own. */
+/** `defaultCoating` applies unless the portion has a coating of its own. `coatingFactor` thins it. */
 export function resolvePortion(
   context: PlatingContext,
   portion: Portion,
   defaultCoating?: string,
+  coatingFactor = 1,
 ): Serving {
   const {
     food: reference,
@@ -75,5 +95,5 @@ export function resolvePortion(
     scale,
   } = getPortionOptions(portion);
   const grams = context.getGrams(getIngredientId(reference)) * share;
-  return createServing(findFood(reference), grams, scale, coating);
+  return createServing(findFood(reference), grams, scale, coating, coatingFactor);
 }

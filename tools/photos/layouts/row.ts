@@ -66,7 +66,11 @@ export function addCarvedRow(context: PlatingContext, serving: Serving, area: Re
   const region = orientRegion(area);
   const { variantCount, rowPitch = 25 } = serving.food;
   const fit = clampValue((region.radii[1] * 2) / serving.size[1], 0.85, 1.12);
-  const spacing = clampValue((region.radii[0] * 1.75 - 2) / (variantCount - 1), 0.85, 1.4 * fit);
+  const spacing = clampValue(
+    (region.radii[0] * 1.75 - 2) / (variantCount - 1),
+    1.1 * fit,
+    1.4 * fit,
+  );
   const row = {
     count: variantCount,
     spacing,

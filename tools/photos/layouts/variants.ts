@@ -1,6 +1,6 @@
 // Builds, measures and caches the meshes of a food.
 import type { Food } from '../food';
-import { type Color, Random, type Vector3, hashInteger } from '../math';
+import { type Color, Random, type Vector3, addVectors, crossVectors, hashInteger } from '../math';
 import type { Mesh } from '../mesh';
 
 export interface Variant {
@@ -9,6 +9,8 @@ export interface Variant {
   contactPoints: Vector3[];
   /** Extent along X, Y and Z. */
   size: Vector3;
+  /** The largest of the areas that the mesh covers when seen along X, Y or Z. */
+  projectedArea: number;
   meanColor: Color;
 }
 
@@ -16,6 +18,19 @@ const CONTACT_POINT_COUNT = 160;
 const MAXIMUM_CACHED_VERTEX_COUNT = 5_000_000;
 const cache = new Map<Food, Variant[]>();
 let cachedVertexCount = 0;
+
+function computeProjectedArea(mesh: Mesh): number {
+  const stride = Math.ceil(mesh.quads.length / 4000) * 2 + 1;
+  const areas = [0, 0, 0];
+  for (let offset = 0; offset < mesh.quads.length; offset += 4 * stride) {
+    const [a, b, c, d] = mesh.quads.slice(offset, offset + 4).map(index => mesh.getPosition(index));
+    // The cross product of the diagonals is twice the area, and a closed mesh has two sides.
+    crossVectors(addVectors(c, a, -1), addVectors(d, b, -1)).forEach((value, axis) => {
+      areas[axis] += (Math.abs(value) * stride) / 4;
+    });
+  }
+  return Math.max(...areas);
+}
 
 function buildVariant(food: Food, variantIndex: number): Variant {
   const random = new Random(hashInteger(variantIndex + 1));
@@ -35,6 +50,7 @@ function buildVariant(food: Food, variantIndex: number): Variant {
     mesh,
     contactPoints,
     size: [getExtent(0), getExtent(1), getExtent(2)],
+    projectedArea: computeProjectedArea(mesh),
     meanColor: [getMeanChannel(0), getMeanChannel(1), getMeanChannel(2)],
   };
 }

@@ -1,5 +1,13 @@
 // Large pieces such as fillets and eggs, laid one by one with their presentation side up.
-import { DEGREE, type Random, type Vector2, clampValue, getLength } from '../math';
+import {
+  DEGREE,
+  type Random,
+  type Vector2,
+  type Vector3,
+  clampValue,
+  getLength,
+  scaleVector,
+} from '../math';
 import type { PlatingContext } from '../plating';
 import { type Serving, getFootprint } from './portion';
 import { addPiece, confinePose, createPieces, settlePose } from './pose';
@@ -7,6 +15,7 @@ import { type Region, getArea, getRegionPoint, samplePoint } from './region';
 import { orientRegion } from './row';
 
 const MAXIMUM_COUNT = 9;
+const MAXIMUM_LENGTH = 15;
 
 /** `count` evenly spread positions, by Lloyd's algorithm. */
 function spreadPositions(region: Region, count: number, random: Random): Vector2[] {
@@ -27,9 +36,9 @@ function spreadPositions(region: Region, count: number, random: Random): Vector2
 }
 
 /** Elongated pieces lie side by side: along the region if they fit, otherwise across it. */
-function arrangeSideBySide(region: Region, count: number, width: number) {
-  const isLengthwise = count * width < region.radii[1] * 2.5;
-  const spacing = Math.min(width * 1.02, (region.radii[0] * 1.8) / count);
+function arrangeSideBySide(region: Region, count: number, [length, width]: Vector3) {
+  const isLengthwise = count === 1 || length > 12 || length > region.radii[1] * 2.6;
+  const spacing = clampValue((region.radii[0] * 1.8) / count, width * 0.88, width * 1.08);
   const positions = Array.from({ length: count }, (_, index) => {
     const offset = index - (count - 1) / 2;
     return isLengthwise
@@ -49,14 +58,12 @@ export function addWholePieces(
   const { scene, random } = context;
   const region = orientRegion(area);
   const count = Math.min(serving.count, MAXIMUM_COUNT);
-  const fit = clampValue(
-    Math.sqrt((0.85 * getArea(region)) / (count * getFootprint(serving))),
-    0.8,
-    1.15,
-  );
-  const isElongated = serving.size[0] > serving.size[1] * 1.5 && serving.size[0] > 6;
+  const idealFit = Math.sqrt((0.85 * getArea(region)) / (count * getFootprint(serving)));
+  const maximumFit = Math.min(serving.radius > 3 ? 1.2 : 1, MAXIMUM_LENGTH / serving.size[0]);
+  const fit = clampValue(idealFit, 0.8, maximumFit);
+  const isElongated = serving.size[0] > serving.size[1] * 1.35 && serving.size[0] > 6;
   const { positions, yawDegrees } = isElongated
-    ? arrangeSideBySide(region, count, serving.size[1] * fit)
+    ? arrangeSideBySide(region, count, scaleVector(serving.size, fit))
     : { positions: spreadPositions(region, count, random), yawDegrees: region.angle ?? 0 };
   const initialSupport = scene.heightField.createCopy(0.8);
   createPieces(serving, count).forEach((piece, index) => {

@@ -6,7 +6,9 @@ import { Random, clampValue, mixValues, smoothStep } from '../math';
 import { blurGrid } from '../mesh';
 import { MAXIMUM_FILE_BYTES } from './quality';
 
-const SHOULDER_START = 0.55;
+const SHOULDER_START = 0.6;
+const NEUTRAL_LUMA = 0.38;
+const HUE_RETENTION = 0.45;
 const CONTRAST = 0.26;
 const LOCAL_CONTRAST = 0.16;
 const SATURATION = 0.93;
@@ -28,15 +30,40 @@ function addHighlights(pixels: Float32Array, albedo: Float32Array, highlight: Fl
   }
 }
 
-function applyToneCurve(linear: number): number {
+/** Darkens pale dishes and brightens dark ones, judged by the middle half of the picture. */
+function computeAutoExposure(pixels: Float32Array, resolution: number): number {
+  const margin = Math.round(resolution / 4);
+  let lumaSum = 0;
+  for (let row = margin; row < resolution - margin; row++)
+    for (let column = margin; column < resolution - margin; column++)
+      lumaSum += getLuma(pixels, (row * resolution + column) * 3);
+  const meanLuma = lumaSum / (resolution - 2 * margin) ** 2;
+  return clampValue((NEUTRAL_LUMA / meanLuma) ** 0.25, 0.88, 1.17);
+}
+
+function compressHighlight(linear: number): number {
   const range = 1 - SHOULDER_START;
-  const compressed =
-    linear < SHOULDER_START
-      ? Math.max(0, linear)
-      : SHOULDER_START + range * (1 - Math.exp((SHOULDER_START - linear) / range));
-  const encoded =
-    compressed <= 0.0031308 ? compressed * 12.92 : 1.055 * compressed ** (1 / 2.4) - 0.055;
+  if (linear < SHOULDER_START) return Math.max(0, linear);
+  return SHOULDER_START + range * (1 - Math.exp((SHOULDER_START - linear) / range));
+}
+
+function encodeWithContrast(linear: number): number {
+  const encoded = linear <= 0.0031308 ? linear * 12.92 : 1.055 * linear ** (1 / 2.4) - 0.055;
   return mixValues(encoded, smoothStep(0, 1, encoded), CONTRAST);
+}
+
+/** Compressing channels separately turns bright cream greenish, so they partly share one gain. */
+function applyToneCurve(pixels: Float32Array, exposure: number) {
+  for (let offset = 0; offset < pixels.length; offset += 3) {
+    const peak = exposure * Math.max(pixels[offset], pixels[offset + 1], pixels[offset + 2], 1e-4);
+    const sharedGain = compressHighlight(peak) / peak;
+    for (let channel = offset; channel < offset + 3; channel++) {
+      const linear = Math.max(0, pixels[channel] * exposure);
+      pixels[channel] = encodeWithContrast(
+        mixValues(compressHighlight(linear), linear * sharedGain, HUE_RETENTION),
+      );
+    }
+  }
 }
 
 function convertToBytes(pixels: Float32Array, resolution: number): Buffer {
@@ -67,13 +94,11 @@ export async function encodePicture(
   outputSize: number,
   exposure: number,
 ): Promise<Buffer> {
-  const linear = readPass(sceneDirectory, 'output');
-  const resolution = Math.sqrt(linear.length / 3);
-  addHighlights(linear, readPass(sceneDirectory, 'albedo'), readPass(sceneDirectory, 'highlight'));
-  const bytes = convertToBytes(
-    linear.map(value => applyToneCurve(value * exposure)),
-    resolution,
-  );
+  const pixels = readPass(sceneDirectory, 'output');
+  const resolution = Math.sqrt(pixels.length / 3);
+  addHighlights(pixels, readPass(sceneDirectory, 'albedo'), readPass(sceneDirectory, 'highlight'));
+  applyToneCurve(pixels, exposure * computeAutoExposure(pixels, resolution));
+  const bytes = convertToBytes(pixels, resolution);
   const image = sharp(bytes, { raw: { width: resolution, height: resolution, channels: 3 } })
     .flip()
     .resize(outputSize)

@@ -5,7 +5,7 @@ import { dirname, join } from 'node:path';
 import type { Dish } from '../dish';
 import { initializePhysics } from '../layouts/physics';
 import { trimVariantCache } from '../layouts/variants';
-import { Random, hashString } from '../math';
+import { Random, hashString, parseColor } from '../math';
 import { Scene } from '../scene';
 import { LIGHTING } from '../setting/lighting';
 import { selectTableSetting } from '../setting/palette';
@@ -23,7 +23,10 @@ export interface DishInput {
   grams: Record<string, number>;
 }
 
-const F_NUMBER = 9;
+const F_NUMBER = 13;
+
+const isPale = (dish: Dish) =>
+  dish.style === 'cream' || (dish.style === 'stew' && parseColor(dish.liquid.color)[2] > 0.2);
 
 export async function buildScene({
   id,
@@ -33,7 +36,7 @@ export async function buildScene({
   await initializePhysics();
   trimVariantCache();
   const key = `${id}:${dish.seed ?? 0}`;
-  const setting = selectTableSetting(key, dish.style === 'cream');
+  const setting = selectTableSetting(key, isPale(dish));
   const scene = new Scene();
   const getGrams = (ingredientId: string) => {
     if (!(ingredientId in grams))

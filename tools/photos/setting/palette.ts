@@ -47,7 +47,7 @@ const CLOTHS = [
   { color: '#9aa6a6' },
   { color: '#a3ac98' },
   { color: '#b98a72' },
-  { color: '#c4a765' },
+  { color: '#ad9868' },
   { color: '#66788c' },
   { color: '#dcd6c8', stripeColor: '#586e8c' },
   { color: '#d8cfbe', stripeColor: '#a85a48' },

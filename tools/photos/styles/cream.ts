@@ -37,5 +37,5 @@ export const plateCream: PlatingStyle<CreamDish> = (context, dish) => {
     addComponent(context, component, region, 0.2);
   addMeniscus(context, filling);
   addFinish(context, dish, growRegion(surface, -0.9));
-  return { ...frameVessel(context, vessel), focusOffset: 0.6, exposure: 0.92 };
+  return { ...frameVessel(context, vessel), focusOffset: 0.6 };
 };

@@ -29,10 +29,10 @@ export function prepareFloor({ scene, glaze }: PlatingContext, vessel: Vessel): 
 
 export function frameVessel({ scene, random }: PlatingContext, vessel: Vessel): Framing {
   return {
-    target: [0, 0, vessel.height + (isDeep(vessel) ? -0.2 : 0.2)],
+    target: [0, -0.45, vessel.height],
     frameWidth:
       scene.vesselRadius * (vessel.aspectRatio ? 1.9 : random.sampleItem([1.86, 1.94, 2.12])),
     elevation: 62,
-    focusOffset: 1.4,
+    focusOffset: 0.9,
   };
 }

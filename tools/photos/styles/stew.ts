@@ -7,7 +7,8 @@ import { addFinish } from '../layouts/finish';
 import { isNoodles, isPortion } from '../layouts/heap';
 import { addClearLayer, addFilling, addMeniscus } from '../layouts/liquid';
 import { addStrands } from '../layouts/noodles';
-import { resolvePortion } from '../layouts/portion';
+import { type Serving, resolvePortion } from '../layouts/portion';
+import { createPieces } from '../layouts/pose';
 import { type Region, createRegion, getArea, getDepth, growRegion } from '../layouts/region';
 import { addWholePieces } from '../layouts/whole';
 import { DEGREE, clampValue } from '../math';
@@ -21,7 +22,7 @@ const BROTH_DEPTH = 0.4;
 /** Splits `surface` along a chord into a smaller part at the back and a larger one in front. */
 function splitSurface(surface: Region, angle: number): [Region, Region] {
   const getOffset = (x: number, y: number) =>
-    x * Math.cos(angle * DEGREE) + y * Math.sin(angle * DEGREE) - 1.6;
+    x * Math.cos(angle * DEGREE) + y * Math.sin(angle * DEGREE) - 2.2;
   return [
     createRegion((x, y) => Math.min(getDepth(surface, x, y), getOffset(x, y) + 0.5)),
     createRegion((x, y) => Math.min(getDepth(surface, x, y), -getOffset(x, y))),
@@ -31,10 +32,10 @@ function splitSurface(surface: Region, angle: number): [Region, Region] {
 function addSunkPieces(context: PlatingContext, { liquid, pieces, top }: StewDish, region: Region) {
   const isBroth = liquid.texture === 'broth';
   for (const noodles of pieces.filter(isNoodles))
-    addStrands(context, noodles, growRegion(region, -0.1), 1);
+    addStrands(context, noodles, growRegion(region, -0.1), 0.8);
   const servings = pieces
     .filter(isPortion)
-    .map(portion => resolvePortion(context, portion, isBroth ? undefined : liquid.color));
+    .map(portion => resolvePortion(context, portion, isBroth ? undefined : liquid.color, 0.68));
   if (servings.length === 0) return;
   const isFine = ({ radius }: { radius: number }) => radius < 0.4;
   const fine = servings.filter(isFine);
@@ -44,10 +45,23 @@ function addSunkPieces(context: PlatingContext, { liquid, pieces, top }: StewDis
   for (let layer = 0; layer < 3 && fine.length > 0; layer++)
     embedPieces(context, selectPieces(fine, area * 0.16), region, [0.1, 0.7]);
   if (coarse.length === 0) return;
-  const coverage = clampValue((1.3 * getCoveredArea(coarse)) / area, 0.62, top ? 0.62 : 0.9);
-  embedPieces(context, selectPieces(coarse, area * coverage), region, [0.25, 0.6]);
-  if (!top)
-    embedPieces(context, selectPieces(coarse, area * 0.16), growRegion(region, -1.5), [0.35, 0.55]);
+  const coverage =
+    isBroth || top ? 0.55 : clampValue((1.2 * getCoveredArea(coarse)) / area, 0.6, 0.8);
+  embedPieces(
+    context,
+    selectPieces(coarse, area * coverage),
+    region,
+    isBroth ? [0.15, 0.5] : [0.42, 0.75],
+  );
+  if (!top && !isBroth)
+    embedPieces(context, selectPieces(coarse, area * 0.1), growRegion(region, -1.5), [0.5, 0.7]);
+}
+
+function addTop(context: PlatingContext, serving: Serving, region: Region) {
+  if (serving.food.kind === 'whole')
+    addWholePieces(context, serving, region, serving.size[2] * 0.3);
+  else
+    embedPieces(context, createPieces(serving, Math.min(serving.count, 14)), region, [0.15, 0.35]);
 }
 
 export const plateStew: PlatingStyle<StewDish> = (context, dish) => {
@@ -63,8 +77,8 @@ export const plateStew: PlatingStyle<StewDish> = (context, dish) => {
   addSunkPieces(context, dish, stewRegion);
   addMeniscus(context, isBroth ? addClearLayer(context, dish.liquid, surface, level) : filling);
   if (dish.side) addComponent(context, dish.side, growRegion(sideRegion, 0.2));
-  for (const portion of dish.top ?? [])
-    addWholePieces(context, resolvePortion(context, portion), growRegion(stewRegion, -0.9), 0.25);
+  for (const serving of (dish.top ?? []).map(portion => resolvePortion(context, portion)))
+    addTop(context, serving, growRegion(stewRegion, -0.9));
   addFinish(context, dish, growRegion(stewRegion, -0.6));
   return frameVessel(context, vessel);
 };
