@@ -27,9 +27,22 @@ export function deletePeriod<Value>(map: PeriodMap<Value>, periodKey: string): v
   if (Object.keys(year).length === 0) delete map[yearKey];
 }
 
+function compareByPeriodKey([firstKey]: [string, unknown], [secondKey]: [string, unknown]): number {
+  return firstKey < secondKey ? -1 : 1;
+}
+
 /** Returns `[periodKey, value]` pairs, oldest first. */
 export function listPeriods<Value>(map: PeriodMap<Value>): [string, Value][] {
   return Object.values(map)
     .flatMap(year => Object.entries(year))
-    .sort(([firstKey], [secondKey]) => (firstKey < secondKey ? -1 : 1));
+    .sort(compareByPeriodKey);
+}
+
+/** The values of `firstKey` and of all later periods, oldest first. Earlier years are not read. */
+export function listPeriodsFrom<Value>(map: PeriodMap<Value>, firstKey: string): Value[] {
+  return Object.entries(map)
+    .filter(([yearKey]) => yearKey >= getYearKey(firstKey))
+    .flatMap(([, year]) => Object.entries(year).filter(([periodKey]) => periodKey >= firstKey))
+    .sort(compareByPeriodKey)
+    .map(([, value]) => value);
 }

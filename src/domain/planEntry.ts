@@ -1,4 +1,4 @@
-import type { Catalogue, IngredientAmount } from './catalogue';
+import type { Catalogue, Category, IngredientAmount } from './catalogue';
 import type { DateKey } from './dates';
 import { calculateMacros } from './nutrition';
 import { scaleIngredients } from './scaling';
@@ -108,4 +108,11 @@ export function takeEntriesWithinLimit(
     if (entryCount < MAX_ENTRIES_PER_DAY) accepted.push(addition);
   }
   return accepted;
+}
+
+/** The slot that Add to plan preselects: a main goes to lunch, or to dinner once lunch is planned. */
+export function suggestSlot(category: Category, dayEntries: readonly PlanPosition[]): Slot {
+  if (category === 'breakfast') return 'breakfast';
+  if (category !== 'main') return 'snack';
+  return dayEntries.some(entry => entry.slot === 'lunch') ? 'dinner' : 'lunch';
 }

@@ -1,5 +1,5 @@
 import type { IngredientAmount, Recipe } from './catalogue';
-import { removeFloatError, roundNumber } from './rounding';
+import { clampNumber, removeFloatError, roundNumber } from './rounding';
 
 export const PORTION_RANGE = { min: 0.5, max: 4, step: 0.5 } as const;
 
@@ -9,10 +9,22 @@ export interface Serving {
   boosterIds: string[];
 }
 
+export function getNearestPortionStep(scale: number): number {
+  const { min, max, step } = PORTION_RANGE;
+  return clampNumber(roundNumber(scale / step) * step, min, max);
+}
+
 /** Whether the portion slider can show `scale`. Any other scale opens as a calorie target. */
 export function isPortionStep(scale: number): boolean {
-  const { min, max, step } = PORTION_RANGE;
-  return scale >= min && scale <= max && Number.isInteger(removeFloatError(scale / step));
+  return getNearestPortionStep(scale) === removeFloatError(scale);
+}
+
+export function isSameServing(first: Serving, second: Serving): boolean {
+  return (
+    first.scale === second.scale &&
+    first.boosterIds.length === second.boosterIds.length &&
+    first.boosterIds.every(id => second.boosterIds.includes(id))
+  );
 }
 
 export function getScaleForKcalTarget(recipe: Recipe, kcalTarget: number): number {

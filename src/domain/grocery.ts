@@ -1,0 +1,61 @@
+import type { Catalogue, Ingredient, IngredientAmount } from './catalogue';
+import { calculateCostEur } from './nutrition';
+import { getMealAmounts } from './planEntry';
+import type { PlanEntry } from './planEntry';
+import { roundNumber } from './rounding';
+import { sumAmounts } from './scaling';
+
+export interface GroceryRow extends IngredientAmount {
+  ingredient: Ingredient;
+  /** Unrounded. */
+  costEur: number;
+}
+
+export interface IngredientUse {
+  entry: PlanEntry;
+  grams: number;
+}
+
+/** One row per ingredient, recipes and boosters together, with unrounded grams. */
+export function buildGroceryRows(
+  entries: readonly PlanEntry[],
+  catalogue: Catalogue,
+): GroceryRow[] {
+  const amounts = sumAmounts(entries.flatMap(entry => getMealAmounts(entry, catalogue)));
+  return amounts.flatMap(amount => {
+    const ingredient = catalogue.ingredientsById.get(amount.ingredientId);
+    if (!ingredient) return [];
+    return {
+      ...amount,
+      ingredient,
+      costEur: calculateCostEur([amount], catalogue.ingredientsById),
+    };
+  });
+}
+
+/** Rounded to €0.10. */
+export function estimateTotalEur(rows: readonly GroceryRow[]): number {
+  const totalEur = rows.reduce((sum, row) => sum + row.costEur, 0);
+  return roundNumber(totalEur, 1);
+}
+
+/** The whole grams by which a row has grown since it was ticked; 0 when it is not ticked. */
+export function getMissingGrams(grams: number, tickedGrams: number | undefined): number {
+  if (tickedGrams === undefined) return 0;
+  return Math.max(0, roundNumber(grams) - roundNumber(tickedGrams));
+}
+
+/** The entries that need `ingredientId`, by date. */
+export function listIngredientUses(
+  ingredientId: string,
+  entries: readonly PlanEntry[],
+  catalogue: Catalogue,
+): IngredientUse[] {
+  return entries
+    .flatMap(entry =>
+      getMealAmounts(entry, catalogue)
+        .filter(amount => amount.ingredientId === ingredientId)
+        .map(({ grams }) => ({ entry, grams })),
+    )
+    .sort((first, second) => first.entry.date.localeCompare(second.entry.date));
+}
