@@ -1,0 +1,10 @@
+import { selectFavouriteIds } from '../selectors/recipeSelectors';
+import { addFavourite, removeFavourite } from '../slices/favouritesSlice';
+import type { AppThunk } from '../types';
+
+export const toggleFavourite =
+  (recipeId: string): AppThunk =>
+  (dispatch, getState, { clock }) => {
+    if (selectFavouriteIds(getState()).has(recipeId)) dispatch(removeFavourite(recipeId));
+    else dispatch(addFavourite({ recipeId, createdAt: clock.getNow().toISOString() }));
+  };
