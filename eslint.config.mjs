@@ -21,6 +21,8 @@ const LAYERS = [
 const layerZones = LAYERS.slice(1).map((target, index) => ({
   target,
   from: LAYERS.slice(0, index + 1).flat(),
+  // navigation/routes.ts holds only the route types, which screens and hooks need.
+  except: ['./routes.ts'],
 }));
 
 export default defineConfig(

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
+import type { TextProps } from 'react-native';
+import type { ColorRole } from '../constants/colors';
+import { typography } from '../constants/typography';
+import type { TextVariant } from '../constants/typography';
+import { useColors } from '../hooks/useTheme';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorRole;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const colors = useColors();
+  const { fontFamily, fontSize, lineHeight, maxScale } = typography[variant];
+  const textAlign = isCentered ? 'center' : undefined;
+  return (
+    <Text
+      maxFontSizeMultiplier={maxScale}
+      {...textProps}
+      style={[{ fontFamily, fontSize, lineHeight, textAlign, color: colors[color] }, style]}
+    />
+  );
+}

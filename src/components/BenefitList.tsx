@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { layoutStyles } from './Screen';
+import { Column, Row } from './Stack';
+
+export interface Benefit {
+  icon: IconName;
+  text: string;
+}
+
+export function BenefitList({ benefits }: { benefits: Benefit[] }): ReactElement {
+  return (
+    <Column gap="sm">
+      {benefits.map(({ icon, text }) => (
+        <Row key={text}>
+          <IconTile name={icon} size={30} />
+          <AppText style={layoutStyles.fill}>{text}</AppText>
+        </Row>
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,119 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { ColorRole } from '../constants/colors';
+import { MIN_TOUCH_SIZE, radius, spacing } from '../constants/spacing';
+import { useColors } from '../hooks/useTheme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import type { IconName } from './Icon';
+import { Row } from './Stack';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  primary: { background: 'primary', content: 'onPrimary' },
+  secondary: { background: 'primarySurface', content: 'primary' },
+  danger: { background: 'dangerSurface', content: 'danger' },
+} as const;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  isDisabled?: boolean;
+  /** Shows a spinner in place of the icon, and disables the button. */
+  isLoading?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isDisabled,
+  isLoading,
+}: ButtonProps): ReactElement {
+  const colors = useColors();
+  const { background, content } = VARIANTS[variant];
+  return (
+    <Touchable
+      label={label}
+      onPress={onPress}
+      disabled={isDisabled || isLoading}
+      aria-busy={isLoading}
+      style={[
+        styles.button,
+        { backgroundColor: colors[background] },
+        isDisabled && styles.disabled,
+      ]}
+    >
+      {isLoading && <ActivityIndicator color={colors[content]} aria-hidden />}
+      {icon && !isLoading && <Icon name={icon} color={content} />}
+      <AppText variant="button" color={content} isCentered style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+interface TextButtonProps extends Omit<ButtonProps, 'variant'> {
+  color?: ColorRole;
+}
+
+export function TextButton({
+  label,
+  onPress,
+  icon,
+  color = 'primary',
+  isDisabled,
+  isLoading,
+}: TextButtonProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Touchable
+      label={label}
+      onPress={onPress}
+      disabled={isDisabled || isLoading}
+      aria-busy={isLoading}
+      style={[styles.textButton, isDisabled && styles.disabled]}
+    >
+      {isLoading && <ActivityIndicator color={colors[color]} aria-hidden />}
+      {icon && !isLoading && <Icon name={icon} size={18} color={color} />}
+      <AppText variant="bodyStrong" color={color} isCentered style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** Buttons side by side, or stacked when their labels need the room. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Row wrap style={styles.row}>
+      {children}
+    </Row>
+  );
+}
+
+const base = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  justifyContent: 'center',
+  gap: spacing.xs,
+  maxWidth: '100%',
+} as const;
+
+const styles = StyleSheet.create({
+  button: {
+    ...base,
+    flexGrow: 1,
+    minHeight: 50,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.button,
+  },
+  textButton: { ...base, minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
+  label: { flexShrink: 1 },
+  disabled: { opacity: 0.45 },
+  row: { alignItems: 'stretch' },
+});

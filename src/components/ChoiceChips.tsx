@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { AppText } from './AppText';
+import { Chip } from './Chip';
+import { Column, Row } from './Stack';
+
+export interface ChoiceProps<Value> {
+  label: string;
+  choices: readonly Value[];
+  value: Value;
+  getChoiceLabel: (choice: Value) => string;
+  onChange: (value: Value) => void;
+}
+
+/** A labelled single choice among a few short options. */
+export function ChoiceChips<Value>({
+  label,
+  choices,
+  value,
+  getChoiceLabel,
+  onChange,
+}: ChoiceProps<Value>): ReactElement {
+  return (
+    <Column gap="xs">
+      <AppText variant="label" color="textMuted">
+        {label}
+      </AppText>
+      <Row wrap gap="xs" role="radiogroup" aria-label={label}>
+        {choices.map(choice => (
+          <Chip
+            key={String(choice)}
+            role="radio"
+            label={getChoiceLabel(choice)}
+            isSelected={choice === value}
+            onPress={() => onChange(choice)}
+          />
+        ))}
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../constants/spacing';
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import type { TileTone } from './IconTile';
+import { Column } from './Stack';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  tone?: TileTone;
+  /** Less padding and a smaller icon, for use inside a screen's content. */
+  isCompact?: boolean;
+  /** The next actions. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  isCompact,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <Column gap="xs" style={[styles.container, isCompact && styles.compact]}>
+      <IconTile name={icon} size={isCompact ? 48 : 72} tone={tone} />
+      <AppText variant="subheading" role="heading" isCentered style={styles.title}>
+        {title}
+      </AppText>
+      <AppText color="textMuted" isCentered>
+        {message}
+      </AppText>
+      {children && (
+        <Column gap="xs" style={styles.actions}>
+          {children}
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 360,
+    paddingVertical: 56,
+  },
+  compact: { paddingVertical: spacing.xs },
+  title: { marginTop: spacing.xs },
+  actions: { minWidth: 220, maxWidth: '100%', marginTop: spacing.sm },
+});

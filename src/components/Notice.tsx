@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, spacing } from '../constants/spacing';
+import { useLayout } from '../hooks/useLayout';
+import { useColors } from '../hooks/useTheme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import type { IconName } from './Icon';
+import type { TileTone } from './IconTile';
+import { layoutStyles } from './Screen';
+
+interface NoticeProps {
+  message: string;
+  icon?: IconName;
+  tone?: TileTone;
+  /** A `TextButton` with the next action. */
+  children?: ReactNode;
+}
+
+/** A tinted banner for something that the user should know before going on. */
+export function Notice({
+  message,
+  icon = 'alert-circle-outline',
+  tone = 'warning',
+  children,
+}: NoticeProps): ReactElement {
+  const colors = useColors();
+  const { isLargeText } = useLayout();
+  return (
+    <View role="alert" style={[styles.notice, { backgroundColor: colors[`${tone}Surface`] }]}>
+      <View style={styles.row}>
+        <Icon name={icon} color={tone} />
+        <AppText variant="note" color={tone} maxFontSizeMultiplier={1.6} style={layoutStyles.fill}>
+          {message}
+        </AppText>
+        {!isLargeText && children}
+      </View>
+      {isLargeText && children}
+    </View>
+  );
+}
+
+/** Small print with an icon. */
+export function Footnote({
+  message,
+  icon = 'information-circle-outline',
+}: Pick<NoticeProps, 'message' | 'icon'>): ReactElement {
+  return (
+    <View style={styles.footnote}>
+      <Icon name={icon} size={16} color="textMuted" />
+      <AppText variant="caption" color="textMuted" style={layoutStyles.fill}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: 14, paddingVertical: spacing.sm, borderRadius: radius.button },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  footnote: { flexDirection: 'row', gap: spacing.xs },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ViewProps } from 'react-native';
+import { spacing } from '../constants/spacing';
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof spacing;
+  /** Takes the space that its siblings leave. */
+  fill?: boolean;
+}
+
+interface RowProps extends StackProps {
+  /** Moves children that do not fit to the next line. */
+  wrap?: boolean;
+  /** Pushes the first and the last child to the edges. */
+  spread?: boolean;
+}
+
+export function Column({ gap, fill, style, ...viewProps }: StackProps): ReactElement {
+  return <View {...viewProps} style={[gap && { gap: spacing[gap] }, fill && styles.fill, style]} />;
+}
+
+export function Row({ gap = 'sm', wrap, spread, style, ...stackProps }: RowProps): ReactElement {
+  return (
+    <Column
+      {...stackProps}
+      gap={gap}
+      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE, spacing } from '../constants/spacing';
+import { AppText } from './AppText';
+import { layoutStyles } from './Screen';
+import { Row } from './Stack';
+
+interface TabHeaderProps {
+  title: string;
+  caption: string;
+  /** Spans the window, to line up with a photo grid. */
+  isFullWidth?: boolean;
+  /** The header's buttons. */
+  children?: ReactNode;
+}
+
+export function TabHeader({ title, caption, isFullWidth, children }: TabHeaderProps): ReactElement {
+  return (
+    <View style={[layoutStyles.column, styles.header, isFullWidth && styles.fullWidth]}>
+      <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
+        {caption}
+      </AppText>
+      <Row wrap spread gap="xs" style={styles.titleRow}>
+        <AppText variant="title" role="heading">
+          {title}
+        </AppText>
+        <Row gap="xs">{children}</Row>
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  titleRow: { minHeight: MIN_TOUCH_SIZE },
+  fullWidth: { maxWidth: '100%' },
+});

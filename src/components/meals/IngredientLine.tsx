@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import type { IngredientAmount } from '../../domain/catalogue';
+import { useFormatter } from '../../hooks/useFormatter';
+import { AppText } from '../AppText';
+import { listRowStyles } from '../ListRow';
+import { Row } from '../Stack';
+import { IngredientAmountText } from './IngredientAmountText';
+
+/** An ingredient's name opposite its grams, for use inside a row. */
+export function IngredientLine({ amount }: { amount: IngredientAmount }): ReactElement {
+  const { getIngredientName, formatIngredientGrams } = useFormatter();
+  return (
+    <Row fill wrap spread style={listRowStyles.texts}>
+      <AppText style={listRowStyles.label}>{getIngredientName(amount.ingredientId)}</AppText>
+      <IngredientAmountText amount={amount} formatWeight={formatIngredientGrams} />
+    </Row>
+  );
+}

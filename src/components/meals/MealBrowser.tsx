@@ -1,0 +1,106 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/spacing';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectRecipeResults } from '../../store/selectors/recipeSelectors';
+import { clearFilters } from '../../store/slices/settingsSlice';
+import { AppText } from '../AppText';
+import { Button, TextButton } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { Icon } from '../Icon';
+import { layoutStyles } from '../Screen';
+import { Column, Row } from '../Stack';
+import { Touchable } from '../Touchable';
+import { FilterChips } from './FilterChips';
+import type { MealCardActions } from './MealCard';
+import { MealGrid } from './MealGrid';
+
+interface MealBrowserProps extends MealCardActions {
+  query: string;
+  onClearQuery: () => void;
+  /** Shown above the grid while no filter or query is active. */
+  banner: ReactNode;
+}
+
+/** The filter chips over the grid of the meals that match them and `query`. */
+export function MealBrowser({
+  query,
+  onClearQuery,
+  banner,
+  ...cardActions
+}: MealBrowserProps): ReactElement {
+  const { t } = useFormatter();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const activeFilters = useAppSelector(state => state.settings.activeFilters);
+  const { recipes, hiddenCount } = useAppSelector(state => selectRecipeResults(state, query));
+  const hasQuery = query.trim() !== '';
+  const hasFilters = activeFilters.length > 0;
+  const hiddenMessage = t('explore.hiddenByDiet', { count: hiddenCount });
+
+  const clearCriteria = (): void => {
+    onClearQuery();
+    dispatch(clearFilters());
+  };
+
+  const header = (
+    <Column>
+      {!hasQuery && !hasFilters && <Column style={styles.banner}>{banner}</Column>}
+      {hasFilters && recipes.length > 0 && (
+        <Row spread>
+          <AppText variant="note" color="textMuted" style={layoutStyles.fill}>
+            {activeFilters.map(filterId => t(`filters.${filterId}`)).join(' · ')}
+          </AppText>
+          <TextButton label={t('common.clear')} onPress={clearCriteria} />
+        </Row>
+      )}
+      {hiddenCount > 0 && (
+        <Touchable
+          label={hiddenMessage}
+          onPress={() => navigation.navigate('Diet')}
+          style={styles.hiddenRow}
+        >
+          <Icon name="eye-off-outline" size={16} color="textMuted" />
+          <AppText variant="note" color="textMuted" style={layoutStyles.fill}>
+            {hiddenMessage}
+          </AppText>
+          <Icon name="chevron-forward" size={16} color="textMuted" />
+        </Touchable>
+      )}
+    </Column>
+  );
+
+  const emptyState = (
+    <EmptyState
+      icon={hasQuery ? 'search-outline' : 'funnel-outline'}
+      title={hasQuery ? t('explore.noSearchResults') : t('explore.noMatches')}
+      message={hasQuery ? t('explore.noSearchResultsHint') : t('explore.noMatchesHint')}
+    >
+      {hasQuery || hasFilters ? (
+        <Button label={t('common.clear')} onPress={clearCriteria} />
+      ) : (
+        <Button label={t('diet.title')} onPress={() => navigation.navigate('Diet')} />
+      )}
+    </EmptyState>
+  );
+
+  return (
+    <>
+      <FilterChips />
+      <MealGrid
+        {...cardActions}
+        recipes={recipes}
+        header={header}
+        emptyState={emptyState}
+        scrollResetKey={`${activeFilters.join()}/${query}`}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: spacing.sm },
+  hiddenRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: 44 },
+});

@@ -1,0 +1,29 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { useColors } from '../../hooks/useTheme';
+
+/** Darkens the top of a photo and turns the status bar light, so that it reads on any picture. */
+export function StatusBarScrim(): ReactElement {
+  const colors = useColors();
+  const isFocused = useIsFocused();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View pointerEvents="none" aria-hidden style={[styles.scrim, { height: top * 1.7 }]}>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id="statusBarScrim" x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={colors.onPhotoControl} stopOpacity={0.6} />
+            <Stop offset={1} stopColor={colors.onPhotoControl} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#statusBarScrim)" />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ scrim: { position: 'absolute', top: 0, left: 0, right: 0 } });

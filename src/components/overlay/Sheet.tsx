@@ -1,0 +1,87 @@
+import { useContext } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { Animated, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, spacing } from '../../constants/spacing';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
+import { useOverlay } from '../../hooks/useOverlay';
+import { createStylesHook } from '../../hooks/useTheme';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { Column, Row } from '../Stack';
+import { OverlayProgressContext } from './OverlayLayer';
+
+interface SheetProps {
+  title: string;
+  caption?: string;
+  children: ReactNode;
+  /** The main action, which stays in view while the content scrolls. */
+  footer?: ReactNode;
+}
+
+/** A panel that slides up from the bottom edge. Show it with `openOverlay`. */
+export function Sheet({ title, caption, children, footer }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useFormatter();
+  const { dismissOverlay } = useOverlay();
+  const { height } = useLayout();
+  const insets = useSafeAreaInsets();
+  const progress = useContext(OverlayProgressContext);
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [height, 0] });
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so the sheet's padding for it may slide underneath.
+      keyboardVerticalOffset={-insets.bottom}
+      pointerEvents="box-none"
+      style={[styles.container, { paddingTop: insets.top + spacing.sm }]}
+    >
+      <Animated.View
+        onAccessibilityEscape={dismissOverlay}
+        style={[
+          styles.panel,
+          { paddingBottom: insets.bottom + spacing.sm, transform: [{ translateY }] },
+        ]}
+      >
+        <Row style={styles.header}>
+          <Column fill>
+            <AppText variant="subheading" role="heading" maxFontSizeMultiplier={1.3}>
+              {title}
+            </AppText>
+            {caption !== undefined && (
+              <AppText variant="note" color="textMuted" maxFontSizeMultiplier={1.3}>
+                {caption}
+              </AppText>
+            )}
+          </Column>
+          <IconButton icon="close" label={t('common.close')} onPress={dismissOverlay} />
+        </Row>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  container: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  header: { padding: spacing.md, paddingBottom: spacing.sm },
+  content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  footer: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+}));

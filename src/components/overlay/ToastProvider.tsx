@@ -1,0 +1,104 @@
+import { useEffect, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { AccessibilityInfo, Animated, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, shadows, spacing } from '../../constants/spacing';
+import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
+import { useSingleCall } from '../../hooks/useSingleCall';
+import { createStylesHook } from '../../hooks/useTheme';
+import { ToastContext } from '../../hooks/useToast';
+import type { ShowToast, Toast } from '../../hooks/useToast';
+import { AppText } from '../AppText';
+import { TextButton } from '../Button';
+import { Icon } from '../Icon';
+import { layoutStyles } from '../Screen';
+import { Row } from '../Stack';
+
+const TOAST_DURATION_MS = 4000;
+const UNDO_TOAST_DURATION_MS = 8000;
+// Clears the raised tab button and a screen's footer.
+const BOTTOM_CLEARANCE = 88;
+
+const TONE_ICONS = {
+  success: { name: 'checkmark-circle', color: 'onSummaryAccent' },
+  info: { name: 'information-circle', color: 'onSummaryMuted' },
+  error: { name: 'alert-circle', color: 'carbs' },
+} as const;
+
+function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void }): ReactElement {
+  const styles = useStyles();
+  const { t } = useFormatter();
+  const { isLargeText } = useLayout();
+  const { bottom } = useSafeAreaInsets();
+  const opacity = useAnimatedNumber(1, 0);
+  const undoAction = useSingleCall(() => {
+    onHide();
+    toast.onUndo?.();
+  });
+  const undoButton = toast.onUndo && (
+    <TextButton label={t('common.undo')} color="onSummaryAccent" onPress={undoAction} />
+  );
+
+  return (
+    <View
+      pointerEvents="box-none"
+      style={[styles.container, { bottom: bottom + BOTTOM_CLEARANCE }]}
+    >
+      <Animated.View
+        role="alert"
+        pointerEvents={toast.onUndo ? 'auto' : 'none'}
+        style={[styles.toast, { opacity }]}
+      >
+        <Row>
+          <Icon {...TONE_ICONS[toast.tone]} />
+          <AppText variant="label" color="onSummary" style={[layoutStyles.fill, styles.message]}>
+            {toast.message}
+          </AppText>
+          {!isLargeText && undoButton}
+        </Row>
+        {isLargeText && undoButton}
+      </Animated.View>
+    </View>
+  );
+}
+
+/** Shows one toast at a time; a new one replaces the last. */
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [shown, setShown] = useState<{ key: number; toast: Toast } | null>(null);
+  const [showToast] = useState(
+    (): ShowToast => toast => setShown(current => ({ key: (current?.key ?? 0) + 1, toast })),
+  );
+
+  useEffect(() => {
+    if (!shown) return;
+    AccessibilityInfo.announceForAccessibility(shown.toast.message);
+    const timer = setTimeout(
+      () => setShown(null),
+      shown.toast.onUndo ? UNDO_TOAST_DURATION_MS : TOAST_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [shown]);
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      {shown && <ToastView key={shown.key} toast={shown.toast} onHide={() => setShown(null)} />}
+    </ToastContext>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  container: { position: 'absolute', left: spacing.md, right: spacing.md, alignItems: 'center' },
+  toast: {
+    width: '100%',
+    maxWidth: 480,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 3,
+    borderRadius: radius.card,
+    backgroundColor: colors.toastSurface,
+    boxShadow: shadows.floating,
+  },
+  message: { paddingVertical: 13 },
+}));

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import type { Recipe } from '../../domain/catalogue';
+import type { DateKey } from '../../domain/dates';
+import { suggestSlot } from '../../domain/planEntry';
+import type { RecipeMeal, Slot } from '../../domain/planEntry';
+import type { Serving } from '../../domain/scaling';
+import { useFormatter } from '../../hooks/useFormatter';
+import { usePlanFeedback } from '../../hooks/usePlanFeedback';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectWeekAround } from '../../store/selectors/planSelectors';
+import { addPlanEntries } from '../../store/thunks/planThunks';
+import { PositionSheet } from './PositionSheet';
+
+interface AddToPlanSheetProps {
+  recipe: Recipe;
+  serving: Serving;
+  /** The day that is selected at first. */
+  date?: DateKey;
+  onAdded?: () => void;
+}
+
+export function AddToPlanSheet({
+  recipe,
+  serving,
+  date,
+  onAdded,
+}: AddToPlanSheetProps): ReactElement {
+  const { t, getRecipeTitle, formatPortions, formatWeekdayList } = useFormatter();
+  const dispatch = useAppDispatch();
+  const { reportChange } = usePlanFeedback();
+  const initialSlot = useAppSelector(state => {
+    const weekEntries = date ? selectWeekAround(state, date).entries : [];
+    return suggestSlot(
+      recipe.category,
+      weekEntries.filter(entry => entry.date === date),
+    );
+  });
+
+  const addEntries = (dates: DateKey[], slot: Slot): void => {
+    const meal: RecipeMeal = { kind: 'recipe', recipeId: recipe.id, ...serving };
+    const result = dispatch(
+      addPlanEntries(dates.map(entryDate => ({ ...meal, date: entryDate, slot }))),
+    );
+    reportChange(result, t('plan.added', { days: formatWeekdayList(dates) }));
+    if (result.status === 'applied') onAdded?.();
+  };
+
+  return (
+    <PositionSheet
+      title={t('meal.addToPlan')}
+      caption={`${getRecipeTitle(recipe)} · ${formatPortions(serving.scale)}`}
+      confirmLabel={t('common.add')}
+      initialDate={date}
+      initialSlot={initialSlot}
+      onConfirm={addEntries}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { radius, spacing } from '../../constants/spacing';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormatter } from '../../hooks/useFormatter';
+import { AppText } from '../AppText';
+import { BenefitList } from '../BenefitList';
+import type { Benefit } from '../BenefitList';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { PhotoStrip } from '../meals/PhotoStrip';
+import { Screen, ScreenScrollView } from '../Screen';
+import { Column } from '../Stack';
+import { TabHeader } from '../TabHeader';
+
+interface ProOfferProps {
+  tabTitle: string;
+  headline: string;
+  benefits: Benefit[];
+}
+
+/** What a Pro tab shows to a free user who has no plan data. */
+export function ProOffer({ tabTitle, headline, benefits }: ProOfferProps): ReactElement {
+  const { t } = useFormatter();
+  const navigation = useAppNavigation();
+  return (
+    <Screen>
+      <TabHeader title={tabTitle} caption={t('pro.name')} />
+      <ScreenScrollView>
+        <Card style={styles.card}>
+          <PhotoStrip style={styles.photos} />
+          <Column gap="md" style={styles.texts}>
+            <AppText variant="heading" role="heading">
+              {headline}
+            </AppText>
+            <BenefitList benefits={benefits} />
+            <Button
+              label={t('pro.unlock')}
+              icon="lock-open-outline"
+              onPress={() => navigation.navigate('Paywall')}
+            />
+          </Column>
+        </Card>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  photos: {
+    aspectRatio: 1.9,
+    borderTopLeftRadius: radius.card - 1,
+    borderTopRightRadius: radius.card - 1,
+  },
+  texts: { padding: spacing.md },
+});

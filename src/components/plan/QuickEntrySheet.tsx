@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { DateKey } from '../../domain/dates';
+import { QUICK_KCAL_RULE, QUICK_PROTEIN_RULE } from '../../domain/numberInput';
+import type { QuickEntry, QuickMeal, Slot } from '../../domain/planEntry';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useNameInput } from '../../hooks/useNameInput';
+import { useNumberInput } from '../../hooks/useNumberInput';
+import { useOverlay, useUnsavedInputGuard } from '../../hooks/useOverlay';
+import { usePlanFeedback } from '../../hooks/usePlanFeedback';
+import { useSingleCall } from '../../hooks/useSingleCall';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { addPlanEntries, updatePlanEntry } from '../../store/thunks/planThunks';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Chip } from '../Chip';
+import { NumberField } from '../NumberField';
+import { Sheet } from '../overlay/Sheet';
+import { Column, Row } from '../Stack';
+import { TextField } from '../TextField';
+import { SlotChips } from './SlotChips';
+
+interface QuickEntrySheetProps {
+  date: DateKey;
+  /** The entry to edit. Without it, the sheet adds one. */
+  entry?: QuickEntry;
+  onSaved?: () => void;
+}
+
+export function QuickEntrySheet({ date, entry, onSaved }: QuickEntrySheetProps): ReactElement {
+  const { t, formatDecimal, formatLongDate, formatWeekdayList } = useFormatter();
+  const dispatch = useAppDispatch();
+  const { closeOverlay } = useOverlay();
+  const { reportChange } = usePlanFeedback();
+  const recentMeals = useAppSelector(state => state.recentQuickMeals);
+  const nameInput = useNameInput(entry?.name);
+  const kcalInput = useNumberInput(QUICK_KCAL_RULE, entry?.kcal);
+  const proteinInput = useNumberInput(QUICK_PROTEIN_RULE, entry?.protein);
+  const [slot, setSlot] = useState<Slot>(entry?.slot ?? 'snack');
+  useUnsavedInputGuard(nameInput.isChanged || kcalInput.isChanged || proteinInput.isChanged);
+
+  const fillFields = (meal: QuickMeal): void => {
+    nameInput.setText(meal.name);
+    kcalInput.setText(formatDecimal(meal.kcal));
+    proteinInput.setText(formatDecimal(meal.protein));
+  };
+  const saveMeal = useSingleCall((meal: QuickMeal) => {
+    closeOverlay();
+    if (entry) {
+      reportChange(dispatch(updatePlanEntry(entry, { ...entry, ...meal, slot })), t('plan.saved'));
+    } else {
+      reportChange(
+        dispatch(addPlanEntries([{ ...meal, date, slot }])),
+        t('plan.added', { days: formatWeekdayList([date]) }),
+      );
+    }
+    onSaved?.();
+  });
+  const submitForm = (): void => {
+    const name = nameInput.validate();
+    const kcal = kcalInput.validate();
+    const protein = proteinInput.validate();
+    if (name !== null && kcal !== null && protein !== null)
+      saveMeal({ kind: 'quick', name, kcal, protein });
+  };
+
+  return (
+    <Sheet
+      title={t('quickEntry.title')}
+      caption={formatLongDate(date)}
+      footer={<Button label={entry ? t('common.save') : t('common.add')} onPress={submitForm} />}
+    >
+      {!entry && recentMeals.length > 0 && (
+        <Column gap="xs">
+          <AppText variant="label" color="textMuted">
+            {t('quickEntry.recent')}
+          </AppText>
+          <Row wrap gap="xs">
+            {recentMeals.map(meal => (
+              <Chip
+                key={meal.name}
+                role="button"
+                icon="time-outline"
+                label={meal.name}
+                onPress={() => fillFields(meal)}
+              />
+            ))}
+          </Row>
+        </Column>
+      )}
+      <TextField
+        label={t('common.name')}
+        placeholder={t('quickEntry.namePlaceholder')}
+        value={nameInput.text}
+        onChangeText={nameInput.setText}
+        error={nameInput.error}
+      />
+      <Row style={styles.numberFields}>
+        <Column fill>
+          <NumberField label={t('common.calories')} input={kcalInput} />
+        </Column>
+        <Column fill>
+          <NumberField label={t('common.protein')} input={proteinInput} />
+        </Column>
+      </Row>
+      <SlotChips slot={slot} onChange={setSlot} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ numberFields: { alignItems: 'flex-start' } });
