@@ -1,0 +1,33 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import type { ReactElement } from 'react';
+import { OverlayProvider } from '../components/overlay/OverlayProvider';
+import { ToastProvider } from '../components/overlay/ToastProvider';
+import { StorageAlerts } from '../components/StorageAlerts';
+import { useColors, useIsDark } from '../hooks/useTheme';
+import { RootNavigator } from './RootNavigator';
+
+/** The screens, with the sheets, dialogs and toasts that open over them. */
+export function AppNavigation({ hasInvalidValues }: { hasInvalidValues: boolean }): ReactElement {
+  const colors = useColors();
+  const isDark = useIsDark();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, isDark],
+  );
+  return (
+    <NavigationContainer theme={theme}>
+      <ToastProvider>
+        <OverlayProvider>
+          <StorageAlerts hasInvalidValues={hasInvalidValues}>
+            <RootNavigator />
+          </StorageAlerts>
+        </OverlayProvider>
+      </ToastProvider>
+    </NavigationContainer>
+  );
+}

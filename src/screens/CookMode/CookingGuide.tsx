@@ -1,0 +1,133 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { Button, ButtonRow } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Footnote } from '../../components/Notice';
+import { Dialog } from '../../components/overlay/Dialog';
+import { Screen, ScreenFooter, ScreenScrollView } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { StepHeader } from '../../components/StepHeader';
+import type { IngredientAmount, Recipe } from '../../domain/catalogue';
+import type { EntryReference } from '../../domain/planEntry';
+import { toggleItem } from '../../domain/toggleItem';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCookedMark } from '../../hooks/useCookedMark';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
+import { useToast } from '../../hooks/useToast';
+import { IngredientChecklist } from './IngredientChecklist';
+import { TimerRow } from './TimerRow';
+import { useCookTimers } from './useCookTimers';
+
+const VIEWS = ['steps', 'ingredients'] as const;
+
+interface CookingGuideProps {
+  recipe: Recipe;
+  amounts: IngredientAmount[];
+  entry: EntryReference | undefined;
+}
+
+export function CookingGuide({ recipe, amounts, entry }: CookingGuideProps): ReactElement {
+  const { t, getRecipeTitle, getRecipeSteps, formatDuration } = useFormatter();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const { isCooked, setCooked } = useCookedMark(recipe.id, entry);
+  const { timers, isAnyRunning, startTimer, stopTimer } = useCookTimers();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('steps');
+  const [stepIndex, setStepIndex] = useState(0);
+  const [tickedIds, setTickedIds] = useState<string[]>([]);
+
+  const steps = getRecipeSteps(recipe);
+  const timerMinutes = recipe.stepTimerMinutes[stepIndex] ?? null;
+  const canStartTimer =
+    timerMinutes !== null && !timers.some(timer => timer.stepIndex === stepIndex);
+
+  useLeaveConfirmation(isAnyRunning, ({ leave, stay }) => (
+    <Dialog
+      icon="timer-outline"
+      tone="warning"
+      title={t('cook.leaveTitle')}
+      message={t('cook.leaveMessage')}
+    >
+      <Button label={t('cook.leave')} variant="danger" onPress={leave} />
+      <Button label={t('cook.stay')} onPress={stay} />
+    </Dialog>
+  ));
+
+  const showStep = (index: number): void => {
+    setStepIndex(index);
+    setView('steps');
+  };
+  const finishCooking = (): void => {
+    if (!isCooked) {
+      setCooked(true);
+      showToast({ message: t('cook.cookedToast'), tone: 'success' });
+    }
+    if (navigation.isFocused()) navigation.goBack();
+  };
+
+  return (
+    <Screen>
+      <StepHeader stepIndex={stepIndex} stepCount={steps.length}>
+        <IconButton icon="close" label={t('common.close')} onPress={() => navigation.goBack()} />
+      </StepHeader>
+      <ScreenScrollView key={stepIndex}>
+        <SegmentedControl
+          choices={VIEWS}
+          value={view}
+          getChoiceLabel={choice => t(`meal.${choice}`)}
+          onChange={setView}
+        />
+        {timers.map(timer => (
+          <TimerRow key={timer.stepIndex} timer={timer} onStop={() => stopTimer(timer.stepIndex)} />
+        ))}
+        <AppText variant="bodyStrong" color="primary" role="heading">
+          {getRecipeTitle(recipe)}
+        </AppText>
+        {view === 'ingredients' ? (
+          <IngredientChecklist
+            amounts={amounts}
+            tickedIds={tickedIds}
+            onToggle={id => setTickedIds(toggleItem(tickedIds, id))}
+          />
+        ) : (
+          <AppText variant="instruction" aria-live="polite">
+            {steps[stepIndex]}
+          </AppText>
+        )}
+        {view === 'steps' && canStartTimer && (
+          <Button
+            variant="secondary"
+            icon="timer-outline"
+            label={t('cook.startTimer', { duration: formatDuration(timerMinutes) })}
+            onPress={() => startTimer(stepIndex, timerMinutes)}
+          />
+        )}
+        {(timerMinutes !== null || timers.length > 0) && (
+          <Footnote icon="notifications-outline" message={t('cook.timerNote')} />
+        )}
+      </ScreenScrollView>
+      <ScreenFooter>
+        <ButtonRow>
+          {stepIndex > 0 && (
+            <Button
+              variant="secondary"
+              label={t('cook.previous')}
+              onPress={() => showStep(stepIndex - 1)}
+            />
+          )}
+          {stepIndex < steps.length - 1 ? (
+            <Button label={t('cook.next')} onPress={() => showStep(stepIndex + 1)} />
+          ) : (
+            <Button
+              label={isCooked ? t('common.done') : t('meal.markCooked')}
+              icon="checkmark-circle-outline"
+              onPress={finishCooking}
+            />
+          )}
+        </ButtonRow>
+      </ScreenFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { GroupItem } from '../../components/ListGroup';
+import { Screen, useContentStyle } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { StackHeader } from '../../components/StackHeader';
+import { TickRow } from '../../components/TickRow';
+import { createSearchText, matchesSearchTerms, parseSearchTerms } from '../../domain/search';
+import { useFormatter } from '../../hooks/useFormatter';
+import { sortIngredientsByName } from '../../i18n/sortIngredientsByName';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { toggleDislikedIngredient } from '../../store/slices/settingsSlice';
+
+function DislikeRow({ id }: { id: string }): ReactElement {
+  const { getIngredientName } = useFormatter();
+  const dispatch = useAppDispatch();
+  const isDisliked = useAppSelector(state =>
+    state.settings.dietPreferences.dislikedIngredientIds.includes(id),
+  );
+  return (
+    <TickRow
+      role="checkbox"
+      label={getIngredientName(id)}
+      isTicked={isDisliked}
+      onPress={() => dispatch(toggleDislikedIngredient(id))}
+    />
+  );
+}
+
+export function DislikedIngredientsScreen(): ReactElement {
+  const { t, language, getIngredientName } = useFormatter();
+  const contentStyle = useContentStyle();
+  const [query, setQuery] = useState('');
+  const ingredients = useMemo(
+    () =>
+      sortIngredientsByName(language).map(({ id }) => ({
+        id,
+        searchText: createSearchText(getIngredientName(id)),
+      })),
+    [getIngredientName, language],
+  );
+  const terms = parseSearchTerms(query);
+  const matches = ingredients.filter(({ searchText }) => matchesSearchTerms(searchText, terms));
+
+  return (
+    <Screen>
+      <StackHeader title={t('diet.dislikes')} isFullWidth />
+      <SearchField
+        query={query}
+        onChangeQuery={setQuery}
+        placeholder={t('diet.ingredientPlaceholder')}
+      />
+      <FlatList
+        data={matches}
+        renderItem={({ item, index }) => (
+          <GroupItem isFirst={index === 0} isLast={index === matches.length - 1}>
+            <DislikeRow id={item.id} />
+          </GroupItem>
+        )}
+        initialNumToRender={14}
+        windowSize={5}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-outline"
+            title={t('diet.noIngredients')}
+            message={t('diet.noIngredientsHint')}
+          >
+            <Button label={t('common.clear')} onPress={() => setQuery('')} />
+          </EmptyState>
+        }
+        contentContainerStyle={[contentStyle, styles.fullWidth]}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ fullWidth: { maxWidth: '100%' } });

@@ -1,0 +1,37 @@
+import { memo } from 'react';
+import type { ReactElement } from 'react';
+import { useOverlay } from '../../hooks/useOverlay';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectCustomItem } from '../../store/selectors/grocerySelectors';
+import { selectSelectedWeekStart } from '../../store/selectors/sessionSelectors';
+import { saveCustomItem } from '../../store/slices/planSlice';
+import { CustomItemSheet } from './CustomItemSheet';
+import { GroceryRowLayout } from './GroceryRowLayout';
+
+interface CustomItemRowProps {
+  itemId: string;
+  isEditable: boolean;
+}
+
+export const CustomItemRow = memo(function CustomItemRow({
+  itemId,
+  isEditable,
+}: CustomItemRowProps): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const { openOverlay } = useOverlay();
+  const weekStart = useAppSelector(selectSelectedWeekStart);
+  const item = useAppSelector(state => selectCustomItem(state, itemId));
+  if (!item) return null;
+  return (
+    <GroceryRowLayout
+      name={item.name}
+      spokenLabel={item.name}
+      isTicked={item.ticked}
+      isEditable={isEditable}
+      onToggle={() =>
+        dispatch(saveCustomItem({ weekStart, item: { ...item, ticked: !item.ticked } }))
+      }
+      onOpenOptions={() => openOverlay(<CustomItemSheet weekStart={weekStart} item={item} />)}
+    />
+  );
+});

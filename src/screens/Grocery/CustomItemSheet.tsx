@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { Button, ButtonRow } from '../../components/Button';
+import { ChoiceChips } from '../../components/ChoiceChips';
+import { Sheet } from '../../components/overlay/Sheet';
+import { TextField } from '../../components/TextField';
+import { AISLES } from '../../domain/catalogue';
+import type { DateKey } from '../../domain/dates';
+import { createUuid } from '../../domain/random';
+import type { CustomGroceryItem } from '../../domain/userData';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useNameInput } from '../../hooks/useNameInput';
+import { useOverlay, useUnsavedInputGuard } from '../../hooks/useOverlay';
+import { useServices } from '../../hooks/useServices';
+import { useSingleCall } from '../../hooks/useSingleCall';
+import { useToast } from '../../hooks/useToast';
+import { useAppDispatch } from '../../store/hooks';
+import { deleteCustomItem, saveCustomItem } from '../../store/slices/planSlice';
+
+interface CustomItemSheetProps {
+  weekStart: DateKey;
+  /** The item to edit. Without it, the sheet adds one. */
+  item?: CustomGroceryItem;
+}
+
+export function CustomItemSheet({ weekStart, item }: CustomItemSheetProps): ReactElement {
+  const { t } = useFormatter();
+  const dispatch = useAppDispatch();
+  const { getRandomNumber } = useServices();
+  const { closeOverlay } = useOverlay();
+  const showToast = useToast();
+  const nameInput = useNameInput(item?.name);
+  const [aisle, setAisle] = useState(item?.aisle ?? null);
+  useUnsavedInputGuard(nameInput.isChanged);
+
+  const saveItem = useSingleCall((name: string) => {
+    const id = item?.id ?? createUuid(getRandomNumber);
+    dispatch(
+      saveCustomItem({ weekStart, item: { id, name, aisle, ticked: item?.ticked ?? false } }),
+    );
+    closeOverlay();
+    if (!item)
+      showToast({
+        message: t('grocery.itemAdded', { aisle: t(`aisles.${aisle ?? 'other'}`) }),
+        tone: 'success',
+      });
+  });
+  const submitForm = (): void => {
+    const name = nameInput.validate();
+    if (name !== null) saveItem(name);
+  };
+  const deleteItem = (deletedItem: CustomGroceryItem): void => {
+    dispatch(deleteCustomItem({ weekStart, id: deletedItem.id }));
+    closeOverlay();
+    showToast({
+      message: t('grocery.itemDeleted'),
+      tone: 'success',
+      onUndo: () => dispatch(saveCustomItem({ weekStart, item: deletedItem })),
+    });
+  };
+
+  return (
+    <Sheet
+      title={item ? t('grocery.editItem') : t('grocery.addItem')}
+      footer={
+        <ButtonRow>
+          {item && (
+            <Button variant="danger" label={t('common.delete')} onPress={() => deleteItem(item)} />
+          )}
+          <Button label={item ? t('common.save') : t('common.add')} onPress={submitForm} />
+        </ButtonRow>
+      }
+    >
+      <TextField
+        label={t('common.name')}
+        placeholder={t('grocery.itemPlaceholder')}
+        value={nameInput.text}
+        onChangeText={nameInput.setText}
+        onSubmitEditing={submitForm}
+        error={nameInput.error}
+        autoFocus={!item}
+      />
+      <ChoiceChips
+        label={t('grocery.aisle')}
+        choices={[...AISLES, null]}
+        value={aisle}
+        getChoiceLabel={choice => t(`aisles.${choice ?? 'other'}`)}
+        onChange={setAisle}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,55 @@
+import { memo } from 'react';
+import type { ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { IngredientAmountText } from '../../components/meals/IngredientAmountText';
+import { getMissingGrams } from '../../domain/grocery';
+import type { GroceryRow } from '../../domain/grocery';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useOverlay } from '../../hooks/useOverlay';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectTickedGrams } from '../../store/selectors/grocerySelectors';
+import { selectSelectedWeekStart } from '../../store/selectors/sessionSelectors';
+import { toggleGroceryTick } from '../../store/slices/planSlice';
+import { formatRowAmount } from './groceryText';
+import { GroceryRowLayout } from './GroceryRowLayout';
+import { IngredientSheet } from './IngredientSheet';
+
+interface IngredientRowProps {
+  row: GroceryRow;
+  isEditable: boolean;
+}
+
+export const IngredientRow = memo(function IngredientRow({
+  row,
+  isEditable,
+}: IngredientRowProps): ReactElement {
+  const { ingredientId, grams } = row;
+  const formatter = useFormatter();
+  const { t, getIngredientName, formatGroceryAmount, formatPrice } = formatter;
+  const dispatch = useAppDispatch();
+  const { openOverlay } = useOverlay();
+  const weekStart = useAppSelector(selectSelectedWeekStart);
+  const tickedGrams = useAppSelector(state => selectTickedGrams(state, ingredientId));
+
+  const name = getIngredientName(ingredientId);
+  const missingGrams = getMissingGrams(grams, tickedGrams);
+  const note =
+    missingGrams > 0 ? t('grocery.more', { amount: formatGroceryAmount(missingGrams) }) : undefined;
+
+  return (
+    <GroceryRowLayout
+      name={name}
+      spokenLabel={[name, formatRowAmount(row, formatter), note].filter(Boolean).join(', ')}
+      isTicked={tickedGrams !== undefined}
+      isEditable={isEditable}
+      note={note}
+      onToggle={() => dispatch(toggleGroceryTick({ weekStart, ingredientId, grams }))}
+      onOpenOptions={() => openOverlay(<IngredientSheet row={row} />)}
+    >
+      <IngredientAmountText amount={row} formatWeight={formatGroceryAmount} />
+      <AppText variant="caption" color="textMuted">
+        {formatPrice(row.costEur)}
+      </AppText>
+    </GroceryRowLayout>
+  );
+});

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { TextButton } from '../../components/Button';
+import { SummaryCard } from '../../components/Card';
+import { layoutStyles } from '../../components/Screen';
+import { Column, Row } from '../../components/Stack';
+import { spacing } from '../../constants/spacing';
+import { calculateDayGoal } from '../../domain/dayGoal';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useOverlay } from '../../hooks/useOverlay';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectGoalSettings } from '../../store/selectors/planSelectors';
+import { resetGoalAdjustment } from '../../store/slices/settingsSlice';
+import { GoalsSheet } from './GoalsSheet';
+
+export function GoalsCard(): ReactElement {
+  const { t, formatInteger, formatGrams, formatSignedKcal } = useFormatter();
+  const dispatch = useAppDispatch();
+  const { openOverlay } = useOverlay();
+  const goalSettings = useAppSelector(selectGoalSettings);
+  const focus = useAppSelector(state => state.settings.focus);
+  const goal = calculateDayGoal(goalSettings, false);
+  const figures = [
+    { value: formatInteger(goal.kcal), caption: t('common.calories') },
+    { value: formatGrams(goal.protein), caption: t('common.protein') },
+    { value: t(`goals.focuses.${focus}`), caption: t('goals.focus') },
+  ];
+
+  return (
+    <SummaryCard style={styles.card}>
+      <Row wrap spread style={styles.header}>
+        <AppText variant="subheading" color="onSummary" role="heading" style={layoutStyles.shrink}>
+          {t('goals.title')}
+        </AppText>
+        <TextButton
+          label={t('common.edit')}
+          icon="create-outline"
+          color="onSummaryAccent"
+          onPress={() => openOverlay(<GoalsSheet />)}
+        />
+      </Row>
+      <Row wrap>
+        {figures.map(({ value, caption }) => (
+          <Column key={caption} accessible style={styles.figure}>
+            <AppText variant="heading" color="onSummary">
+              {value}
+            </AppText>
+            <AppText variant="caption" color="onSummaryMuted">
+              {caption}
+            </AppText>
+          </Column>
+        ))}
+      </Row>
+      {goalSettings.goalAdjustment !== 0 && (
+        <Row wrap spread style={styles.adjustment}>
+          <AppText variant="note" color="onSummaryMuted" style={layoutStyles.shrink}>
+            {t('goals.adjustment', { kcal: formatSignedKcal(goalSettings.goalAdjustment) })}
+          </AppText>
+          <TextButton
+            label={t('goals.resetAdjustment')}
+            color="onSummaryAccent"
+            onPress={() => dispatch(resetGoalAdjustment())}
+          />
+        </Row>
+      )}
+    </SummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.xs, gap: 2 },
+  header: { rowGap: 0 },
+  figure: { flexGrow: 1 },
+  adjustment: { rowGap: 0, marginTop: spacing.xs, marginBottom: -spacing.sm },
+});

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import type { Recipe } from '../../domain/catalogue';
+import { KCAL_TARGET_RULE, parseNumberInput } from '../../domain/numberInput';
+import {
+  getKcalTargetForScale,
+  getNearestPortionStep,
+  getScaleForKcalTarget,
+  isPortionStep,
+} from '../../domain/scaling';
+import type { Serving } from '../../domain/scaling';
+import { toggleItem } from '../../domain/toggleItem';
+
+export const SERVING_MODES = ['portions', 'kcalTarget'] as const;
+export type ServingMode = (typeof SERVING_MODES)[number];
+
+export interface ServingEditor {
+  serving: Serving;
+  mode: ServingMode;
+  setMode: (mode: ServingMode) => void;
+  setPortions: (portions: number) => void;
+  targetText: string;
+  setTargetText: (text: string) => void;
+  /** While true, `serving` keeps the scale that it had before the user began to type. */
+  isTargetInvalid: boolean;
+  /** Makes a valid typed target the scale to fall back to. */
+  commitTarget: () => void;
+  toggleBooster: (boosterId: string) => void;
+}
+
+function getInitialMode(recipe: Recipe, storedServing: Serving | undefined): ServingMode {
+  if (storedServing) return isPortionStep(storedServing.scale) ? 'portions' : 'kcalTarget';
+  return recipe.isBulk ? 'kcalTarget' : 'portions';
+}
+
+export function useServingEditor(
+  recipe: Recipe,
+  storedServing: Serving | undefined,
+): ServingEditor {
+  const [mode, setMode] = useState(getInitialMode(recipe, storedServing));
+  const [committedScale, setCommittedScale] = useState(storedServing?.scale ?? 1);
+  const [boosterIds, setBoosterIds] = useState(storedServing?.boosterIds ?? []);
+  const [typedText, setTypedText] = useState<string | null>(null);
+
+  const typedTarget = typedText === null ? null : parseNumberInput(typedText, KCAL_TARGET_RULE);
+  const scale = typedTarget === null ? committedScale : getScaleForKcalTarget(recipe, typedTarget);
+
+  return {
+    serving: { scale, boosterIds },
+    mode,
+    setMode: newMode => {
+      if (newMode === mode) return;
+      setMode(newMode);
+      setTypedText(null);
+      setCommittedScale(newMode === 'portions' ? getNearestPortionStep(scale) : scale);
+    },
+    setPortions: setCommittedScale,
+    targetText: typedText ?? String(getKcalTargetForScale(recipe, committedScale)),
+    setTargetText: setTypedText,
+    isTargetInvalid: typedText !== null && typedTarget === null,
+    commitTarget: () => setCommittedScale(scale),
+    toggleBooster: boosterId => setBoosterIds(toggleItem(boosterIds, boosterId)),
+  };
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Screen, ScreenFooter, ScreenScrollView } from '../../components/Screen';
+import { StepHeader } from '../../components/StepHeader';
+import { WEIGHT_RULE } from '../../domain/numberInput';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useGoalsInput } from '../../hooks/useGoalsInput';
+import { useNumberInput } from '../../hooks/useNumberInput';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/selectors/sessionSelectors';
+import { completeOnboarding } from '../../store/slices/settingsSlice';
+import { GoalsStep, LanguageStep, WeightStep } from './OnboardingSteps';
+
+const STEPS = ['language', 'goals', 'weight'] as const;
+
+export function OnboardingScreen(): ReactElement {
+  const { t } = useFormatter();
+  const dispatch = useAppDispatch();
+  const today = useAppSelector(selectToday);
+  const goalsInput = useGoalsInput(useAppSelector(state => state.settings));
+  const weightInput = useNumberInput(WEIGHT_RULE);
+  const [stepIndex, setStepIndex] = useState(0);
+  const step = STEPS[stepIndex];
+
+  const showPreviousStep = (): void => setStepIndex(stepIndex - 1);
+  useBackButton(stepIndex > 0, showPreviousStep);
+
+  const submitStep = (): void => {
+    if (step === 'language') return setStepIndex(stepIndex + 1);
+    const goals = goalsInput.validate();
+    if (!goals) return;
+    if (step === 'goals') return setStepIndex(stepIndex + 1);
+
+    if (weightInput.text.trim() === '') {
+      dispatch(completeOnboarding({ goals, startWeight: null }));
+      return;
+    }
+    const kg = weightInput.validate();
+    if (kg !== null) dispatch(completeOnboarding({ goals, startWeight: { date: today, kg } }));
+  };
+
+  return (
+    <Screen>
+      <StepHeader stepIndex={stepIndex} stepCount={STEPS.length}>
+        {stepIndex > 0 && (
+          <IconButton icon="chevron-back" label={t('common.back')} onPress={showPreviousStep} />
+        )}
+      </StepHeader>
+      <ScreenScrollView key={step}>
+        {step === 'language' && <LanguageStep />}
+        {step === 'goals' && <GoalsStep input={goalsInput} />}
+        {step === 'weight' && <WeightStep input={weightInput} />}
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button
+          label={step === 'weight' ? t('onboarding.finish') : t('common.continue')}
+          onPress={submitStep}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,109 @@
+import { memo } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCardStyles } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { DietConflictLabel } from '../../components/meals/DietConflictLabel';
+import { describeMeal, MealSummary } from '../../components/meals/MealSummary';
+import { QuickEntrySheet } from '../../components/plan/QuickEntrySheet';
+import { RoundTick } from '../../components/RoundTick';
+import { Touchable } from '../../components/Touchable';
+import { MIN_TOUCH_SIZE, spacing } from '../../constants/spacing';
+import { catalogue } from '../../data/catalogue';
+import { hasExcludedIngredient } from '../../domain/diet';
+import { getMealAmounts } from '../../domain/planEntry';
+import type { PlanEntry } from '../../domain/planEntry';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
+import { useOverlay } from '../../hooks/useOverlay';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectExcludedIngredientIds } from '../../store/selectors/recipeSelectors';
+import { setEntryCooked } from '../../store/thunks/cookingThunks';
+import { EntryMenuSheet } from './EntryMenuSheet';
+
+interface EntryCardProps {
+  entry: PlanEntry;
+  isEditable: boolean;
+}
+
+export const EntryCard = memo(function EntryCard({
+  entry,
+  isEditable,
+}: EntryCardProps): ReactElement {
+  const cardStyles = useCardStyles();
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { openOverlay } = useOverlay();
+  const { isLargeText } = useLayout();
+  const excludedIds = useAppSelector(selectExcludedIngredientIds);
+
+  const name = formatter.getMealName(entry);
+  const slotName = t(`slots.${entry.slot}`);
+  const hasDietConflict = hasExcludedIngredient(getMealAmounts(entry, catalogue), excludedIds);
+
+  const openEntry = (): void => {
+    if (entry.kind === 'quick')
+      return openOverlay(<QuickEntrySheet date={entry.date} entry={entry} />);
+    navigation.navigate('MealDetail', {
+      recipeId: entry.recipeId,
+      entry: { id: entry.id, date: entry.date },
+    });
+  };
+
+  return (
+    <View style={[cardStyles.surface, !isLargeText && styles.row]}>
+      <Touchable
+        label={[slotName, describeMeal(entry, formatter), hasDietConflict && t('meal.dietConflict')]
+          .filter(Boolean)
+          .join(', ')}
+        disabled={entry.kind === 'quick' && !isEditable}
+        onPress={openEntry}
+        style={[styles.row, styles.summary]}
+      >
+        <MealSummary meal={entry} caption={slotName}>
+          {hasDietConflict && <DietConflictLabel />}
+        </MealSummary>
+      </Touchable>
+      <View style={[styles.row, styles.buttons]}>
+        <Touchable
+          role="checkbox"
+          label={
+            entry.kind === 'quick'
+              ? t('plan.eatenEntry', { name })
+              : t('plan.cookedEntry', { name })
+          }
+          aria-checked={entry.cooked}
+          disabled={!isEditable}
+          onPress={() => dispatch(setEntryCooked(entry, !entry.cooked))}
+          style={[styles.tick, !isEditable && styles.disabled]}
+        >
+          <RoundTick isTicked={entry.cooked} />
+        </Touchable>
+        {isEditable && (
+          <IconButton
+            icon="ellipsis-vertical"
+            variant="plain"
+            label={t('common.optionsFor', { name })}
+            onPress={() => openOverlay(<EntryMenuSheet entry={entry} />)}
+          />
+        )}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flexGrow: 1, flexShrink: 1, gap: spacing.sm, padding: 8, paddingRight: 0 },
+  buttons: { justifyContent: 'space-between' },
+  tick: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import type { IconName } from '../../components/Icon';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/overlay/Sheet';
+import { TodayAnswerSheet } from '../../components/plan/TodayAnswerSheet';
+import { getWeekStart } from '../../domain/dates';
+import type { DaySummary } from '../../domain/daySummary';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useOverlay } from '../../hooks/useOverlay';
+import { useSingleCall } from '../../hooks/useSingleCall';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/selectors/sessionSelectors';
+import { setSelectedDate } from '../../store/slices/sessionSlice';
+import type { PlanActions } from './usePlanActions';
+
+interface PlanMenuSheetProps {
+  day: DaySummary;
+  /** Undefined while the plan is read-only. */
+  actions: PlanActions | undefined;
+}
+
+export function PlanMenuSheet({ day, actions }: PlanMenuSheetProps): ReactElement {
+  const { t, formatLongDate } = useFormatter();
+  const dispatch = useAppDispatch();
+  const { openOverlay, closeOverlay } = useOverlay();
+  const today = useAppSelector(selectToday);
+  const isCurrentWeek = getWeekStart(day.date) === getWeekStart(today);
+
+  const runAction = useSingleCall((action: () => void) => {
+    closeOverlay();
+    action();
+  });
+  const renderRow = (
+    icon: IconName,
+    label: string,
+    action: (() => void) | undefined,
+  ): ReactElement | undefined =>
+    action && <ListRow icon={icon} label={label} onPress={() => runAction(action)} />;
+
+  return (
+    <Sheet title={t('plan.menu')} caption={formatLongDate(day.date)}>
+      <ListGroup>
+        {renderRow('sparkles-outline', t('fill.week'), actions?.fillWeek)}
+        {renderRow('today-outline', t('fill.day'), actions?.fillDay)}
+        {renderRow('cafe-outline', t('quickEntry.title'), actions?.addQuickEntry)}
+        {renderRow('repeat', t('plan.repeat'), actions?.repeatLastWeek)}
+        {renderRow('volume-high-outline', t('voice.question'), () =>
+          openOverlay(<TodayAnswerSheet />),
+        )}
+        {!isCurrentWeek &&
+          renderRow('calendar-outline', t('week.showCurrent'), () =>
+            dispatch(setSelectedDate(today)),
+          )}
+      </ListGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,71 @@
+import { useMemo } from 'react';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { ListGroup } from '../../components/ListGroup';
+import { listRowStyles } from '../../components/ListRow';
+import { describeMeal, MealSummary } from '../../components/meals/MealSummary';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/overlay/Sheet';
+import { Touchable } from '../../components/Touchable';
+import { createPlanEntry } from '../../domain/planEntry';
+import type { PlanEntry, RecipeMeal } from '../../domain/planEntry';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useOverlay } from '../../hooks/useOverlay';
+import { usePlanFeedback } from '../../hooks/usePlanFeedback';
+import { useSeed } from '../../hooks/useSeed';
+import { useSingleCall } from '../../hooks/useSingleCall';
+import { useAppDispatch, useStateSnapshot } from '../../store/hooks';
+import { findSwapMeals } from '../../store/plannerRequests';
+import { updatePlanEntry } from '../../store/thunks/planThunks';
+
+export function SwapSheet({ entry }: { entry: PlanEntry }): ReactElement {
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const dispatch = useAppDispatch();
+  const { closeOverlay } = useOverlay();
+  const { reportChange } = usePlanFeedback();
+  const snapshot = useStateSnapshot();
+  const [seed, changeSeed] = useSeed();
+  const meals = useMemo(() => findSwapMeals(snapshot, entry, seed), [entry, seed, snapshot]);
+
+  const swapMeal = useSingleCall((meal: RecipeMeal) => {
+    closeOverlay();
+    reportChange(
+      dispatch(updatePlanEntry(entry, createPlanEntry(entry.id, meal, entry))),
+      t('plan.swapped'),
+    );
+  });
+
+  return (
+    <Sheet
+      title={t('plan.swap')}
+      caption={t('plan.swapFor', { name: formatter.getMealName(entry) })}
+      footer={
+        meals.length > 0 && (
+          <Button
+            variant="secondary"
+            icon="refresh"
+            label={t('plan.swapMore')}
+            onPress={changeSeed}
+          />
+        )
+      }
+    >
+      {meals.length === 0 && <Notice message={t('plan.swapNone')} />}
+      <ListGroup>
+        {meals.map(meal => (
+          <Touchable
+            key={meal.recipeId}
+            label={describeMeal(meal, formatter)}
+            onPress={() => swapMeal(meal)}
+            style={listRowStyles.row}
+          >
+            <MealSummary meal={meal} />
+            <Icon name="swap-horizontal" color="primary" />
+          </Touchable>
+        ))}
+      </ListGroup>
+    </Sheet>
+  );
+}
