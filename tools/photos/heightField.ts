@@ -7,7 +7,7 @@ export class HeightField {
   static readonly CELL_SIZE = 0.05;
   constructor(readonly heights: Float32Array = new Float32Array(HeightField.SIZE ** 2)) {}
 
-  static convertToCell(coordinate: number) {
+  static convertToCell(coordinate: number): number {
     return clampValue(
       coordinate / HeightField.CELL_SIZE + HeightField.SIZE / 2,
       0,
@@ -36,7 +36,7 @@ export class HeightField {
     );
   }
   /** Raises every cell in the bounding box of each quad to that quad's mean height. */
-  rasterizeMesh(mesh: Mesh, m: Matrix3, translation: Vector3) {
+  rasterizeMesh(mesh: Mesh, m: Matrix3, translation: Vector3): void {
     const p = mesh.positions;
     for (let offset = 0; offset < mesh.quads.length; offset += 4) {
       let minimumU = Infinity,
