@@ -1,14 +1,14 @@
 import { readFile } from '@dr.pogodin/react-native-fs';
+import { MAX_BACKUP_BYTES } from '../../storage/backup';
 import type { FilePicker } from '../types';
 import { NativeFilePicker } from './specs/NativeFilePicker';
 
 export const nativeFilePicker: FilePicker = {
   async pickFile() {
-    const document = await NativeFilePicker.pickDocument();
+    const document = await NativeFilePicker.pickDocument(MAX_BACKUP_BYTES);
     if (!document) return null;
     return {
-      // A file of unknown size may be a valid backup, so it must pass the caller's size limit.
-      sizeBytes: document.sizeBytes ?? 0,
+      sizeBytes: document.sizeBytes,
       readText: () => readFile(document.location, 'utf8'),
     };
   },

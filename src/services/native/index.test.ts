@@ -3,8 +3,9 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform, Vibration } from 'react-native';
 import Share from 'react-native-share';
 import { createNativeServices } from '.';
+import { MAX_BACKUP_BYTES } from '../../storage/backup';
 import { NativeDevice } from './specs/NativeDevice';
-import { NativeFilePicker } from './specs/NativeFilePicker';
+import { NativeFilePicker, type PickedDocument } from './specs/NativeFilePicker';
 import { NativeSiriIOS } from './specs/NativeSiriIOS';
 import { NativeSpeaker } from './specs/NativeSpeaker';
 
@@ -120,7 +121,7 @@ describe('sharing', () => {
 });
 
 describe('file picker', () => {
-  function pickFile(document: { location: string; sizeBytes?: number } | null) {
+  function pickFile(document: PickedDocument | null) {
     jest.mocked(NativeFilePicker.pickDocument).mockResolvedValue(document);
     return createServices().filePicker.pickFile();
   }
@@ -135,8 +136,9 @@ describe('file picker', () => {
     expect(fileSystem.readFile).not.toHaveBeenCalled();
   });
 
-  test('reports an unknown size as 0', async () => {
-    expect((await pickFile({ location: 'content://backup' }))?.sizeBytes).toBe(0);
+  test('measures a file of unknown size up to the import limit', async () => {
+    await pickFile(null);
+    expect(NativeFilePicker.pickDocument).toHaveBeenCalledWith(MAX_BACKUP_BYTES);
   });
 
   test('reads the picked file as UTF-8', async () => {

@@ -3,13 +3,16 @@ import { TurboModuleRegistry, type TurboModule } from 'react-native';
 export type PickedDocument = {
   /** A file path on iOS and a `content://` URI on Android. react-native-fs reads both. */
   location: string;
-  /** Absent when the document provider does not report a size. */
-  sizeBytes?: number;
+  /** Exact up to `maxBytes`. For a larger file, some value above `maxBytes`. */
+  sizeBytes: number;
 };
 
 export interface Spec extends TurboModule {
-  /** Resolves to null when the user cancels. */
-  pickDocument(): Promise<PickedDocument | null>;
+  /**
+   * Resolves to null when the user cancels. When an Android provider reports no size, the module
+   * counts the bytes and stops once they exceed `maxBytes`.
+   */
+  pickDocument(maxBytes: number): Promise<PickedDocument | null>;
 }
 
 export const NativeFilePicker = TurboModuleRegistry.getEnforcing<Spec>('NativeFilePicker');
