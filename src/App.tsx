@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -6,7 +7,7 @@ import { Provider } from 'react-redux';
 import { AppearanceProvider } from './components/AppearanceProvider';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { useAppStartup } from './hooks/useAppStartup';
-import { ServicesContext } from './hooks/useServices';
+import { ServicesContext, useServices } from './hooks/useServices';
 import { AppNavigation } from './navigation/AppNavigation';
 import { FailureScreen } from './screens/Startup/FailureScreen';
 import { LoadingScreen } from './screens/Startup/LoadingScreen';
@@ -18,12 +19,18 @@ import { selectLanguage } from './store/selectors/sessionSelectors';
 function LoadedApp({ hasInvalidValues }: { hasInvalidValues: boolean }): ReactElement {
   const language = useAppSelector(selectLanguage);
   const theme = useAppSelector(state => state.settings.theme);
+  const { device } = useServices();
+  const [restartCount, setRestartCount] = useState(0);
+  useEffect(() => device.setTheme(theme), [device, theme]);
   return (
     <AppearanceProvider language={language} theme={theme}>
       <ErrorBoundary
-        renderFallback={restart => <FailureScreen failure="crash" onRetry={restart} />}
+        key={restartCount}
+        fallback={
+          <FailureScreen failure="crash" onRetry={() => setRestartCount(restartCount + 1)} />
+        }
       >
-        <AppNavigation hasInvalidValues={hasInvalidValues} />
+        <AppNavigation isLaunch={restartCount === 0} hasInvalidValues={hasInvalidValues} />
       </ErrorBoundary>
     </AppearanceProvider>
   );

@@ -1,4 +1,5 @@
 import { selectSupportedLanguage } from '../../src/domain/language';
+import { createSeededRandom } from '../../src/domain/random';
 import type { StoredData } from '../../src/domain/userData';
 import { subscribeToForeground } from '../../src/services/system';
 import type { Clock, Services } from '../../src/services/types';
@@ -6,15 +7,21 @@ import { createFakeBilling } from '../billing.fake';
 import { addFaultInjection } from '../memoryStorage';
 import { buildScenario } from '../scenarios';
 import { browserFilePicker, createBrowserPhotoCache, downloadJsonFile } from './browserFiles';
+import { injectServiceFault } from './injectServiceFault';
 import { showOutput } from './previewControls';
 import type { PreviewControls } from './previewControls';
 import type { PreviewOptions } from './previewOptions';
 import { createLocalStorage, createScenarioStorage } from './previewStorage';
 
 /** A running clock that starts at `start`, or the real time when `start` is null. */
-function createOffsetClock(start: Date | null): Clock {
-  const offsetMs = start ? start.getTime() - Date.now() : 0;
-  return { getNow: () => new Date(Date.now() + offsetMs) };
+function createOffsetClock(start: Date | null): Clock & Pick<PreviewControls, 'advanceClock'> {
+  let offsetMs = start ? start.getTime() - Date.now() : 0;
+  return {
+    getNow: () => new Date(Date.now() + offsetMs),
+    advanceClock(durationMs) {
+      offsetMs += durationMs;
+    },
+  };
 }
 
 function buildScenarioData(
@@ -52,6 +59,7 @@ export function createPreviewServices(
     spokenTexts: [],
     openedUrls: [],
     emitUrl: url => urlListeners.forEach(listener => listener(url)),
+    advanceClock: durationMs => clock.advanceClock(durationMs),
   };
 
   const services: Services = {
@@ -60,10 +68,11 @@ export function createPreviewServices(
     keyValueStorage,
     filePicker: browserFilePicker,
     photoCache: createBrowserPhotoCache(mediaBaseUrl, options.arePhotosOffline),
-    getRandomNumber: Math.random,
+    getRandomNumber: options.seed === null ? Math.random : createSeededRandom(options.seed),
     device: {
       getLocaleTags: () => localeTags,
       setKeepAwake: () => undefined,
+      setTheme: () => undefined,
       vibrate: () => showOutput('Vibration'),
       subscribeToForeground,
     },
@@ -105,5 +114,5 @@ export function createPreviewServices(
     voiceAssistant: { saveAnswers: () => undefined },
   };
 
-  return { services, controls };
+  return { services: injectServiceFault(services, options.failingService), controls };
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { AccessibilityInfo, StatusBar, useColorScheme } from 'react-native';
+import { AccessibilityInfo, useColorScheme } from 'react-native';
 import type { Language } from '../domain/language';
 import type { ThemeSetting } from '../domain/settings';
 import { ReduceMotionContext } from '../hooks/useAnimatedNumber';
@@ -39,7 +39,6 @@ export function AppearanceProvider({
   return (
     <I18nextProvider i18n={getI18n(language)}>
       <IsDarkContext value={isDark}>
-        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
         <ReduceMotionContext value={isMotionReduced}>{children}</ReduceMotionContext>
       </IsDarkContext>
     </I18nextProvider>

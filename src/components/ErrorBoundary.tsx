@@ -2,8 +2,7 @@ import { Component } from 'react';
 import type { ReactNode } from 'react';
 
 interface ErrorBoundaryProps {
-  /** `restart` mounts the children anew. */
-  renderFallback: (restart: () => void) => ReactNode;
+  fallback: ReactNode;
   children: ReactNode;
 }
 
@@ -11,6 +10,7 @@ interface ErrorBoundaryState {
   hasError: boolean;
 }
 
+/** Shows `fallback` after a render error. A new `key` mounts the children again. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   state: ErrorBoundaryState = { hasError: false };
 
@@ -19,7 +19,6 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
   }
 
   render(): ReactNode {
-    if (!this.state.hasError) return this.props.children;
-    return this.props.renderFallback(() => this.setState({ hasError: false }));
+    return this.state.hasError ? this.props.fallback : this.props.children;
   }
 }

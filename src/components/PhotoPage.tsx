@@ -1,11 +1,12 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../constants/spacing';
-import { createStylesHook } from '../hooks/useTheme';
-import { StatusBarScrim } from './meals/StatusBarScrim';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { createStylesHook, useStatusBarStyle } from '../hooks/useTheme';
+import { StatusBarScrim } from './StatusBarScrim';
 import { KEYBOARD_CLEARANCE, layoutStyles, Screen, ScreenFooter, useContentStyle } from './Screen';
 import { Row } from './Stack';
 
@@ -29,9 +30,16 @@ export function PhotoPage({
 }: PhotoPageProps): ReactElement {
   const styles = useStyles();
   const contentStyle = useContentStyle();
+  const navigation = useAppNavigation();
+  const statusBarStyle = useStatusBarStyle();
   const { top } = useSafeAreaInsets();
   const [isOverPhoto, setIsOverPhoto] = useState(true);
   const barHeight = top + MIN_TOUCH_SIZE + 2 * spacing.xs;
+
+  useEffect(() => {
+    navigation.setOptions({ statusBarStyle: isOverPhoto ? 'light' : statusBarStyle });
+    return () => navigation.setOptions({ statusBarStyle });
+  }, [isOverPhoto, navigation, statusBarStyle]);
 
   return (
     <Screen isFullBleed>

@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, spacing } from '../constants/spacing';
 import { createStylesHook } from '../hooks/useTheme';
 
-/** Keeps a focused field, its error and its button above the keyboard. */
-export const KEYBOARD_CLEARANCE = 72;
+/** Keeps a focused field and its error above the keyboard and a footer that sticks to it. */
+export const KEYBOARD_CLEARANCE = 120;
 
 interface ScreenProps {
   children: ReactNode;

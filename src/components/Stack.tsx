@@ -4,7 +4,7 @@ import type { ViewProps } from 'react-native';
 import { spacing } from '../constants/spacing';
 
 interface StackProps extends ViewProps {
-  gap?: keyof typeof spacing;
+  gap?: keyof typeof gapStyles;
   /** Takes the space that its siblings leave. */
   fill?: boolean;
 }
@@ -17,7 +17,7 @@ interface RowProps extends StackProps {
 }
 
 export function Column({ gap, fill, style, ...viewProps }: StackProps): ReactElement {
-  return <View {...viewProps} style={[gap && { gap: spacing[gap] }, fill && styles.fill, style]} />;
+  return <View {...viewProps} style={[gap && gapStyles[gap], fill && styles.fill, style]} />;
 }
 
 export function Row({ gap = 'sm', wrap, spread, style, ...stackProps }: RowProps): ReactElement {
@@ -29,6 +29,12 @@ export function Row({ gap = 'sm', wrap, spread, style, ...stackProps }: RowProps
     />
   );
 }
+
+const gapStyles = StyleSheet.create({
+  xs: { gap: spacing.xs },
+  sm: { gap: spacing.sm },
+  md: { gap: spacing.md },
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

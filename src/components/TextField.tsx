@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { TextInput, View } from 'react-native';
 import type { TextInputProps } from 'react-native';
 import { radius, spacing } from '../constants/spacing';
@@ -10,7 +10,11 @@ import { Icon } from './Icon';
 import { layoutStyles } from './Screen';
 import { Column, Row } from './Stack';
 
-export interface TextFieldProps extends TextInputProps {
+interface BareInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+export interface TextFieldProps extends BareInputProps {
   label: string;
   /** Keeps `label` as the spoken name only. */
   isLabelHidden?: boolean;
@@ -24,7 +28,7 @@ export interface TextFieldProps extends TextInputProps {
 }
 
 /** A `TextInput` in the app's font and colours, without a frame. */
-export function BareInput({ style, ...inputProps }: TextInputProps): ReactElement {
+export function BareInput({ style, ...inputProps }: BareInputProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const isDark = useIsDark();

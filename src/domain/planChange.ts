@@ -55,3 +55,10 @@ export function applyChangeToWeek(
   const tickedGrams = { ...change.restoredTicks?.[weekStart], ...week.tickedGrams };
   return { entries, tickedGrams: pruneTicks(tickedGrams, entries, catalogue) };
 }
+
+/** The ticks that `before` has and `after` lacks. */
+export function findDroppedTicks(before: Week, after: Week): Week['tickedGrams'] {
+  return Object.fromEntries(
+    Object.entries(before.tickedGrams).filter(([id]) => !(id in after.tickedGrams)),
+  );
+}

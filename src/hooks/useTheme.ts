@@ -14,6 +14,10 @@ export function useColors(): Colors {
   return useIsDark() ? darkColors : lightColors;
 }
 
+export function useStatusBarStyle(): 'light' | 'dark' {
+  return useIsDark() ? 'light' : 'dark';
+}
+
 /** Returns a hook for a style sheet that is built once per theme. */
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Colors) => Styles,

@@ -81,7 +81,7 @@ export function createNumberFormatter(language: Language, t: TFunction): NumberF
     formatPrice: createRoundingFormat(language, 2, 2, { style: 'currency', currency: 'EUR' }),
     formatSignedKcal: kcal => getSignPrefix(kcal) + formatKcal(Math.abs(kcal)),
     formatIntake: ({ kcal, protein }) => `${formatKcal(kcal)} · ${formatProtein(protein)}`,
-    formatPortions: scale => t('units.portions', { count: roundNumber(scale, 2) }),
+    formatPortions: scale => t('units.portions', { count: roundNumber(scale, 1) }),
     formatGroceryAmount: grams =>
       roundNumber(grams) < 1000
         ? formatIngredientGrams(grams)

@@ -7,8 +7,14 @@ import { StorageAlerts } from '../components/StorageAlerts';
 import { useColors, useIsDark } from '../hooks/useTheme';
 import { RootNavigator } from './RootNavigator';
 
+interface AppNavigationProps {
+  /** False after a restart from the error screen, which must not repeat the launch's link or message. */
+  isLaunch: boolean;
+  hasInvalidValues: boolean;
+}
+
 /** The screens, with the sheets, dialogs and toasts that open over them. */
-export function AppNavigation({ hasInvalidValues }: { hasInvalidValues: boolean }): ReactElement {
+export function AppNavigation({ isLaunch, hasInvalidValues }: AppNavigationProps): ReactElement {
   const colors = useColors();
   const isDark = useIsDark();
   const theme = useMemo(
@@ -23,8 +29,8 @@ export function AppNavigation({ hasInvalidValues }: { hasInvalidValues: boolean 
     <NavigationContainer theme={theme}>
       <ToastProvider>
         <OverlayProvider>
-          <StorageAlerts hasInvalidValues={hasInvalidValues}>
-            <RootNavigator />
+          <StorageAlerts hasInvalidValues={isLaunch && hasInvalidValues}>
+            <RootNavigator isLaunch={isLaunch} />
           </StorageAlerts>
         </OverlayProvider>
       </ToastProvider>

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext } from 'react';
 import type { ReactElement } from 'react';
 import { ReduceMotionContext } from '../hooks/useAnimatedNumber';
+import { useStatusBarStyle } from '../hooks/useTheme';
 import { CookModeScreen } from '../screens/CookMode/CookModeScreen';
 import { DietScreen } from '../screens/Diet/DietScreen';
 import { DislikedIngredientsScreen } from '../screens/DislikedIngredients/DislikedIngredientsScreen';
@@ -19,14 +20,21 @@ import { useDeepLinks } from './useDeepLinks';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
-export function RootNavigator(): ReactElement {
+export function RootNavigator({ isLaunch }: { isLaunch: boolean }): ReactElement {
   const isOnboarded = useAppSelector(state => state.settings.onboarded);
   const isMotionReduced = useContext(ReduceMotionContext);
-  useDeepLinks();
+  const statusBarStyle = useStatusBarStyle();
+  useDeepLinks(isLaunch);
 
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+      screenOptions={{
+        headerShown: false,
+        statusBarStyle,
+        animation: isMotionReduced ? 'none' : 'default',
+        // iOS 26 otherwise starts the back swipe anywhere, including on the portion slider.
+        fullScreenGestureEnabled: false,
+      }}
     >
       {isOnboarded ? (
         <>

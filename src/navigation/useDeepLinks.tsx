@@ -8,8 +8,8 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { updateCurrentTime } from '../store/thunks/timeThunks';
 import { parseDeepLink } from './parseDeepLink';
 
-/** Opens the link that launched the app, and every link that arrives later. */
-export function useDeepLinks(): void {
+/** Opens every link that arrives and, when `isLaunch` is true, the link that launched the app. */
+export function useDeepLinks(isLaunch: boolean): void {
   const { links } = useServices();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -29,7 +29,7 @@ export function useDeepLinks(): void {
   });
 
   useEffect(() => {
-    void links.getInitialUrl().then(url => openUrl(url));
+    if (isLaunch) void links.getInitialUrl().then(url => openUrl(url));
     return links.subscribeToUrls(url => openUrl(url));
-  }, [links]);
+  }, [isLaunch, links]);
 }

@@ -1,5 +1,6 @@
 import type { DateKey } from '../domain/dates';
 import type { Language } from '../domain/language';
+import type { ThemeSetting } from '../domain/settings';
 import type { Billing } from './billing';
 
 export type Unsubscribe = () => void;
@@ -62,6 +63,8 @@ export interface Device {
   /** The user's languages, most preferred first, such as `fr-CA`. */
   getLocaleTags(): string[];
   setKeepAwake(isEnabled: boolean): void;
+  /** Makes the system's own views, such as the share sheet, follow `theme`. */
+  setTheme(theme: ThemeSetting): void;
   vibrate(): void;
   /** Calls `listener` each time the app returns to the foreground. */
   subscribeToForeground(listener: () => void): Unsubscribe;

@@ -49,6 +49,7 @@ export function createFakeDevice(localeTags = ['en-US']): FakeDevice {
     setKeepAwake(isEnabled) {
       device.isKeptAwake = isEnabled;
     },
+    setTheme: () => undefined,
     vibrate() {
       device.vibrationCount += 1;
     },

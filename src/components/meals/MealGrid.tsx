@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -43,6 +44,7 @@ export function MealGrid({
   const { bottom } = useSafeAreaInsets();
   const { columnCount, cardWidth } = useGridColumns();
   const listRef = useRef<FlatList<Recipe>>(null);
+  useScrollToTop(listRef);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

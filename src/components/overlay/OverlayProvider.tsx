@@ -10,6 +10,8 @@ import { OverlayLayer } from './OverlayLayer';
 interface OverlayState {
   /** Differs for each opened content, so that its state starts fresh. */
   key: number;
+  /** Changes when the modal must be presented anew. */
+  modalKey: number;
   content: ReactElement;
   phase: 'open' | 'confirmingDiscard' | 'closing';
 }
@@ -21,6 +23,8 @@ interface OverlayState {
 export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
   const [state, setState] = useState<OverlayState | null>(null);
   const hasUnsavedInput = useRef(false);
+  const presentedModalKey = useRef<number | null>(null);
+  const openCount = useRef(0);
 
   const overlay = useMemo((): Overlay => {
     const setPhase = (phase: OverlayState['phase']): void => {
@@ -30,7 +34,12 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
     return {
       openOverlay: content => {
         Keyboard.dismiss();
-        setState(current => ({ key: (current?.key ?? 0) + 1, content, phase: 'open' }));
+        const key = ++openCount.current;
+        setState(current => {
+          // iOS drops a modal that opens over a system sheet, and never presents it later.
+          const isPresented = current !== null && current.modalKey === presentedModalKey.current;
+          return { key, modalKey: isPresented ? current.modalKey : key, content, phase: 'open' };
+        });
       },
       closeOverlay: () => setPhase('closing'),
       dismissOverlay: () => setPhase(hasUnsavedInput.current ? 'confirmingDiscard' : 'closing'),
@@ -55,6 +64,10 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
       {children}
       {state && (
         <Modal
+          key={state.modalKey}
+          onShow={() => {
+            presentedModalKey.current = state.modalKey;
+          }}
           transparent
           statusBarTranslucent
           navigationBarTranslucent

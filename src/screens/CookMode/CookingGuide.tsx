@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
 import { Button, ButtonRow } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Footnote } from '../../components/Notice';
@@ -17,6 +16,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import { useToast } from '../../hooks/useToast';
 import { IngredientChecklist } from './IngredientChecklist';
+import { StepCard } from './StepCard';
 import { TimerRow } from './TimerRow';
 import { useCookTimers } from './useCookTimers';
 
@@ -29,7 +29,7 @@ interface CookingGuideProps {
 }
 
 export function CookingGuide({ recipe, amounts, entry }: CookingGuideProps): ReactElement {
-  const { t, getRecipeTitle, getRecipeSteps, formatDuration } = useFormatter();
+  const { t, getRecipeSteps, formatDuration } = useFormatter();
   const navigation = useAppNavigation();
   const showToast = useToast();
   const { isCooked, setCooked } = useCookedMark(recipe.id, entry);
@@ -38,7 +38,7 @@ export function CookingGuide({ recipe, amounts, entry }: CookingGuideProps): Rea
   const [stepIndex, setStepIndex] = useState(0);
   const [tickedIds, setTickedIds] = useState<string[]>([]);
 
-  const steps = getRecipeSteps(recipe);
+  const stepCount = getRecipeSteps(recipe).length;
   const timerMinutes = recipe.stepTimerMinutes[stepIndex] ?? null;
   const canStartTimer =
     timerMinutes !== null && !timers.some(timer => timer.stepIndex === stepIndex);
@@ -69,7 +69,7 @@ export function CookingGuide({ recipe, amounts, entry }: CookingGuideProps): Rea
 
   return (
     <Screen>
-      <StepHeader stepIndex={stepIndex} stepCount={steps.length}>
+      <StepHeader stepIndex={stepIndex} stepCount={stepCount}>
         <IconButton icon="close" label={t('common.close')} onPress={() => navigation.goBack()} />
       </StepHeader>
       <ScreenScrollView key={stepIndex}>
@@ -82,9 +82,6 @@ export function CookingGuide({ recipe, amounts, entry }: CookingGuideProps): Rea
         {timers.map(timer => (
           <TimerRow key={timer.stepIndex} timer={timer} onStop={() => stopTimer(timer.stepIndex)} />
         ))}
-        <AppText variant="bodyStrong" color="primary" role="heading">
-          {getRecipeTitle(recipe)}
-        </AppText>
         {view === 'ingredients' ? (
           <IngredientChecklist
             amounts={amounts}
@@ -92,9 +89,7 @@ export function CookingGuide({ recipe, amounts, entry }: CookingGuideProps): Rea
             onToggle={id => setTickedIds(toggleItem(tickedIds, id))}
           />
         ) : (
-          <AppText variant="instruction" aria-live="polite">
-            {steps[stepIndex]}
-          </AppText>
+          <StepCard recipe={recipe} stepIndex={stepIndex} />
         )}
         {view === 'steps' && canStartTimer && (
           <Button
@@ -117,7 +112,7 @@ export function CookingGuide({ recipe, amounts, entry }: CookingGuideProps): Rea
               onPress={() => showStep(stepIndex - 1)}
             />
           )}
-          {stepIndex < steps.length - 1 ? (
+          {stepIndex < stepCount - 1 ? (
             <Button label={t('cook.next')} onPress={() => showStep(stepIndex + 1)} />
           ) : (
             <Button

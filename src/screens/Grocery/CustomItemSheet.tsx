@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { Sheet } from '../../components/overlay/Sheet';
@@ -8,6 +9,7 @@ import { AISLES } from '../../domain/catalogue';
 import type { DateKey } from '../../domain/dates';
 import { createUuid } from '../../domain/random';
 import type { CustomGroceryItem } from '../../domain/userData';
+import { ANIMATION_DURATION_MS } from '../../hooks/useAnimatedNumber';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNameInput } from '../../hooks/useNameInput';
 import { useOverlay, useUnsavedInputGuard } from '../../hooks/useOverlay';
@@ -31,7 +33,15 @@ export function CustomItemSheet({ weekStart, item }: CustomItemSheetProps): Reac
   const showToast = useToast();
   const nameInput = useNameInput(item?.name);
   const [aisle, setAisle] = useState(item?.aisle ?? null);
+  const nameFieldRef = useRef<TextInput>(null);
   useUnsavedInputGuard(nameInput.isChanged);
+
+  useEffect(() => {
+    if (item) return;
+    // On Android, `autoFocus` opens no keyboard in a modal that is still appearing.
+    const timer = setTimeout(() => nameFieldRef.current?.focus(), ANIMATION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [item]);
 
   const saveItem = useSingleCall((name: string) => {
     const id = item?.id ?? createUuid(getRandomNumber);
@@ -78,7 +88,7 @@ export function CustomItemSheet({ weekStart, item }: CustomItemSheetProps): Reac
         onChangeText={nameInput.setText}
         onSubmitEditing={submitForm}
         error={nameInput.error}
-        autoFocus={!item}
+        ref={nameFieldRef}
       />
       <ChoiceChips
         label={t('grocery.aisle')}

@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../components/Screen';
 import { StepHeader } from '../../components/StepHeader';
+import { spacing } from '../../constants/spacing';
 import { WEIGHT_RULE } from '../../domain/numberInput';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -19,6 +22,7 @@ const STEPS = ['language', 'goals', 'weight'] as const;
 export function OnboardingScreen(): ReactElement {
   const { t } = useFormatter();
   const dispatch = useAppDispatch();
+  const { bottom } = useSafeAreaInsets();
   const today = useAppSelector(selectToday);
   const goalsInput = useGoalsInput(useAppSelector(state => state.settings));
   const weightInput = useNumberInput(WEIGHT_RULE);
@@ -54,12 +58,14 @@ export function OnboardingScreen(): ReactElement {
         {step === 'goals' && <GoalsStep input={goalsInput} />}
         {step === 'weight' && <WeightStep input={weightInput} />}
       </ScreenScrollView>
-      <ScreenFooter>
-        <Button
-          label={step === 'weight' ? t('onboarding.finish') : t('common.continue')}
-          onPress={submitStep}
-        />
-      </ScreenFooter>
+      <KeyboardStickyView offset={{ opened: Math.max(0, bottom - spacing.sm) }}>
+        <ScreenFooter>
+          <Button
+            label={step === 'weight' ? t('onboarding.finish') : t('common.continue')}
+            onPress={submitStep}
+          />
+        </ScreenFooter>
+      </KeyboardStickyView>
     </Screen>
   );
 }

@@ -26,9 +26,11 @@ function deleteLog(cookLog: CookLogState, { date, recipeId }: CookLog): void {
   if (Object.keys(month).length === 0) deletePeriod(cookLog, getMonthKey(date));
 }
 
+const initialState: CookLogState = {};
+
 export const cookLogSlice = createSlice({
   name: 'cookLog',
-  initialState: {} as CookLogState,
+  initialState,
   reducers: {
     addCookLog: (cookLog, action: PayloadAction<CookLog>) => insertLog(cookLog, action.payload),
     removeCookLog: (cookLog, action: PayloadAction<CookLog>) => deleteLog(cookLog, action.payload),

@@ -29,10 +29,12 @@ function findEntry(plan: Plan, { id, date }: EntryReference): PlanEntry | undefi
   return getPeriod(plan, getWeekStart(date))?.entries.find(entry => entry.id === id);
 }
 
+const initialState: Plan = {};
+
 /** The plan and its grocery state. The root reducer ignores these actions without Pro. */
 export const planSlice = createSlice({
   name: 'plan',
-  initialState: {} as Plan,
+  initialState,
   reducers: {
     applyPlanChange(plan, { payload: change }: PayloadAction<PlanChange>) {
       for (const weekStart of listChangedWeeks(change)) {

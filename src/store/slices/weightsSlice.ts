@@ -22,9 +22,11 @@ function replaceWeight(weights: Weights, date: DateKey, replacements: WeightEntr
   else deletePeriod(weights, monthKey);
 }
 
+const initialState: Weights = {};
+
 export const weightsSlice = createSlice({
   name: 'weights',
-  initialState: {} as Weights,
+  initialState,
   reducers: {
     saveWeight(weights, { payload: entry }: PayloadAction<WeightEntry>) {
       replaceWeight(weights, entry.date, [entry]);

@@ -1,5 +1,5 @@
 import { addCalendarDays, DAYS_PER_WEEK } from '../../domain/dates';
-import { listChangedWeeks } from '../../domain/planChange';
+import { findDroppedTicks, listChangedWeeks } from '../../domain/planChange';
 import type { PlanChange } from '../../domain/planChange';
 import { createPlanEntry, takeEntriesWithinLimit } from '../../domain/planEntry';
 import type { Meal, PlanEntry, PlanPosition } from '../../domain/planEntry';
@@ -34,13 +34,13 @@ export const changePlan =
     const accepted = takeEntriesWithinLimit(selectRemainingEntries(state, change), change.added);
     if (accepted.length < change.added.length) return { status: 'dayFull' };
 
+    dispatch(applyPlanChange(change));
     const restoredTicks = Object.fromEntries(
       listChangedWeeks(change).map(weekStart => [
         weekStart,
-        selectWeek(state, weekStart).tickedGrams,
+        findDroppedTicks(selectWeek(state, weekStart), selectWeek(getState(), weekStart)),
       ]),
     );
-    dispatch(applyPlanChange(change));
     return {
       status: 'applied',
       undoChange: { added: change.removed, removed: change.added, restoredTicks },

@@ -1,18 +1,15 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { useColors } from '../../hooks/useTheme';
+import { useColors } from '../hooks/useTheme';
 
-/** Darkens the top of a photo and turns the status bar light, so that it reads on any picture. */
+/** Darkens the top of a photo, so that a light status bar reads on any picture. */
 export function StatusBarScrim(): ReactElement {
   const colors = useColors();
-  const isFocused = useIsFocused();
   const { top } = useSafeAreaInsets();
   return (
     <View pointerEvents="none" aria-hidden style={[styles.scrim, { height: top * 1.7 }]}>
-      {isFocused && <StatusBar barStyle="light-content" />}
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id="statusBarScrim" x1={0} y1={0} x2={0} y2={1}>

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { RecipePhoto } from '../../components/meals/RecipePhoto';
+import { Column, Row } from '../../components/Stack';
+import { radius, spacing } from '../../constants/spacing';
+import type { Recipe } from '../../domain/catalogue';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
+
+/** One step in large type, readable from across a kitchen counter. */
+export function StepCard({
+  recipe,
+  stepIndex,
+}: {
+  recipe: Recipe;
+  stepIndex: number;
+}): ReactElement {
+  const { t, getRecipeTitle, getRecipeSteps } = useFormatter();
+  const { height, isLargeText, isNarrow } = useLayout();
+  return (
+    <Card style={[styles.card, { minHeight: height * 0.4 }]}>
+      <Row gap="md">
+        {!isLargeText && <RecipePhoto recipe={recipe} style={styles.photo} isThumbnail />}
+        <Column fill>
+          <AppText variant="subheading" color="primary" role="heading">
+            {t('cook.step', { number: stepIndex + 1 })}
+          </AppText>
+          <AppText variant="note" color="textMuted">
+            {getRecipeTitle(recipe)}
+          </AppText>
+        </Column>
+      </Row>
+      <AppText
+        variant="instruction"
+        aria-live="polite"
+        maxFontSizeMultiplier={isNarrow ? 1.1 : 1.3}
+      >
+        {getRecipeSteps(recipe)[stepIndex]}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  photo: { width: 64, height: 64, borderRadius: radius.tile },
+});
