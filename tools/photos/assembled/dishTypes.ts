@@ -83,6 +83,13 @@ export interface FrittataDish extends DishBase {
   side?: Component;
 }
 
+/** Finger food on a small plate. */
+export interface BiteDish extends DishBase {
+  style: 'bites';
+  bites: Portion;
+  plateRadius: number;
+}
+
 export interface DipDish extends DishBase {
   style: 'dip';
   paste: Paste;
@@ -118,6 +125,7 @@ export type AssembledDish =
   | ScoopDish
   | OmeletteDish
   | FrittataDish
+  | BiteDish
   | DipDish
   | MuffinDish
   | RollDish

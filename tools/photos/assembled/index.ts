@@ -1,5 +1,6 @@
 import type { PlatingStyle } from '../plating';
 import type { AssembledDish } from './dishTypes';
+import { plateBites } from './styles/bites';
 import { plateDip } from './styles/dip';
 import { plateFrittata } from './styles/frittata';
 import { plateGlass } from './styles/glass';
@@ -33,6 +34,8 @@ export const plateAssembledDish: PlatingStyle<AssembledDish> = (context, dish) =
       return plateOmelette(context, dish);
     case 'frittata':
       return plateFrittata(context, dish);
+    case 'bites':
+      return plateBites(context, dish);
     case 'dip':
       return plateDip(context, dish);
     case 'muffins':

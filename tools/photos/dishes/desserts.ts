@@ -1,7 +1,8 @@
 import { PASTES } from '../assembled/pasteLibrary';
 import { BATTERS } from '../assembled/surfaces/batters';
 import type { DishTable } from '../dish';
-import { HONEY, MAPLE_SYRUP, PEANUT_BUTTER, YOGHURT } from './sweetLiquids';
+import { CHOCOLATE_SHAVINGS, HONEY, MAPLE_SYRUP, PEANUT_BUTTER } from './toppings';
+import { YOGHURT } from './colors';
 
 export const DISHES: DishTable = {
   'chocolate-quark-mousse': {
@@ -9,7 +10,7 @@ export const DISHES: DishTable = {
     glass: 'tulip',
     layers: [[PASTES.chocolateMousse, 1]],
     toppings: ['raspberries'],
-    garnish: ['dark-chocolate:shavings'],
+    garnish: [CHOCOLATE_SHAVINGS],
     loosePieces: ['raspberries'],
   },
   'strawberry-cheesecake-pot': {
@@ -17,19 +18,18 @@ export const DISHES: DishTable = {
     glass: 'tumbler',
     layers: [
       [PASTES.granola, 2],
-      [PASTES.vanillaCream, 2.4],
-      [PASTES.redCompote, 1],
-      [PASTES.vanillaCream, 1.6],
+      [PASTES.vanillaCream, 3.6],
+      [PASTES.redCompote, 1.1],
     ],
-    toppings: ['strawberries'],
-    loosePieces: ['strawberries'],
+    toppings: [{ food: 'strawberries', scale: 0.75 }],
+    loosePieces: [{ food: 'strawberries', scale: 0.8 }],
   },
   'silken-tofu-chocolate-pot': {
     style: 'pot',
     pot: 'ramekin',
     filling: PASTES.chocolateCream,
     toppings: ['cherries'],
-    garnish: ['dark-chocolate:shavings'],
+    garnish: [CHOCOLATE_SHAVINGS],
     loosePieces: ['cherries'],
   },
   'tiramisu-cream-coffee-oats': {
@@ -54,23 +54,26 @@ export const DISHES: DishTable = {
     style: 'pot',
     pot: 'bowl',
     filling: PASTES.ricePudding,
+    pieces: [{ food: 'short-grain-rice', coating: '#f4e8cc', scale: 1.3 }],
+    pieceCoverage: 0.9,
     spoonful: PASTES.cherryCompote,
     toppings: ['cherries'],
   },
   'baked-apple-cinnamon-quark': {
-    style: 'cream',
-    vessel: 'smallBowl',
-    cream: { ...YOGHURT, flecks: ['#b07848'] },
+    style: 'pot',
+    pot: 'ovalDish',
+    filling: { ...PASTES.vanillaCream, inclusions: ['spice'] },
     toppings: ['apple:bakedHalves'],
     drizzle: HONEY,
-    garnish: ['walnuts', 'cinnamon'],
+    garnish: ['walnuts'],
   },
   'grilled-peaches-thyme-yoghurt': {
-    style: 'cream',
-    cream: YOGHURT,
-    toppings: ['peach:grilledHalves'],
+    style: 'pot',
+    pot: 'bowl',
+    filling: PASTES.yoghurt,
+    toppings: [{ food: 'peach:grilledHalves', scale: 0.85 }],
     drizzle: HONEY,
-    garnish: ['almonds', 'thyme'],
+    garnish: ['almonds:chopped', 'thyme'],
   },
   'lemon-skyr-cream': {
     style: 'glass',
@@ -103,8 +106,8 @@ export const DISHES: DishTable = {
     style: 'pot',
     pot: 'ramekin',
     filling: BATTERS.cheesecake,
-    toppings: ['strawberries'],
-    loosePieces: ['strawberries'],
+    toppings: ['strawberries:slices'],
+    loosePieces: [{ food: 'strawberries', scale: 0.8 }],
   },
   'pina-colada-cream': {
     style: 'glass',
@@ -126,25 +129,25 @@ export const DISHES: DishTable = {
   'warm-berry-crumble': {
     style: 'pot',
     pot: 'roundDish',
-    filling: PASTES.blueberryCompote,
-    pieces: [{ food: 'oats:clusters', share: 6 }, 'raspberries', 'blueberries'],
-    pieceCoverage: 1.5,
+    filling: { ...BATTERS.crumble, inclusions: ['blueberry', 'raspberry'] },
+    pieces: [{ food: 'oats:clusters', share: 4 }],
+    pieceCoverage: 0.45,
     spoonful: PASTES.yoghurt,
-    garnish: ['oats'],
+    toppings: [{ food: 'raspberries', share: 0.25 }],
+    garnish: ['blueberries'],
   },
   'stracciatella-cottage-cheese-whip': {
     style: 'glass',
     glass: 'tumbler',
     layers: [[PASTES.stracciatella, 1]],
     spoonful: PASTES.stracciatella,
-    garnish: ['dark-chocolate:shavings'],
+    garnish: [CHOCOLATE_SHAVINGS],
     loosePieces: ['dark-chocolate'],
   },
   'dark-chocolate-custard': {
-    style: 'glass',
-    glass: 'tumbler',
-    layers: [[PASTES.chocolateCream, 1]],
-    spoonful: PASTES.chocolateCream,
+    style: 'pot',
+    pot: 'bowl',
+    filling: PASTES.chocolateCream,
     garnish: ['cocoa'],
   },
   'caramelised-banana-tahini-skyr': {
@@ -160,7 +163,7 @@ export const DISHES: DishTable = {
     layers: [[PASTES.coffeeRipple, 1]],
     spoonful: PASTES.vanillaCream,
     drizzle: { color: '#8c4c20' },
-    garnish: ['dark-chocolate:shavings'],
+    garnish: [CHOCOLATE_SHAVINGS],
     loosePieces: ['dark-chocolate'],
   },
   'honey-quark-mango-almonds': {
@@ -169,7 +172,7 @@ export const DISHES: DishTable = {
     filling: PASTES.vanillaCream,
     toppings: ['mango'],
     drizzle: HONEY,
-    garnish: ['almonds'],
+    garnish: ['almonds:chopped'],
   },
   'red-berry-compote': {
     style: 'glass',
@@ -178,13 +181,13 @@ export const DISHES: DishTable = {
       [PASTES.redCompote, 3],
       [PASTES.vanillaCream, 2.4],
     ],
-    toppings: ['strawberries', 'raspberries', 'cherries'],
-    loosePieces: ['raspberries', 'cherries'],
+    toppings: ['raspberries', 'cherries'],
+    loosePieces: [{ food: 'strawberries', scale: 0.8 }],
   },
   'silken-tofu-ginger-syrup': {
     style: 'stew',
     vessel: 'smallBowl',
-    liquid: { color: '#d8a45c', texture: 'broth' },
+    liquid: { color: '#ead4a8', texture: 'creamy', swirl: '#cc9448' },
     pieces: [],
     top: ['silken-tofu:block'],
     drizzle: MAPLE_SYRUP,
@@ -193,8 +196,7 @@ export const DISHES: DishTable = {
   'cookie-dough-chickpea-pot': {
     style: 'scoops',
     paste: PASTES.cookieDough,
-    garnish: ['dark-chocolate'],
-    loosePieces: ['dark-chocolate'],
+    garnish: [{ food: 'dark-chocolate', scale: 0.7 }],
   },
   'strawberry-balsamic-quark-sundae': {
     style: 'glass',
@@ -205,9 +207,9 @@ export const DISHES: DishTable = {
       [PASTES.redCompote, 1.2],
       [PASTES.yoghurt, 2],
     ],
-    toppings: ['strawberries'],
+    toppings: [{ food: 'strawberries', scale: 0.75 }],
     drizzle: { color: '#6c3424' },
     garnish: [{ food: 'basil', scale: 0.7 }],
-    loosePieces: ['strawberries:whole'],
+    loosePieces: [{ food: 'strawberries:whole', scale: 0.8 }],
   },
 };

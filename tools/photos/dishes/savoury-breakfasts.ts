@@ -1,16 +1,16 @@
 import { PASTES } from '../assembled/pasteLibrary';
 import { BATTERS } from '../assembled/surfaces/batters';
 import type { DishTable } from '../dish';
-import { YOGHURT } from './sweetLiquids';
+import { YOGHURT } from './colors';
 
 export const DISHES: DishTable = {
   'shakshuka-feta': {
     style: 'stew',
     vessel: 'skillet',
-    liquid: { color: '#bc4420', texture: 'chunky' },
-    pieces: ['red-pepper', 'onion', 'chopped-tomatoes'],
-    top: ['egg:poached'],
-    garnish: ['feta', 'parsley'],
+    liquid: { color: '#b03c18', texture: 'chunky' },
+    pieces: ['red-pepper', 'chopped-tomatoes'],
+    top: [{ food: 'egg:fried', scale: 0.72 }],
+    garnish: [{ food: 'feta', scale: 0.7 }, 'parsley'],
   },
   'turkish-eggs-garlic-yoghurt': {
     style: 'platter',
@@ -133,7 +133,15 @@ export const DISHES: DishTable = {
   'turmeric-tofu-scramble': {
     style: 'platter',
     bread: 'wholemeal',
-    components: [{ mix: ['tofu:scrambled', 'cherry-tomatoes', 'spinach:wilted'] }],
+    components: [
+      {
+        mix: [
+          { food: 'tofu:scrambled', scale: 1.3 },
+          { food: 'cherry-tomatoes', share: 0.3 },
+          'spinach:wilted',
+        ],
+      },
+    ],
     garnish: ['nutritional-yeast'],
   },
   'maple-tempeh-tomatoes-beans': {

@@ -1,7 +1,7 @@
 import { PASTES } from '../assembled/pasteLibrary';
 import { BATTERS } from '../assembled/surfaces/batters';
 import type { DishTable } from '../dish';
-import { YOGHURT } from './sweetLiquids';
+import { YOGHURT } from './colors';
 
 const OLIVE_OIL = { color: '#ecdc74' };
 
@@ -20,29 +20,29 @@ export const DISHES: DishTable = {
     garnish: ['dill'],
   },
   'devilled-eggs-smoked-paprika': {
-    style: 'sectors',
-    vessel: 'plate',
-    sectors: ['egg:devilled'],
+    style: 'bites',
+    bites: { food: 'egg:devilled', scale: 1.1 },
+    plateRadius: 8.4,
     garnish: ['smoked-paprika', 'chives'],
   },
   'tuna-cucumber-boats': {
-    style: 'sectors',
-    vessel: 'plate',
-    sectors: ['cucumber:tunaBoats'],
-    drizzle: { color: '#cc3c18', isOpaque: true },
+    style: 'bites',
+    bites: 'cucumber:tunaBoats',
+    plateRadius: 8.4,
+    drizzle: { color: '#cc4c20', isOpaque: true },
     garnish: ['spring-onion'],
   },
   'cottage-cheese-pineapple-mint': {
     style: 'pot',
     pot: 'bowl',
     filling: PASTES.cottageCheese,
-    toppings: ['pineapple'],
+    toppings: [{ food: 'pineapple', scale: 0.85 }],
     garnish: ['mint'],
   },
   'apple-slices-peanut-yoghurt-dip': {
     style: 'dip',
     paste: PASTES.peanutCream,
-    dippers: ['apple:slices'],
+    dippers: [{ food: 'apple:slices', scale: 1.05 }],
     garnish: ['cinnamon'],
   },
   'smoky-roasted-chickpeas': {
@@ -53,9 +53,9 @@ export const DISHES: DishTable = {
     garnish: ['smoked-paprika'],
   },
   'smoked-salmon-cucumber-bites': {
-    style: 'sectors',
-    vessel: 'plate',
-    sectors: ['cucumber:salmonCanapes'],
+    style: 'bites',
+    bites: { food: 'cucumber:salmonCanapes', share: 1.3 },
+    plateRadius: 8.2,
     garnish: ['dill'],
   },
   'ham-gherkin-roll-ups': {
@@ -64,10 +64,10 @@ export const DISHES: DishTable = {
     loosePieces: ['gherkins'],
   },
   'caprese-skewers': {
-    style: 'sectors',
-    vessel: 'plate',
-    sectors: ['mozzarella:capreseSkewers'],
-    drizzle: { color: '#5c2c1c' },
+    style: 'bites',
+    bites: 'mozzarella:capreseSkewers',
+    plateRadius: 9,
+    drizzle: { color: '#8c5030' },
     garnish: ['basil'],
   },
   'garlic-prawns-lemon': {
@@ -89,10 +89,10 @@ export const DISHES: DishTable = {
     garnish: ['sesame-seeds'],
   },
   'cocoa-date-protein-balls': {
-    style: 'tossed',
-    vessel: 'smallBowl',
-    mix: ['dates:cocoaBalls'],
-    garnish: ['oats'],
+    style: 'bites',
+    bites: { food: 'dates:cocoaBalls', share: 6 },
+    plateRadius: 6.6,
+    garnish: ['cocoa'],
   },
   'blueberry-skyr-shake': {
     style: 'glass',
@@ -121,7 +121,7 @@ export const DISHES: DishTable = {
     style: 'dip',
     paste: PASTES.hummus,
     dippers: ['red-pepper:sticks'],
-    garnish: ['white-beans', 'cumin'],
+    garnish: ['cumin'],
   },
   'spinach-cheddar-egg-muffins': {
     style: 'muffins',
@@ -146,7 +146,7 @@ export const DISHES: DishTable = {
     style: 'toast',
     bread: 'rye',
     spread: PASTES.mackerelPate,
-    toppings: ['radishes'],
+    toppings: [{ food: 'radishes', scale: 1.15 }],
     garnish: ['lemon:zest'],
   },
   'chicken-sweetcorn-egg-drop-soup': {

@@ -1,7 +1,11 @@
 import { PASTES } from '../assembled/pasteLibrary';
 import { BATTERS } from '../assembled/surfaces/batters';
+import type { Paste } from '../assembled/surfaces/pastes';
 import type { DishTable } from '../dish';
-import { HONEY, MAPLE_SYRUP, PEANUT_BUTTER, YOGHURT } from './sweetLiquids';
+import { CHOCOLATE_SHAVINGS, HONEY, MAPLE_SYRUP, PEANUT_BUTTER } from './toppings';
+import { YOGHURT } from './colors';
+
+const SEEDED_OATS: Paste = { ...PASTES.oats, inclusions: ['scatteredChia'] };
 
 export const DISHES: DishTable = {
   'berry-skyr-bowl': {
@@ -11,9 +15,10 @@ export const DISHES: DishTable = {
     drizzle: HONEY,
   },
   'apple-cinnamon-protein-porridge': {
-    style: 'cream',
-    cream: { color: '#e4cfa8', texture: 'porridge', flecks: ['#a87040'] },
-    toppings: ['apple:slices'],
+    style: 'pot',
+    pot: 'bowl',
+    filling: PASTES.spicedOats,
+    toppings: [{ food: 'apple:slices', scale: 0.9 }],
     drizzle: MAPLE_SYRUP,
     garnish: ['cinnamon'],
   },
@@ -21,27 +26,31 @@ export const DISHES: DishTable = {
     style: 'glass',
     glass: 'jar',
     layers: [
-      [PASTES.oats, 4],
-      [PASTES.nutButter, 0.7],
-      [{ ...PASTES.oats, inclusions: ['chia'] }, 4],
+      [SEEDED_OATS, 3],
+      [PASTES.nutButter, 1.1],
+      [SEEDED_OATS, 3],
     ],
     toppings: ['banana'],
     drizzle: PEANUT_BUTTER,
-    garnish: ['chia-seeds'],
     loosePieces: ['oats'],
   },
   'bircher-muesli-grated-apple': {
-    style: 'cream',
-    cream: { color: '#eee2c6', texture: 'porridge', flecks: ['#c8584c'] },
-    toppings: ['apple:slices', 'almonds:whole'],
+    style: 'pot',
+    pot: 'bowl',
+    filling: PASTES.oats,
+    pieces: [{ food: 'apple:cubes', share: 0.25, scale: 0.6 }],
+    toppings: [{ food: 'apple:slices', scale: 0.8 }],
     drizzle: HONEY,
-    garnish: ['almonds:chopped', 'oats'],
+    garnish: ['almonds:chopped'],
   },
   'carrot-cake-porridge': {
-    style: 'cream',
-    cream: { color: '#e4b878', texture: 'porridge', flecks: ['#e47c20', '#e88c28'] },
-    toppings: ['walnuts:halves', 'carrot:grated', 'dates'],
-    dollop: YOGHURT,
+    style: 'pot',
+    pot: 'bowl',
+    filling: { ...PASTES.spicedOats, inclusions: ['carrot'] },
+    pieces: ['dates', { food: 'carrot:grated', share: 0.1, scale: 0.6 }],
+    pieceCoverage: 0.2,
+    spoonful: PASTES.yoghurt,
+    toppings: ['walnuts:halves'],
     garnish: ['walnuts', 'cinnamon'],
   },
   'mango-lassi-bowl': {
@@ -59,7 +68,7 @@ export const DISHES: DishTable = {
       [PASTES.yoghurt, 2.6],
     ],
     toppings: ['cherries'],
-    garnish: ['dark-chocolate:shavings'],
+    garnish: [CHOCOLATE_SHAVINGS],
     loosePieces: ['cherries'],
   },
   'blueberry-cottage-cheese-pancakes': {
@@ -75,7 +84,7 @@ export const DISHES: DishTable = {
     size: 'large',
     spoonful: PASTES.yoghurt,
     toppings: ['banana'],
-    loosePieces: ['banana'],
+    loosePieces: [{ food: 'banana', scale: 0.85 }],
     garnish: ['cinnamon'],
   },
   'syrniki-quark-pancakes': {
@@ -165,14 +174,11 @@ export const DISHES: DishTable = {
   },
   'mango-coconut-chia-pudding': {
     style: 'glass',
-    glass: 'tulip',
-    layers: [
-      [PASTES.chiaPudding, 4],
-      [PASTES.mangoCompote, 1.2],
-    ],
-    toppings: ['mango'],
+    glass: 'tumbler',
+    layers: [[PASTES.chiaPudding, 1]],
+    toppings: [{ food: 'mango', scale: 0.75 }],
     garnish: ['desiccated-coconut'],
-    loosePieces: ['mango'],
+    loosePieces: ['lime'],
   },
   'cherry-almond-soya-yoghurt-bowl': {
     style: 'cream',
@@ -189,13 +195,13 @@ export const DISHES: DishTable = {
     loosePieces: ['strawberries'],
   },
   'warm-quinoa-bowl': {
-    style: 'sectors',
+    style: 'tossed',
     vessel: 'smallBowl',
-    sectors: [
-      { mix: ['quinoa', { food: 'blueberries', share: 0.2 }] },
-      { food: 'blueberries', share: 0.6 },
+    mix: [
+      { food: 'quinoa', coating: '#e8d4a8' },
+      { food: 'blueberries', share: 0.5 },
     ],
-    drizzle: MAPLE_SYRUP,
+    top: { food: 'blueberries', share: 0.4 },
     garnish: ['pumpkin-seeds', 'cinnamon'],
   },
 };

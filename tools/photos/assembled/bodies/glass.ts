@@ -1,19 +1,16 @@
-// Jars and drinking glasses as thin shells, and the layered contents that show through them.
+// Jars and drinking glasses as thin shells.
 import {
+  DEGREE,
+  TAU,
   type Vector2,
   evaluateGaussian,
-  getLength,
   mixColors,
   mixValues,
-  sampleFractal,
   smoothStep,
 } from '../../math';
-import type { Mesh, Surface } from '../../mesh';
-import type { GlassDish } from '../dishTypes';
+import { Mesh, buildParametricMesh } from '../../mesh';
 import { createArc, createSuperellipse } from '../geometry/outlines';
 import { type WallProfile, buildWallMesh } from '../geometry/wall';
-import { selectSurface } from '../surfaces/blend';
-import { samplePaste } from '../surfaces/pastes';
 
 export interface Glass {
   height: number;
@@ -35,7 +32,7 @@ export const GLASSES = {
 
 export type GlassName = keyof typeof GLASSES;
 
-const BASE_HEIGHT = 0.75;
+export const BASE_HEIGHT = 0.5;
 const WALL_THICKNESS = 0.24;
 
 /** Inner radius at height `z`. */
@@ -45,7 +42,7 @@ export function getGlassRadius({ height, radius, taper, cornerRadius }: Glass, z
   return radius * mixValues(taper, 1, z / height) - cornerInset;
 }
 
-function sampleProfile(
+export function sampleGlassProfile(
   glass: Glass,
   bottom: number,
   top: number,
@@ -67,14 +64,14 @@ export function buildGlassMesh(glass: Glass): Mesh {
   };
   const lipRadius = WALL_THICKNESS / 2;
   const profile: WallProfile = [
-    ...sampleProfile(glass, 0.02, height - 0.05, getThickness),
+    ...sampleGlassProfile(glass, 0.02, height - 0.05, getThickness),
     ...createArc([lipRadius, height], lipRadius, 0, Math.PI).filter((_, index) => index % 4 === 0),
     [0.02, height - 0.8],
   ];
   return buildWallMesh(createSuperellipse(radius), profile, 0.09, ([, , z]) => ({
     color: mixColors(
-      '#fdfefe',
-      '#dfe8e6',
+      '#ffffff',
+      '#e6eaea',
       Math.max(smoothStep(BASE_HEIGHT, 0, z), smoothStep(height - 0.2, height, z)),
     ),
     roughness: 0.04,
@@ -82,42 +79,36 @@ export function buildGlassMesh(glass: Glass): Mesh {
   }));
 }
 
-/** The side of the contents, from the glass's base up to `level`. */
-export function buildContentsMesh(
-  glass: Glass,
-  layers: GlassDish['layers'],
-  level: number,
-  seed: number,
-): Mesh {
-  const shareSum = layers.reduce((sum, [, share]) => sum + share, 0);
-  const profile: WallProfile = [
-    [-glass.radius * 0.7, BASE_HEIGHT],
-    ...sampleProfile(glass, BASE_HEIGHT, level, () => 0),
-  ];
-  return buildWallMesh(createSuperellipse(glass.radius), profile, 0.04, point => {
-    const waviness = 0.3 * sampleFractal(point, 0.26, seed, 3, 0.5);
-    const sampleLayer = (index: number, bottom: number): Surface => {
-      const [paste, share] = layers[index];
-      const top = bottom + ((level - BASE_HEIGHT) * share) / shareSum;
-      const weight =
-        index === layers.length - 1 ? 0 : smoothStep(top - 0.07, top + 0.07, point[2] + waviness);
-      return selectSurface(
-        () => samplePaste(point, paste, seed),
-        () => sampleLayer(index + 1, top),
-        weight,
-      );
-    };
-    const surface = sampleLayer(0, BASE_HEIGHT);
-    // The glass flattens the relief. A vertical wall mirrors no lamp, so its highlight is painted.
-    const cosine = point[0] / getLength(point[0], point[1]);
-    const highlight =
-      0.2 * evaluateGaussian(cosine + 0.72, 0.07) + 0.07 * evaluateGaussian(cosine - 0.55, 0.12);
-    const [red, green, blue] = surface.color.map(channel => mixValues(channel, 1, highlight));
+/** Start and end in degrees of the glints along the lip. */
+const LIP_GLINTS = [
+  [-172, -98],
+  [-62, -22],
+  [12, 84],
+  [112, 168],
+];
+
+function buildGlintMesh(radius: number, z: number, [start, end]: number[]): Mesh {
+  return buildParametricMesh(6, 60, true, (u, v) => {
+    const angle = mixValues(start, end, v) * DEGREE;
+    const thickness = 0.026 * Math.sin(v * Math.PI);
+    const distance = radius + thickness * Math.sin(u * TAU);
     return {
-      color: [red, green, blue],
-      roughness: 0.1,
-      specular: 0.2,
-      height: Math.min(0, (surface.height ?? 0) * 0.5 - 0.04),
+      position: [
+        distance * Math.cos(angle),
+        distance * Math.sin(angle),
+        z + thickness * Math.cos(u * TAU),
+      ],
+      color: [0.9, 0.92, 0.92],
     };
   });
+}
+
+/** The bright lines that refraction draws along the lip and the base, which a thin shell lacks. */
+export function buildGlintsMesh(glass: Glass): Mesh {
+  const mesh = new Mesh();
+  for (const arc of LIP_GLINTS)
+    mesh.appendMesh(buildGlintMesh(glass.radius + WALL_THICKNESS / 2, glass.height + 0.13, arc));
+  return mesh.appendMesh(
+    buildGlintMesh(getGlassRadius(glass, 0) + WALL_THICKNESS, 0.2, [-150, -50]),
+  );
 }

@@ -1,5 +1,6 @@
 import { addComponent } from '../../layouts/component';
 import { addFinish } from '../../layouts/finish';
+import { resolvePortion } from '../../layouts/portion';
 import { createEllipse } from '../../layouts/region';
 import { DEGREE } from '../../math';
 import type { PlatingStyle } from '../../plating';
@@ -7,6 +8,7 @@ import { buildCeramicDishMesh } from '../bodies/ceramicDish';
 import { FILLING_THICKNESS, buildCreamTopMesh } from '../bodies/filling';
 import type { DipDish } from '../dishTypes';
 import { createSuperellipse } from '../geometry/outlines';
+import { addSliceFan, isWedge } from './fan';
 import { PLATE_HEIGHT, addFlatPlate } from './plate';
 import { sampleSeed } from './toppings';
 
@@ -30,7 +32,10 @@ export const plateDip: PlatingStyle<DipDish> = (context, dish) => {
     );
   [-54, 54].forEach((offset, index) => {
     const dipper = dish.dippers[index % dish.dippers.length];
-    addComponent(context, dipper, createRegionAt(angle + 180 + offset, 5.5, 5.4, 3), 0.6);
+    const region = createRegionAt(angle + 180 + offset, 5.5, 5.4, 3);
+    const serving = resolvePortion(context, dipper);
+    if (isWedge(serving)) addSliceFan(context, serving, { ...region, radii: [4.2, 3] });
+    else addComponent(context, dipper, region, 0.6);
   });
   const top = createRegionAt(angle, POT_DISTANCE, RADIUS - 0.6, RADIUS - 0.6);
   const [x, y] = top.center;

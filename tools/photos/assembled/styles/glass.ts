@@ -4,7 +4,8 @@ import { type Mesh, buildSweptMesh } from '../../mesh';
 import type { PlatingStyle } from '../../plating';
 import type { Scene } from '../../scene';
 import { FILLING_THICKNESS, buildCreamTopMesh } from '../bodies/filling';
-import { GLASSES, buildContentsMesh, buildGlassMesh, getGlassRadius } from '../bodies/glass';
+import { GLASSES, buildGlassMesh, buildGlintsMesh, getGlassRadius } from '../bodies/glass';
+import { buildContentsMesh } from '../bodies/glassContents';
 import type { GlassDish } from '../dishTypes';
 import { createSuperellipse } from '../geometry/outlines';
 import { addTablePieces, addToppings, sampleSeed } from './toppings';
@@ -50,8 +51,9 @@ export const plateGlass: PlatingStyle<GlassDish> = (context, dish) => {
   const side = random.sampleItem([-1, 1]);
   scene.markVessel(radius + 0.3);
   scene.addInstance({ mesh: buildGlassMesh(glass), material: 'glass' }, false);
+  scene.addInstance({ mesh: buildGlintsMesh(glass), material: 'glassContents' }, false);
   scene.addInstance({
-    mesh: buildContentsMesh(glass, layers, level - 0.1, seed),
+    mesh: buildContentsMesh(glass, dish, level - 0.1, seed),
     material: 'glassContents',
   });
   scene.addInstance({
@@ -64,12 +66,18 @@ export const plateGlass: PlatingStyle<GlassDish> = (context, dish) => {
     material: 'dairy',
     translation: [0, 0, level - FILLING_THICKNESS],
   });
-  addToppings(
-    context,
-    dish,
-    createEllipse(0.25 * side, 0.5, radius * (isDrink ? 0.55 : 0.74)),
-    createEllipse(0, 0, radius - 0.5),
+  const toppingRegion = createEllipse(
+    0.4 * side,
+    0.9,
+    radius * (isDrink ? 0.5 : 0.7),
+    radius * 0.56,
   );
+  // Without a drizzle to bind them, fine garnish keeps to the cream in front of the toppings.
+  const finishRegion =
+    dish.toppings && !dish.drizzle
+      ? createEllipse(0, -radius * 0.5, radius * 0.75, radius * 0.38)
+      : createEllipse(0, 0, radius - 0.5);
+  addToppings(context, dish, toppingRegion, finishRegion);
   if (isDrink)
     scene.addInstance(
       { mesh: buildStrawMesh(level, -side, context.glaze.rimColor), material: 'matte' },
@@ -80,7 +88,7 @@ export const plateGlass: PlatingStyle<GlassDish> = (context, dish) => {
   scene.vesselRadius = radius + 4.5;
   return {
     target: [side * 0.3, 0, glass.height * 0.58],
-    frameWidth: 8 + glass.height * 0.86,
+    frameWidth: 3.2 + glass.radius * 1.05 + glass.height * 0.87,
     elevation: isDrink ? 31 : 36,
     focusOffset: 2.6,
     exposure: 1,

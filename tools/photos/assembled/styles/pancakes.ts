@@ -65,7 +65,7 @@ export const platePancakes: PlatingStyle<PancakeDish> = (context, dish) => {
   ]);
   addToppings(context, dish, createEllipse(0, 0.2, radius * 0.68));
   return {
-    target: [0, 0, topHeight * 0.56],
+    target: [0, 0, topHeight * 0.5],
     frameWidth: radius + 11.8,
     elevation: 37,
     focusOffset: 3,

@@ -60,10 +60,16 @@ export const platePot: PlatingStyle<PotDish> = (context, dish) => {
   addToppings(
     context,
     dish,
-    createEllipse(radii[1] * 0.14, radii[1] * 0.2, radii[1] * 0.62, radii[1] * 0.55),
+    createEllipse(
+      radii[1] * 0.08,
+      radii[1] * 0.12,
+      radii[0] * 0.72,
+      radii[1] * 0.6,
+      yawDegrees || 35,
+    ),
     surface,
   );
-  const isSmall = radii[0] < 6;
+  const isSmall = radii[0] < 5.5;
   if (dish.loosePieces) {
     addTablePieces(context, dish.loosePieces, radii[0] + 0.3);
     scene.vesselRadius += 3;

@@ -38,7 +38,7 @@ export const plateScoops: PlatingStyle<ScoopDish> = (context, dish) => {
     createEllipse(-4.3, 2.2, 1.8, 1.2, 60),
   ]);
   addFinish(context, dish, createEllipse(0, -0.4, 4.6));
-  addTablePieces(context, dish.loosePieces ?? [], BOWL.radius - 0.6);
+  addTablePieces(context, dish.loosePieces ?? [], BOWL.radius + 0.3);
   scene.vesselRadius += 2.5;
   return { target: [0, 0, 4.2], frameWidth: 14.6, elevation: 42, focusOffset: 2.4 };
 };

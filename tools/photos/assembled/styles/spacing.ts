@@ -7,6 +7,8 @@ import type { PlatingContext } from '../../plating';
 const ATTEMPT_COUNT = 90;
 /** Smallest distance between two pieces, divided by the sum of their radii. */
 const MINIMUM_SEPARATION = 0.84;
+/** A piece that would rest this much higher than the region's centre lies on an obstacle. */
+const MAXIMUM_STEP = 0.35;
 
 /** `sinkFraction` is the fraction of a piece's thickness that lies below the surface. */
 export function spacePieces(
@@ -17,6 +19,7 @@ export function spacePieces(
 ): void {
   const { scene, random } = context;
   const support = scene.heightField.createCopy(0.3);
+  const floorHeight = support.getHeight(...region.center);
   const circles: { x: number; y: number; radius: number }[] = [];
   const ordered = [...pieces].sort((first, second) => first.variantIndex - second.variantIndex);
   for (const piece of ordered) {
@@ -43,6 +46,8 @@ export function spacePieces(
       35,
       random,
     );
+    const isOnObstacle = height > floorHeight + Math.max(...serving.size) * 0.5 + MAXIMUM_STEP;
+    if (isOnObstacle) continue;
     circles.push({ x: pose.x, y: pose.y, radius: serving.radius });
     addPiece(context, piece, pose, height - sinkFraction * Math.min(...serving.size));
   }

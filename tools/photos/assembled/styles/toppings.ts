@@ -18,9 +18,12 @@ import type { PlatingContext } from '../../plating';
 import { buildDollopMesh } from '../bodies/spread';
 import type { ToppedDish } from '../dishTypes';
 import type { Paste } from '../surfaces/pastes';
+import { addSliceFan } from './fan';
 import { spacePieces } from './spacing';
 
 const MAXIMUM_PIECE_COUNT = 40;
+/** Slices lie flat in a region that is larger than this. */
+const MAXIMUM_FAN_RADIUS = 4.8;
 
 export const sampleSeed = ({ random }: PlatingContext): number => random.sampleUniform(0, 50);
 
@@ -57,7 +60,10 @@ function spacePortions(
 }
 
 function addTopping(context: PlatingContext, portion: Portion, region: Region) {
-  const { food, radius, count } = resolvePortion(context, portion);
+  const serving = resolvePortion(context, portion);
+  const { food, radius, count } = serving;
+  if (food.kind === 'slice' && region.radii[0] < MAXIMUM_FAN_RADIUS)
+    return addSliceFan(context, serving, region);
   if (food.kind === 'slice' || food.kind === 'whole') return addComponent(context, portion, region);
   spacePortions(context, [portion], region, 1.3, 0.2);
   if (count > 12 && getMinorRadius(region) > radius * 2.8) {
@@ -90,10 +96,10 @@ export function addToppings(
   const hasBoth = spoonful !== undefined && toppings.length > 0;
   if (spoonful) {
     const center: Vector2 = hasBoth ? [x - radius * 0.3, y + radius * 0.25] : [x, y];
-    addSpoonful(context, spoonful, center, clampValue(radius * 0.68, 1.5, 2.9));
+    addSpoonful(context, spoonful, center, clampValue(radius * 0.68, 2.3, 2.9));
   }
   const area = hasBoth
-    ? createEllipse(x + radius * 0.32, y - radius * 0.28, radius * 0.9, radius * 0.52, 48)
+    ? createEllipse(x + radius * 0.32, y - radius * 0.42, radius * 0.9, radius * 0.52, 24)
     : region;
   const span = 360 / toppings.length;
   toppings.forEach((portion, index) => {
@@ -116,11 +122,11 @@ export function addLoosePieces(
 /** Lays pieces on the table around a vessel of `radius`. */
 export function addTablePieces(context: PlatingContext, portions: Portion[], radius: number): void {
   const { scene } = context;
-  const distance = radius + 2.1;
+  const distance = radius + 1.8;
   scene.getVesselDepth = () => Infinity;
   const regions = [
-    createEllipse(distance * 0.82, -distance * 0.56, 2.5, 1.3, 56),
-    createEllipse(-distance * 0.94, -distance * 0.3, 1.8, 1.2, 105),
+    createEllipse(distance * 0.74, -distance * 0.66, 2.5, 1.2, 48),
+    createEllipse(-distance * 0.84, -distance * 0.52, 1.8, 1.1, 122),
   ];
   for (const region of regions) spacePortions(context, portions, region, 0.4, -0.04);
 }

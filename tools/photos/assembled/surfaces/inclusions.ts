@@ -28,15 +28,15 @@ interface Inclusion {
 const DICE = { frequency: 1, density: 0.32, irregularity: 0.4, height: 0.07, roughness: 0.25 };
 const FLECK = { frequency: 3.4, density: 0.2, irregularity: 1, height: 0.012, roughness: 0.4 };
 const BERRY = { frequency: 0.66, density: 0.42, irregularity: 0.25, height: 0.05, roughness: 0.18 };
-const SEED = { frequency: 4.6, density: 0.55, irregularity: 0.1, height: 0.02, roughness: 0.25 };
+const SEED = { frequency: 5.6, density: 0.34, irregularity: 0.1, height: 0.02, roughness: 0.25 };
 
 export const INCLUSIONS = {
   blueberry: { ...BERRY, colors: ['#4c2440', '#241428'], stainColor: '#845068' },
-  chia: { ...SEED, colors: ['#7c7264', '#2c2620', '#443a30'], stainColor: '#b8b0a0' },
-  chocolateFlake: { ...FLECK, frequency: 2.6, density: 0.32, colors: ['#4c2c1c', '#2a140c'] },
+  chia: { ...SEED, colors: ['#a09480', '#40382c', '#5c5040'], stainColor: '#c8bca4' },
+  chocolateFlake: { ...FLECK, frequency: 3, density: 0.22, colors: ['#6c442c', '#3c2014'] },
   berrySkin: { ...FLECK, frequency: 7, density: 0.13, colors: ['#6c3460', '#3c1c3c'] },
-  spice: { ...FLECK, frequency: 7, density: 0.14, colors: ['#b0784c', '#7c4c2c'] },
-  chocolate: { ...DICE, frequency: 1.15, colors: ['#472618', '#2a140c'], roughness: 0.3 },
+  spice: { ...FLECK, frequency: 8, density: 0.1, colors: ['#c89868', '#a06c40'] },
+  chocolate: { ...DICE, frequency: 1.15, colors: ['#58341e', '#381c10'], roughness: 0.3 },
   herb: { ...FLECK, colors: ['#5c8428', '#30501a'] },
   potato: {
     ...DICE,
@@ -48,6 +48,8 @@ export const INCLUSIONS = {
   fish: { ...FLECK, frequency: 1.8, density: 0.5, height: 0.05, colors: ['#d8b490', '#a87850'] },
   raspberry: { ...BERRY, irregularity: 0.6, colors: ['#b83c48', '#841c2c'], stainColor: '#c06c64' },
   redPepper: { ...DICE, colors: ['#d85824', '#b03014'], stainColor: '#f0a040' },
+  scatteredChia: { ...SEED, density: 0.1, colors: ['#8c8070', '#40382c'] },
+  carrot: { ...FLECK, frequency: 2.6, density: 0.4, colors: ['#ec9438', '#d87420'] },
   spinach: {
     ...DICE,
     frequency: 1.1,

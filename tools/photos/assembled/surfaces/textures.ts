@@ -89,7 +89,7 @@ export const TEXTURES = {
     const pulp = sampleFractal(point, 3, seed, 2, 0.7);
     return {
       height: 0.2 * fruit + 0.02 * pulp,
-      tone: 0.5 - 1.2 * fruit + 0.4 * pulp,
+      tone: 0.75 - 1.5 * fruit + 0.55 * pulp,
       roughness: 0.12,
     };
   },
