@@ -23,11 +23,16 @@ export const DISHES: DishTable = {
     style: 'tossed',
     mix: [{ noodles: 'spaghetti', color: SPAGHETTI }],
     top: {
-      mix: ['soy-mince', { food: 'carrot:diced', scale: 0.7, share: 0.25 }, 'chopped-tomatoes'],
-      sauce: '#ac4018',
+      mix: [
+        { food: 'soy-mince', scale: 1.15 },
+        { food: 'carrot:diced', scale: 0.7, share: 0.12 },
+        'chopped-tomatoes',
+      ],
+      sauce: '#a44c1c',
       isSaucy: true,
     },
     garnish: ['nutritional-yeast', 'oregano'],
+    seed: 1,
   },
   'mapo-tofu-mushrooms': {
     style: 'stew',
@@ -62,7 +67,7 @@ export const DISHES: DishTable = {
       flecks: ['#b8481c', '#8c5c1c'],
       swirl: '#f2e4c4',
     },
-    pieces: ['tofu:cubes', 'chickpeas', 'spinach:wilted'],
+    pieces: ['tofu:cubes', 'chickpeas', { food: 'spinach:wilted', scale: 0.75, share: 2 }],
   },
   'miso-soup-tofu-edamame': {
     style: 'stew',
@@ -77,14 +82,14 @@ export const DISHES: DishTable = {
   },
   'smoked-tofu-lentil-stew': {
     style: 'stew',
-    liquid: { color: '#9c5c28', texture: 'chunky', flecks: ['#70542c', '#4c5424'] },
+    liquid: { color: '#a0602c', texture: 'chunky', flecks: ['#70542c', '#544024'] },
     pieces: [
-      'green-lentils',
-      { food: 'smoked-tofu:cubes', coating: '#d09848', scale: 0.7 },
-      { food: 'carrot:diced', coating: '#e88428', share: 0.6 },
-      'leek',
+      { food: 'green-lentils', coating: '#6c5028' },
+      { food: 'carrot:diced', coating: '#e88428', share: 0.3 },
+      { food: 'leek', coating: '#b0c060', scale: 0.75, share: 0.5 },
     ],
-    garnish: ['thyme'],
+    garnish: [{ food: 'smoked-tofu:cubes', scale: 0.8 }, 'thyme'],
+    seed: 1,
   },
   'tempeh-quinoa-bowl': {
     style: 'sectors',
@@ -128,8 +133,8 @@ export const DISHES: DishTable = {
   'silken-tofu-alfredo': {
     style: 'tossed',
     mix: [
-      { food: 'penne', coating: '#f2e2b4' },
-      { food: 'peas', share: 0.3 },
+      { food: 'penne', coating: '#f2e2b4', share: 2.4 },
+      { food: 'peas', share: 0.5 },
     ],
     sauce: '#f0e4c0',
     isSaucy: true,

@@ -27,7 +27,7 @@ export const DISHES: DishTable = {
   },
   'creamy-tomato-cottage-cheese-penne': {
     style: 'tossed',
-    mix: ['penne'],
+    mix: [{ food: 'penne', share: 2.4 }],
     sauce: '#e47c44',
     isSaucy: true,
     top: { food: 'cottage-cheese', share: 0.4, scale: 0.7 },
@@ -89,7 +89,10 @@ export const DISHES: DishTable = {
   'broccoli-cheddar-macaroni-pan': {
     style: 'tossed',
     vessel: 'skillet',
-    mix: ['penne', { food: 'broccoli', scale: 0.85 }],
+    mix: [
+      { food: 'penne', share: 2.4 },
+      { food: 'broccoli', scale: 0.85 },
+    ],
     sauce: '#f2cc68',
     isSaucy: true,
     garnish: ['cheddar'],
@@ -155,7 +158,7 @@ export const DISHES: DishTable = {
   },
   'turkish-soya-mince-yoghurt-pasta': {
     style: 'tossed',
-    mix: ['penne'],
+    mix: [{ food: 'penne', share: 2.4 }],
     sauce: '#f2ead0',
     isSaucy: true,
     top: { food: 'soy-mince', coating: '#9c441c' },

@@ -10,10 +10,9 @@ import { defineSaladLeaf } from '../shapes/saladLeaf';
 import { defineSkewer } from '../shapes/skewer';
 import { defineStack } from '../shapes/stack';
 import { createWhole } from './foodKinds';
+import { CUCUMBER_SKIN, FRESH_CHEESE, ROMAINE_LEAF, SMOKED_SALMON, TOMATO_SKIN } from './palettes';
 
 const YOLK_CREAM = ['#f4d470', '#eec050'];
-const FRESH_CHEESE = ['#f0ebdc', '#ece4d0'];
-const CUCUMBER_SKIN = ['#22401a', '#345c22', '#5c8034'];
 const CUCUMBER_FACE = defineRadialFace({
   colors: ['#ccd89c', '#c4d494', '#dae4b4', '#d2e0a4', '#90b458'],
 });
@@ -90,7 +89,7 @@ export const CUCUMBER_CANAPE = createWhole(
           width: 1.8,
           foldHeight: 0.8,
           foldCount: 2,
-          colors: ['#f49058', '#ec7440', '#e06034'],
+          colors: SMOKED_SALMON,
           stripes: { color: '#f8c8a0', spacing: 0.6, angle: 0.9, width: 0.09 },
         }),
         positions: [[0, 0, 1.9]],
@@ -103,7 +102,7 @@ export const CUCUMBER_CANAPE = createWhole(
 const cherryTomato = defineOvoid({
   length: 2.6,
   width: 2.6,
-  skinColors: ['#dc5424', '#cc3818', '#b42812'],
+  skinColors: TOMATO_SKIN,
 });
 const basilLeaf = defineSaladLeaf({
   length: 2.8,
@@ -151,7 +150,7 @@ export const LETTUCE_CUP = createWhole(
     defineSaladLeaf({
       length: 11,
       width: 6.4,
-      colors: ['#c8d884', '#94b848', '#64942c'],
+      colors: ROMAINE_LEAF,
       ribColor: '#dee6b0',
       ribWidth: 0.06,
       ruffle: 0.5,

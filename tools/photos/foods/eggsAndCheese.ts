@@ -12,10 +12,10 @@ import { defineRoundSlice } from '../shapes/roundSlice';
 import { defineStrand } from '../shapes/strand';
 import { CAPRESE_SKEWER, DEVILLED_EGG } from './appetisers';
 import { FACE_UP, createPiece, createSlice, createSprinkle, createWhole } from './foodKinds';
+import { EGG_WHITE, FRESH_CHEESE } from './palettes';
 
 const FETA = ['#f0ead8', '#eae0c4', '#e0d2ac'];
 const HALLOUMI = ['#f4ead0', '#ecd498', '#d8a050', '#a86028', '#5c2e12'];
-const CREAM = ['#f0ebdc', '#ece4d0'];
 
 const createGratedCheese = (colors: string[], length: number, gramsPerPiece: number): Food =>
   createSprinkle(
@@ -61,9 +61,14 @@ const createMeltedCheese = (colors: string[]): Food =>
     }),
     { ...FACE_UP, variantCount: 3 },
   );
-const spoonful = createWhole('dairy', 60, defineDollop({ radius: 2.5, height: 2, colors: CREAM }), {
-  penetration: 0.6,
-});
+const spoonful = createWhole(
+  'dairy',
+  60,
+  defineDollop({ radius: 2.5, height: 2, colors: FRESH_CHEESE }),
+  {
+    penetration: 0.6,
+  },
+);
 
 export const EGGS_AND_CHEESE: FoodLibrary = {
   cheddar: {
@@ -98,7 +103,7 @@ export const EGGS_AND_CHEESE: FoodLibrary = {
         width: 4.1,
         taper: 0.12,
         face: shadeEggFace,
-        skinColors: ['#f2eee4', '#eee8da'],
+        skinColors: EGG_WHITE,
         skinRoughness: 0.24,
       }),
       { penetration: 0.5 },
@@ -120,7 +125,7 @@ export const EGGS_AND_CHEESE: FoodLibrary = {
         width: 3.8,
         thickness: 0.6,
         face: shadeEggFace,
-        skinColors: ['#f2eee4', '#eee8da'],
+        skinColors: EGG_WHITE,
       }),
       { variantCount: 2 },
     ),
@@ -185,7 +190,7 @@ export const EGGS_AND_CHEESE: FoodLibrary = {
       9,
       defineMeatPiece({
         size: [2.6, 2, 1.3],
-        colors: CREAM,
+        colors: FRESH_CHEESE,
         browning: 0,
         seasoning: 0,
         fibreDepth: 0.03,
@@ -200,8 +205,8 @@ export const EGGS_AND_CHEESE: FoodLibrary = {
       defineRoundSlice({
         radius: 2.4,
         thickness: 0.7,
-        face: defineRadialFace({ colors: CREAM }),
-        skinColors: CREAM,
+        face: defineRadialFace({ colors: FRESH_CHEESE }),
+        skinColors: FRESH_CHEESE,
       }),
       { variantCount: 2 },
     ),

@@ -8,6 +8,7 @@ import { defineSprig } from '../shapes/sprig';
 import { defineTube } from '../shapes/tube';
 import { LETTUCE_CUP } from './appetisers';
 import { createLeaf, createShred, createSprinkle, createWhole } from './foodKinds';
+import { ROMAINE_LEAF } from './palettes';
 
 const HERB_GREENS = ['#385418', '#507422', '#6c8c2e'];
 const HERB_LEAF: Partial<Food> = { variantCount: 5, penetration: 0.1, settleAngle: 30 };
@@ -157,7 +158,7 @@ export const LEAVES: FoodLibrary = {
       defineSaladLeaf({
         length: 5.4,
         width: 4.2,
-        colors: ['#c8d884', '#94b848', '#64942c'],
+        colors: ROMAINE_LEAF,
         ribColor: '#dee6b0',
         ribWidth: 0.06,
         ruffle: 0.45,
@@ -184,7 +185,7 @@ export const LEAVES: FoodLibrary = {
       defineSaladLeaf({
         length: 11,
         width: 6,
-        colors: ['#c8d884', '#94b848', '#64942c'],
+        colors: ROMAINE_LEAF,
         ribColor: '#dee6b0',
         ribWidth: 0.06,
         ruffle: 0.5,

@@ -12,6 +12,7 @@ import { defineRoundSlice } from '../shapes/roundSlice';
 import type { ShapeGenerator } from '../shapes/shapeGenerator';
 import { defineSkewer } from '../shapes/skewer';
 import { FACE_UP, createCarved, createPiece, createSmallPiece, createWhole } from './foodKinds';
+import { CRUMB_COATING } from './palettes';
 
 const POULTRY = ['#f0deb8', '#e6c07c', '#d09840', '#a86420', '#6c3812', '#30180a'];
 const POACHED_POULTRY = ['#ecdab8', '#e0c494', '#cca870', '#b0844c'];
@@ -98,7 +99,7 @@ function createPoultryCuts(): Record<string, Food> {
       170,
       definePatty({
         size: [12, 7.5, 1.5],
-        colors: ['#f0cc80', '#e0a850', '#c47c2c', '#8c4c18'],
+        colors: CRUMB_COATING,
         flatness: 4,
         roughness: 0.4,
       }),
@@ -109,7 +110,7 @@ function createPoultryCuts(): Record<string, Food> {
       32,
       definePatty({
         size: [6.8, 2.4, 1.6],
-        colors: ['#f0cc80', '#e0a850', '#c47c2c', '#8c4c18'],
+        colors: CRUMB_COATING,
         flatness: 2.6,
         roughness: 0.4,
       }),

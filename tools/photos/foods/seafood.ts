@@ -12,12 +12,12 @@ import type { ShapeGenerator } from '../shapes/shapeGenerator';
 import { defineSkewer } from '../shapes/skewer';
 import { defineCrusted } from '../shapes/stack';
 import { FACE_UP, createCarved, createPiece, createWhole } from './foodKinds';
+import { CRUMB_COATING, SMOKED_SALMON } from './palettes';
 
 const SALMON_FLESH = ['#f7bb92', '#f3a474', '#ec8e5a'];
 const SALMON_CRUST = ['#f2a86e', '#e6964a', '#c8762a', '#985018', '#62320f', '#381c0a'];
 const WHITE_FLESH = ['#f4eee0', '#eee4d0', '#e4d6bc'];
 const WHITE_CRUST = ['#f2e8d0', '#eedcb0', '#e4bc74', '#c88c40', '#945422', '#5c3012'];
-const CRUMB = ['#f0cc80', '#e0a850', '#c47c2c', '#8c4c18'];
 
 const createFlakes = (colors: string[], gramsPerPiece: number): Food =>
   createPiece(
@@ -88,7 +88,7 @@ function createWhiteFishCuts(): Record<string, Food> {
       170,
       definePatty({
         size: [12, 6.2, 2.2],
-        colors: CRUMB,
+        colors: CRUMB_COATING,
         fleckColors: ['#7c8430'],
         flatness: 4,
         roughness: 0.4,
@@ -98,7 +98,7 @@ function createWhiteFishCuts(): Record<string, Food> {
     goujons: createPiece(
       'cereal',
       36,
-      definePatty({ size: [7, 2.5, 1.7], colors: CRUMB, flatness: 3, roughness: 0.4 }),
+      definePatty({ size: [7, 2.5, 1.7], colors: CRUMB_COATING, flatness: 3, roughness: 0.4 }),
       { variantCount: 3, tiltRange: [6, 15] },
     ),
     cakes: createWhole(
@@ -106,7 +106,7 @@ function createWhiteFishCuts(): Record<string, Food> {
       60,
       definePatty({
         size: [6.2, 6, 2],
-        colors: CRUMB,
+        colors: CRUMB_COATING,
         fleckColors: ['#5c7428'],
         flatness: 4,
         roughness: 0.32,
@@ -220,7 +220,7 @@ export const SEAFOOD: FoodLibrary = {
         width: 3,
         foldHeight: 1.1,
         foldCount: 2,
-        colors: ['#f49058', '#ec7440', '#e06034'],
+        colors: SMOKED_SALMON,
         stripes: { color: '#f8c8a0', spacing: 0.7, angle: 0.9, width: 0.09 },
         roughness: 0.2,
       }),
@@ -234,7 +234,7 @@ export const SEAFOOD: FoodLibrary = {
         width: 1.4,
         foldHeight: 0.6,
         foldCount: 1,
-        colors: ['#f49058', '#ec7440', '#e06034'],
+        colors: SMOKED_SALMON,
         stripes: { color: '#f8c8a0', spacing: 0.6, angle: 0.9, width: 0.09 },
       }),
       FACE_UP,
@@ -247,7 +247,7 @@ export const SEAFOOD: FoodLibrary = {
       45,
       definePatty({
         size: [6.2, 6, 1.9],
-        colors: CRUMB,
+        colors: CRUMB_COATING,
         fleckColors: ['#5c7428', '#d4ac90'],
         flatness: 4,
       }),

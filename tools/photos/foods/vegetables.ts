@@ -26,11 +26,10 @@ import {
   createSprinkle,
   createWhole,
 } from './foodKinds';
+import { CUCUMBER_SKIN, TOMATO_SKIN } from './palettes';
 
 const AUBERGINE_SKIN = ['#24101c', '#3c1c2c', '#54303a'];
 const COURGETTE_SKIN = ['#2c4416', '#46641e', '#7c9438'];
-const CUCUMBER_SKIN = ['#22401a', '#345c22', '#5c8034'];
-const TOMATO_SKIN = ['#dc642c', '#c8401c', '#b03014'];
 const AVOCADO_FLESH = ['#e6dc88', '#dcd878', '#bcc858', '#7ca034'];
 const PEPPER_FLESH = ['#d86838', '#c4401c', '#ac2c12'];
 const MUSHROOM = {

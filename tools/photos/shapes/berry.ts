@@ -28,16 +28,17 @@ export function defineBerry({
   bloomColor: string;
 }): ShapeGenerator {
   return random => {
-    const seed = random.sampleUniform(0, 99),
-      bloomBias = random.sampleUniform(0.3, 0.8),
-      calyxSize = random.sampleUniform(0.27, 0.36);
+    const seed = random.sampleUniform(0, 99);
+    const bloomBias = random.sampleUniform(0.3, 0.8);
+    const calyxSize = random.sampleUniform(0.27, 0.36);
     return buildSphericalMesh(60, 72, direction => {
-      const [x, y, z] = direction,
-        polar = Math.acos(z),
-        point = Math.cos(5 * Math.atan2(y, x) + seed) + 0.6 * sampleFractal(direction, 4, seed, 1);
-      const lipRadius = calyxSize * (1 - 0.13 * point),
-        lip = evaluateGaussian(polar - lipRadius, 0.06),
-        cavity = smoothStep(lipRadius, lipRadius - 0.09, polar);
+      const [x, y, z] = direction;
+      const polar = Math.acos(z);
+      const point =
+        Math.cos(5 * Math.atan2(y, x) + seed) + 0.6 * sampleFractal(direction, 4, seed, 1);
+      const lipRadius = calyxSize * (1 - 0.13 * point);
+      const lip = evaluateGaussian(polar - lipRadius, 0.06);
+      const cavity = smoothStep(lipRadius, lipRadius - 0.09, polar);
       const scale = radius * (1 + 0.03 * sampleFractal(direction, 0.8, seed, 2));
       const bloom =
         clampValue(
@@ -75,10 +76,10 @@ export function defineAggregateBerry({
   colors: string[];
 }): ShapeGenerator {
   return random => {
-    const mesh = new Mesh(),
-      tone = random.sampleUniform(0.3, 0.7),
-      seed = random.sampleUniform(0, 99),
-      drupeletRadius = (radius * 2.4) / Math.sqrt(drupeletCount);
+    const mesh = new Mesh();
+    const tone = random.sampleUniform(0.3, 0.7);
+    const seed = random.sampleUniform(0, 99);
+    const drupeletRadius = (radius * 2.4) / Math.sqrt(drupeletCount);
     const mapDirection = (direction: Vector3, scale: number): Vector3 => {
       const width =
         radius *
@@ -89,8 +90,8 @@ export function defineAggregateBerry({
     };
     mesh.appendMesh(
       buildParametricMesh(16, 10, true, (u, v) => {
-        const z = mixValues(-0.72, 1, v),
-          ringRadius = Math.sqrt(Math.max(0, 1 - z * z));
+        const z = mixValues(-0.72, 1, v);
+        const ringRadius = Math.sqrt(Math.max(0, 1 - z * z));
         return {
           position: mapDirection(
             [ringRadius * Math.cos(u * TAU), ringRadius * Math.sin(u * TAU), z],
@@ -105,10 +106,10 @@ export function defineAggregateBerry({
       const direction = normalizeVector(
         addVectors(getLatticeDirection(index, drupeletCount, -0.8), random.sampleDirection(), 0.06),
       );
-      const center = mapDirection(direction, random.sampleUniform(0.96, 1.04)),
-        size = drupeletRadius * random.sampleUniform(0.88, 1.12) * (1 - 0.12 * direction[2]),
-        drupeletTone =
-          tone + random.sampleSigned(0.14) + 0.18 * sampleFractal(direction, 0.8, seed, 1);
+      const center = mapDirection(direction, random.sampleUniform(0.96, 1.04));
+      const size = drupeletRadius * random.sampleUniform(0.88, 1.12) * (1 - 0.12 * direction[2]);
+      const drupeletTone =
+        tone + random.sampleSigned(0.14) + 0.18 * sampleFractal(direction, 0.8, seed, 1);
       mesh.appendMesh(
         buildSphericalMesh(12, 8, ([x, y, z]) => ({
           position: [x * 1.15, y, z * 0.85 - 0.06 * evaluateGaussian(y, 0.2) * z],
@@ -120,8 +121,8 @@ export function defineAggregateBerry({
         center,
       );
       if (random.sampleUniform() < 0.4) {
-        const styleDirection = addVectors(direction, random.sampleDirection(), 0.7),
-          root = addVectors(center, direction, size * 0.9);
+        const styleDirection = addVectors(direction, random.sampleDirection(), 0.7);
+        const root = addVectors(center, direction, size * 0.9);
         mesh.appendMesh(
           buildSweptMesh(
             3,

@@ -35,9 +35,9 @@ export function defineChunk({
   coatingColors?: string[];
 }): ShapeGenerator {
   return random => {
-    const seed = random.sampleUniform(0, 99),
-      tone = random.sampleSigned(0.15),
-      extent = radius + lobeRadius * 1.9;
+    const seed = random.sampleUniform(0, 99);
+    const tone = random.sampleSigned(0.15);
+    const extent = radius + lobeRadius * 1.9;
     const lobes = Array.from({ length: lobeCount }, () => {
       const [x, y, z] = scaleVector(
         random.sampleDirection(),

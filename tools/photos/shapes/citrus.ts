@@ -35,9 +35,9 @@ export function defineCitrus({
   fleshColors: string[];
 }): ShapeGenerator {
   return random => {
-    const seed = random.sampleUniform(0, 99),
-      extent = radius * 1.1,
-      segmentCount = 9;
+    const seed = random.sampleUniform(0, 99);
+    const extent = radius * 1.1;
+    const segmentCount = 9;
     const getPeelDistance = (point: Vector3) =>
       getLength(point[0], point[1] * 1.03, point[2] * 0.85) -
       radius * (1 + 0.028 * sampleFractal(point, 0.3, seed, 2));
@@ -54,9 +54,9 @@ export function defineCitrus({
         return isHalved ? smoothMaximum(distance, -point[1] - 0.1, 0.06) : distance;
       },
     ).applyShader(point => {
-      const inset = -getPeelDistance(point),
-        r = getLength(point[0], point[1]),
-        angle = Math.atan2(point[1], point[0]);
+      const inset = -getPeelDistance(point);
+      const r = getLength(point[0], point[1]);
+      const angle = Math.atan2(point[1], point[0]);
       if (inset < 0.02) {
         const pore = smoothStep(0.5, 0.1, sampleCells(point, 9, seed).distance);
         return {
@@ -86,11 +86,11 @@ export function defineCitrus({
         ),
       );
       const vesicle = sampleCells(
-          [Math.cos(angle) * 2, Math.sin(angle) * 2, r * 0.33 + point[2]],
-          5,
-          seed,
-        ),
-        ridge = smoothStep(0, 0.3, vesicle.border);
+        [Math.cos(angle) * 2, Math.sin(angle) * 2, r * 0.33 + point[2]],
+        5,
+        seed,
+      );
+      const ridge = smoothStep(0, 0.3, vesicle.border);
       const fleshColor: Color = sampleRamp(
         fleshColors,
         0.15 + 0.45 * vesicle.value + 0.3 * ridge + 0.12 * sampleFractal(point, 1, seed),

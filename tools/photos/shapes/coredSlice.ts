@@ -28,9 +28,9 @@ export function defineCoredSlice({
   edgeColor: string;
 }): ShapeGenerator {
   return random => {
-    const seed = random.sampleUniform(0, 99),
-      extent = radius * 1.25,
-      stretch = random.sampleUniform(1.02, 1.14);
+    const seed = random.sampleUniform(0, 99);
+    const extent = radius * 1.25;
+    const stretch = random.sampleUniform(1.02, 1.14);
     const getOutline = (angle: number) =>
       radius *
       (1 +
@@ -50,14 +50,14 @@ export function defineCoredSlice({
         ),
     )
       .applyShader((point, normal) => {
-        const angle = Math.atan2(point[1], point[0]) + 0.1 * sampleFractal(point, 2, seed, 2),
-          r = getLength(point[0], point[1]) / radius,
-          lobe = Math.cos(3 * angle + seed);
-        const fibre = sampleNoise(Math.cos(angle) * 9, Math.sin(angle) * 9, r * 2.5 + seed),
-          grain = sampleFractal(point, 8, seed, 2),
-          side = smoothStep(0.7, 0.3, Math.abs(normal[2]));
-        const core = smoothStep(0.1, -0.1, r - 0.36 - 0.12 * lobe + 0.05 * fibre),
-          septum = evaluateGaussian(lobe + 1, 0.12) * smoothStep(0.75, 0.3, r);
+        const angle = Math.atan2(point[1], point[0]) + 0.1 * sampleFractal(point, 2, seed, 2);
+        const r = getLength(point[0], point[1]) / radius;
+        const lobe = Math.cos(3 * angle + seed);
+        const fibre = sampleNoise(Math.cos(angle) * 9, Math.sin(angle) * 9, r * 2.5 + seed);
+        const grain = sampleFractal(point, 8, seed, 2);
+        const side = smoothStep(0.7, 0.3, Math.abs(normal[2]));
+        const core = smoothStep(0.1, -0.1, r - 0.36 - 0.12 * lobe + 0.05 * fibre);
+        const septum = evaluateGaussian(lobe + 1, 0.12) * smoothStep(0.75, 0.3, r);
         let color = sampleRamp(
           fleshColors,
           0.4 +

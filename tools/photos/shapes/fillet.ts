@@ -61,21 +61,21 @@ export function defineFillet({
         0.12 * sampleFractal(point, 0.3, seed + 1, 3, 0.45),
     )
       .applyShader((point, normal) => {
-        const [x, y, z] = point,
-          phase = getFlakePhase(point),
-          flakeIndex = Math.round(phase),
-          offset = phase - flakeIndex;
+        const [x, y, z] = point;
+        const phase = getFlakePhase(point);
+        const flakeIndex = Math.round(phase);
+        const offset = phase - flakeIndex;
         const opening = smoothStep(
-            -0.35,
-            0.7,
-            sampleNoise(flakeIndex * 3.1, y * 0.3, z * 0.3 + seed),
-          ),
-          line = evaluateGaussian(offset, 0.07 + 0.06 * opening);
-        const fibre = sampleFractal([x, y * 0.22, z], 6, seed + Math.floor(phase), 2),
-          detail = sampleFractal(point, 4.5, seed + 2, 3, 0.75),
-          lump = sampleFractal(point, 1.3, seed + 3, 3);
-        const top = smoothStep(0.25, 0.85, normal[2] + 0.12 * lump),
-          edge = evaluateGaussian(getSideDistance(point) + 0.3, 0.45) * top;
+          -0.35,
+          0.7,
+          sampleNoise(flakeIndex * 3.1, y * 0.3, z * 0.3 + seed),
+        );
+        const line = evaluateGaussian(offset, 0.07 + 0.06 * opening);
+        const fibre = sampleFractal([x, y * 0.22, z], 6, seed + Math.floor(phase), 2);
+        const detail = sampleFractal(point, 4.5, seed + 2, 3, 0.75);
+        const lump = sampleFractal(point, 1.3, seed + 3, 3);
+        const top = smoothStep(0.25, 0.85, normal[2] + 0.12 * lump);
+        const edge = evaluateGaussian(getSideDistance(point) + 0.3, 0.45) * top;
         const sear =
           top *
             (0.46 +

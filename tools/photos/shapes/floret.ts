@@ -38,12 +38,12 @@ export function defineFloret({
     specular: 0.45,
   }));
   return random => {
-    const mesh = new Mesh(),
-      seed = random.sampleUniform(0, 99),
-      lobeCount = Math.round(random.sampleUniform(12, 16)),
-      stretch = random.sampleUniform(1, 1.25);
-    const junction: Vector3 = [0, 0, -radius * 0.6],
-      stalkEnd: Vector3 = [random.sampleSigned(0.3), random.sampleSigned(0.3), -radius * 1.25];
+    const mesh = new Mesh();
+    const seed = random.sampleUniform(0, 99);
+    const lobeCount = Math.round(random.sampleUniform(12, 16));
+    const stretch = random.sampleUniform(1, 1.25);
+    const junction: Vector3 = [0, 0, -radius * 0.6];
+    const stalkEnd: Vector3 = [random.sampleSigned(0.3), random.sampleSigned(0.3), -radius * 1.25];
     const branches = [{ start: stalkEnd, end: junction, radius: radius * 0.22 }];
     const spheres: { center: Vector3; radius: number; tone: number }[] = [];
     for (let lobeIndex = 0; lobeIndex < lobeCount; lobeIndex++) {
@@ -51,11 +51,11 @@ export function defineFloret({
         addVectors(getLatticeDirection(lobeIndex, lobeCount, 0.15), random.sampleDirection(), 0.13),
       );
       const center = scaleVector(
-          [direction[0] * stretch, direction[1] / stretch, direction[2] * 0.72],
-          radius * random.sampleUniform(0.66, 0.78),
-        ),
-        lobeRadius = radius * random.sampleUniform(0.23, 0.33),
-        tone = random.sampleSigned(0.16);
+        [direction[0] * stretch, direction[1] / stretch, direction[2] * 0.72],
+        radius * random.sampleUniform(0.66, 0.78),
+      );
+      const lobeRadius = radius * random.sampleUniform(0.23, 0.33);
+      const tone = random.sampleSigned(0.16);
       branches.push({
         start: addVectors(junction, [direction[0], direction[1], -1], radius * 0.1),
         end: center,
@@ -131,9 +131,9 @@ export function defineFloret({
           )
         )
           continue;
-        const outward = normalizeVector(addVectors(position, junction, -1)),
-          exposure =
-            direction[0] * outward[0] + direction[1] * outward[1] + direction[2] * outward[2];
+        const outward = normalizeVector(addVectors(position, junction, -1));
+        const exposure =
+          direction[0] * outward[0] + direction[1] * outward[1] + direction[2] * outward[2];
         let color = sampleRamp(
           budColors,
           0.2 + 0.55 * exposure + sphere.tone * 1.3 + random.sampleNormal(0.1),

@@ -32,18 +32,18 @@ export function defineGrain({
   segmentCount?: number;
 }): ShapeGenerator {
   return random => {
-    const seed = random.sampleUniform(0, 99),
-      length = size[0] * random.sampleUniform(0.82, 1.12),
-      curvature = random.sampleSigned(bend),
-      tone = random.sampleUniform();
+    const seed = random.sampleUniform(0, 99);
+    const length = size[0] * random.sampleUniform(0.82, 1.12);
+    const curvature = random.sampleSigned(bend);
+    const tone = random.sampleUniform();
     return buildSphericalMesh(segmentCount, segmentCount + 2, direction => {
-      const [b, c, a] = direction,
-        profile =
-          (1 - a * a + 1e-6) ** -0.2 *
-          (1 - taper * a) *
-          (1 + irregularity * sampleFractal(direction, 1.1, seed, segmentCount > 12 ? 3 : 2));
-      const y = (b * profile * size[1]) / 2,
-        groove = grooveColor ? evaluateGaussian(y / size[1], 0.08) : 0;
+      const [b, c, a] = direction;
+      const profile =
+        (1 - a * a + 1e-6) ** -0.2 *
+        (1 - taper * a) *
+        (1 + irregularity * sampleFractal(direction, 1.1, seed, segmentCount > 12 ? 3 : 2));
+      const y = (b * profile * size[1]) / 2;
+      const groove = grooveColor ? evaluateGaussian(y / size[1], 0.08) : 0;
       const position: Vector3 = [
         ((a * length) / 2) * (1 + irregularity * sampleFractal(direction, 1, seed + 1, 1)),
         y + curvature * a * a * length,

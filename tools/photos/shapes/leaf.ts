@@ -33,13 +33,13 @@ export function defineLeaf({
   resolution?: number;
 }): ShapeGenerator {
   return random => {
-    const seed = random.sampleUniform(0, 99),
-      tone = random.sampleUniform(0.25, 0.75),
-      curvature = random.sampleSigned(0.12),
-      arch = random.sampleUniform(0.6, 1.2);
+    const seed = random.sampleUniform(0, 99);
+    const tone = random.sampleUniform(0.25, 0.75);
+    const curvature = random.sampleSigned(0.12);
+    const arch = random.sampleUniform(0.6, 1.2);
     return buildParametricMesh(resolution, resolution, false, (u, v) => {
-      const across = 2 * v - 1,
-        distance = Math.abs(across);
+      const across = 2 * v - 1;
+      const distance = Math.abs(across);
       const halfWidth =
         (width / 2) *
         (Math.sin(Math.PI * u ** 0.8) ** 0.85 + 0.015) *
@@ -47,14 +47,17 @@ export function defineLeaf({
           serration * (getFraction(u * 11) - 0.5) +
           crumple * 2 * sampleNoise(u * 3, Math.sign(across), seed));
       const phase =
-          u * 5.2 -
-          ((1.7 * distance ** 0.8 * halfWidth) / width) * 2 +
-          (across > 0 ? 0.35 : 0) +
-          0.08 * sampleNoise(u * 4, v * 4, seed),
-        veinDistance = Math.abs(getFraction(phase) - 0.5);
-      const y = across * halfWidth,
-        midrib = evaluateGaussian(y, 0.018 * width * (1.3 - u)),
-        vein = Math.max(midrib, 0.55 * evaluateGaussian(veinDistance, 0.05) * (1 - 0.6 * distance));
+        u * 5.2 -
+        ((1.7 * distance ** 0.8 * halfWidth) / width) * 2 +
+        (across > 0 ? 0.35 : 0) +
+        0.08 * sampleNoise(u * 4, v * 4, seed);
+      const veinDistance = Math.abs(getFraction(phase) - 0.5);
+      const y = across * halfWidth;
+      const midrib = evaluateGaussian(y, 0.018 * width * (1.3 - u));
+      const vein = Math.max(
+        midrib,
+        0.55 * evaluateGaussian(veinDistance, 0.05) * (1 - 0.6 * distance),
+      );
       const z =
         length *
           (0.16 * arch * Math.sin(u * Math.PI) +
@@ -92,8 +95,8 @@ export function defineRosette({
 }): ShapeGenerator {
   return random =>
     leafScales.reduce((mesh, scale, index) => {
-      const pairIndex = index >> 1,
-        yaw = (index % 2) * Math.PI + pairIndex * 1.45 + random.sampleSigned(0.3);
+      const pairIndex = index >> 1;
+      const yaw = (index % 2) * Math.PI + pairIndex * 1.45 + random.sampleSigned(0.3);
       return mesh.appendMesh(
         leaf(random, 0),
         createRotation(yaw, -0.08 - 0.24 * pairIndex, random.sampleSigned(0.25), scale),

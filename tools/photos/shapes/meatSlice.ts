@@ -32,9 +32,9 @@ export function defineMeatSlice({
   grillMarkStrength: number;
 }): ShapeGenerator {
   const getBodyDistance = (point: Vector3) => {
-    const [x, y, z] = point,
-      t = (2 * x) / length,
-      taper = 1 + 0.2 * clampValue(t, -1, 1);
+    const [x, y, z] = point;
+    const t = (2 * x) / length;
+    const taper = 1 + 0.2 * clampValue(t, -1, 1);
     const normalized =
       (Math.abs(t) ** 2.4 +
         Math.abs((y - 0.5 * t * t) / ((width / 2) * taper)) ** 2.4 +
@@ -70,16 +70,16 @@ export function defineMeatSlice({
         // The rear cut face and the underside are hidden in a row, so they skip the detail.
         if (normal[0] > 0.8 && normal[2] < -0.25) return { color: parseColor(interiorColors[1]) };
         if (normal[2] < -0.8) return { color: parseColor(crustColors[2]) };
-        const [x, y, z] = point,
-          inset = -getBodyDistance(point),
-          detail = sampleFractal(point, 5, 1, 3, 0.7);
+        const [x, y, z] = point;
+        const inset = -getBodyDistance(point);
+        const detail = sampleFractal(point, 5, 1, 3, 0.7);
         const crustWeight = smoothStep(0.12, 0.02, inset + 0.04 * sampleFractal(point, 2.2, 9, 3));
-        const warp = 0.16 * sampleFractal(point, 0.8, 2, 2),
-          fibrePoint: Vector3 = [x * 0.3, y + 0.75 * z + warp, (z - 0.75 * y) * 0.24];
-        const fibre = sampleFractal(fibrePoint, 3.6, index, 4, 0.85),
-          crack =
-            evaluateGaussian(sampleFractal(fibrePoint, 1.1, index + 3, 2), 0.07) *
-            smoothStep(-0.1, 0.6, sampleFractal(point, 0.7, 8, 1));
+        const warp = 0.16 * sampleFractal(point, 0.8, 2, 2);
+        const fibrePoint: Vector3 = [x * 0.3, y + 0.75 * z + warp, (z - 0.75 * y) * 0.24];
+        const fibre = sampleFractal(fibrePoint, 3.6, index, 4, 0.85);
+        const crack =
+          evaluateGaussian(sampleFractal(fibrePoint, 1.1, index + 3, 2), 0.07) *
+          smoothStep(-0.1, 0.6, sampleFractal(point, 0.7, 8, 1));
         let interior = sampleRamp(
           interiorColors,
           0.38 - 0.24 * fibre + 0.22 * sampleFractal(point, 0.6, 3) + 0.4 * crack,
@@ -96,23 +96,23 @@ export function defineMeatSlice({
             0.35 * smoothStep(0.4, 1, sampleFractal(fibrePoint, 0.9, 12)),
         );
         const stripe = Math.abs(
-            getFraction((x * 0.62 + y * 0.78) / 1.9 + 0.035 * sampleFractal(point, 1.2, 4)) - 0.5,
-          ),
-          upward = smoothStep(0.1, 0.75, (z / height) * 1.2 + normal[2] * 0.3);
+          getFraction((x * 0.62 + y * 0.78) / 1.9 + 0.035 * sampleFractal(point, 1.2, 4)) - 0.5,
+        );
+        const upward = smoothStep(0.1, 0.75, (z / height) * 1.2 + normal[2] * 0.3);
         const mark =
           grillMarkStrength *
           smoothStep(0.2, 0.06, stripe + 0.04 * detail) *
           upward *
           (0.8 + 0.3 * sampleFractal(point, 0.6, 6));
-        const lump = sampleFractal([x * 0.6, y, z], 1.7, 7, 3),
-          browning =
-            0.24 +
-            0.2 * upward +
-            0.14 * sampleFractal(point, 0.45, 11) +
-            0.12 * lump +
-            0.09 * detail +
-            0.42 * mark +
-            0.08 * evaluateGaussian(stripe, 0.3);
+        const lump = sampleFractal([x * 0.6, y, z], 1.7, 7, 3);
+        const browning =
+          0.24 +
+          0.2 * upward +
+          0.14 * sampleFractal(point, 0.45, 11) +
+          0.12 * lump +
+          0.09 * detail +
+          0.42 * mark +
+          0.08 * evaluateGaussian(stripe, 0.3);
         return applySeasoning(
           {
             color: mixColors(interior, sampleRamp(crustColors, browning), crustWeight),

@@ -13,9 +13,9 @@ export function defineSprig({
   return random => {
     const mesh = new Mesh();
     const addBranch = (start: Vector3, heading: number, branchLength: number, depth: number) => {
-      const curvature = random.sampleSigned(0.35),
-        slope = random.sampleSigned(0.14),
-        color = sampleRamp(colors, random.sampleUniform());
+      const curvature = random.sampleSigned(0.35);
+      const slope = random.sampleSigned(0.14);
+      const color = sampleRamp(colors, random.sampleUniform());
       const getCenter = (t: number) =>
         addVectors(
           start,

@@ -37,13 +37,13 @@ export function defineStrand({
   resolution: [number, number];
 }): ShapeGenerator {
   return random => {
-    const seed = random.sampleUniform(0, 99),
-      actualLength = length * random.sampleUniform(0.7, 1.15),
-      thickness = radius * random.sampleUniform(0.82, 1.12);
-    const curvature = random.sampleSigned(bend),
-      lift = random.sampleSigned(bend * 0.3),
-      tone = random.sampleUniform(0.25, 0.75),
-      isTapered = hasTip && random.sampleUniform() < 0.6;
+    const seed = random.sampleUniform(0, 99);
+    const actualLength = length * random.sampleUniform(0.7, 1.15);
+    const thickness = radius * random.sampleUniform(0.82, 1.12);
+    const curvature = random.sampleSigned(bend);
+    const lift = random.sampleSigned(bend * 0.3);
+    const tone = random.sampleUniform(0.25, 0.75);
+    const isTapered = hasTip && random.sampleUniform() < 0.6;
     const heading = random.sampleItem([-1, 1]);
     return buildSweptMesh(
       resolution[0],

@@ -40,40 +40,41 @@ export function defineTube({
   resolution?: [number, number];
 }): ShapeGenerator {
   return random => {
-    const seed = random.sampleUniform(0, 99),
-      tone = random.sampleUniform(),
-      flattening = random.sampleUniform(1 - 0.24 - irregularity * 1.5, 0.98),
-      curvature = random.sampleSigned(0.035),
-      coatingBias = random.sampleSigned(0.25);
+    const seed = random.sampleUniform(0, 99);
+    const tone = random.sampleUniform();
+    const flattening = random.sampleUniform(1 - 0.24 - irregularity * 1.5, 0.98);
+    const curvature = random.sampleSigned(0.035);
+    const coatingBias = random.sampleSigned(0.25);
     return buildParametricMesh(resolution[0], resolution[1], true, (u, v) => {
       // The profile runs along the outer wall, over one end, back along the inner wall and over the other end.
-      let axial: number, depth: number;
+      let axial: number;
+      let depth: number;
       if (v < 0.55) [axial, depth] = [v / 0.55, 0];
       else if (v < 0.65) [axial, depth] = [1, (v - 0.55) / 0.1];
       else if (v < 0.9) [axial, depth] = [1 - (v - 0.65) / 0.25, 1];
       else [axial, depth] = [0, 1 - (v - 0.9) / 0.1];
-      const cutWeight = Math.sin(depth * Math.PI),
-        ridge = ridgeCount ? Math.cos(u * TAU * ridgeCount) * (1 - depth) : 0;
-      const cosine = Math.cos(u * TAU),
-        sine = Math.sin(u * TAU);
+      const cutWeight = Math.sin(depth * Math.PI);
+      const ridge = ridgeCount ? Math.cos(u * TAU * ridgeCount) * (1 - depth) : 0;
+      const cosine = Math.cos(u * TAU);
+      const sine = Math.sin(u * TAU);
       const ringRadius =
         (radius - depth * wallThickness) *
         (1 +
           0.024 * ridge +
           irregularity * sampleNoise(cosine * 0.5 + seed, sine * 0.5, axial * length * 0.35));
-      const x = (axial - 0.5) * (length + 0.5 * wallThickness * Math.max(0, cutWeight) ** 0.5),
-        point: Vector3 = [
-          x + shear * ringRadius * cosine,
-          ringRadius * cosine,
-          ringRadius * sine * flattening + curvature * x * x,
-        ];
+      const x = (axial - 0.5) * (length + 0.5 * wallThickness * Math.max(0, cutWeight) ** 0.5);
+      const point: Vector3 = [
+        x + shear * ringRadius * cosine,
+        ringRadius * cosine,
+        ringRadius * sine * flattening + curvature * x * x,
+      ];
       let color = mixColors(
-          sampleRamp(colors, tone + 0.1 * sampleNoise(u * 30, seed, 0)),
-          cutColor,
-          0.7 * cutWeight + 0.3 * depth,
-        ),
-        position = point,
-        roughness = 0.3;
+        sampleRamp(colors, tone + 0.1 * sampleNoise(u * 30, seed, 0)),
+        cutColor,
+        0.7 * cutWeight + 0.3 * depth,
+      );
+      let position = point;
+      let roughness = 0.3;
       if (coatingColors) {
         const amount =
           0.42 +

@@ -29,11 +29,11 @@ export function defineWedge({
   skinColors: string[];
 }): ShapeGenerator {
   return random => {
-    const seed = random.sampleUniform(0, 99),
-      halfLength = (length / 2) * random.sampleUniform(0.85, 1.12),
-      actualRadius = radius * random.sampleUniform(0.88, 1.1),
-      halfAngle = random.sampleUniform(0.42, 0.6),
-      tone = random.sampleSigned(0.07);
+    const seed = random.sampleUniform(0, 99);
+    const halfLength = (length / 2) * random.sampleUniform(0.85, 1.12);
+    const actualRadius = radius * random.sampleUniform(0.88, 1.1);
+    const halfAngle = random.sampleUniform(0.42, 0.6);
+    const tone = random.sampleSigned(0.07);
     const getSkinDistance = (point: Vector3) =>
       ((Math.abs(point[0] / halfLength) ** 2.3 +
         (getLength(point[1], point[2]) / actualRadius) ** 2.3) **
@@ -57,23 +57,23 @@ export function defineWedge({
         ),
     )
       .applyShader(point => {
-        const inset = -getSkinDistance(point),
-          skin = smoothStep(0.07, 0.02, inset),
-          detail = sampleFractal(point, 5, seed + 1, 3, 0.7),
-          patch = sampleFractal(
-            [point[0] * 0.6, point[1], point[2]],
-            0.75,
-            seed + 2 + Math.sign(point[2]),
-            3,
-          );
+        const inset = -getSkinDistance(point);
+        const skin = smoothStep(0.07, 0.02, inset);
+        const detail = sampleFractal(point, 5, seed + 1, 3, 0.7);
+        const patch = sampleFractal(
+          [point[0] * 0.6, point[1], point[2]],
+          0.75,
+          seed + 2 + Math.sign(point[2]),
+          3,
+        );
         const apex = evaluateGaussian(
-            Math.min(getFaceDistance(point, 1), getFaceDistance(point, -1)),
-            0.33,
-          ),
-          edge = Math.max(evaluateGaussian(inset, 0.24), apex * 0.85),
-          blister =
-            smoothStep(0.62, 0.15, sampleCells(point, 2.4, seed).distance + 0.1 * detail) *
-            smoothStep(-0.2, 0.6, patch);
+          Math.min(getFaceDistance(point, 1), getFaceDistance(point, -1)),
+          0.33,
+        );
+        const edge = Math.max(evaluateGaussian(inset, 0.24), apex * 0.85);
+        const blister =
+          smoothStep(0.62, 0.15, sampleCells(point, 2.4, seed).distance + 0.1 * detail) *
+          smoothStep(-0.2, 0.6, patch);
         const browning =
           0.31 +
           tone +
