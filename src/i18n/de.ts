@@ -186,7 +186,6 @@ export const de: Translation = {
   cook: {
     title: 'Kochmodus',
     step: 'Schritt {{number}}',
-    stepOfTotal: 'Schritt {{number}} von {{total}}',
     previous: 'Zurück',
     next: 'Weiter',
     startTimer: 'Timer starten: {{duration}}',
@@ -225,8 +224,6 @@ export const de: Translation = {
     addMeal: 'Gericht einplanen',
     addMealTo: 'Gericht einplanen',
     addNamedMeal: '{{name}} hinzufügen',
-    day: 'Tag',
-    days: 'Tage',
     slot: 'Mahlzeit',
     full: 'Voll',
     chooseDay: 'Wähle einen Tag.',
@@ -264,7 +261,6 @@ export const de: Translation = {
   fill: {
     week: 'Meine Woche füllen',
     day: 'Tag füllen',
-    pastWeek: 'Diese Woche ist vorbei. Wähle die aktuelle oder eine spätere.',
     weekCost: 'Einkauf für die Woche',
     newMeals_one: '{{count}} neues Gericht',
     newMeals_other: '{{count}} neue Gerichte',

@@ -184,7 +184,6 @@ export const en = {
   cook: {
     title: 'Cook mode',
     step: 'Step {{number}}',
-    stepOfTotal: 'Step {{number}} of {{total}}',
     previous: 'Previous',
     next: 'Next',
     startTimer: 'Start {{duration}} timer',
@@ -222,8 +221,6 @@ export const en = {
     addMeal: 'Add meal',
     addMealTo: 'Add a meal',
     addNamedMeal: 'Add {{name}}',
-    day: 'Day',
-    days: 'Days',
     slot: 'Meal',
     full: 'Full',
     chooseDay: 'Choose a day.',
@@ -260,7 +257,6 @@ export const en = {
   fill: {
     week: 'Fill my week',
     day: 'Fill this day',
-    pastWeek: 'This week is over. Choose the current week or a later one.',
     weekCost: 'Groceries for the week',
     newMeals_one: '{{count}} new meal',
     newMeals_other: '{{count}} new meals',

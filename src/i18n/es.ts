@@ -187,7 +187,6 @@ export const es: Translation = {
   cook: {
     title: 'Modo cocina',
     step: 'Paso {{number}}',
-    stepOfTotal: 'Paso {{number}} de {{total}}',
     previous: 'Anterior',
     next: 'Siguiente',
     startTimer: 'Temporizador de {{duration}}',
@@ -226,8 +225,6 @@ export const es: Translation = {
     addMeal: 'Añadir plato',
     addMealTo: 'Añadir un plato',
     addNamedMeal: 'Añadir {{name}}',
-    day: 'Día',
-    days: 'Días',
     slot: 'Momento del día',
     full: 'Lleno',
     chooseDay: 'Elige un día.',
@@ -265,7 +262,6 @@ export const es: Translation = {
   fill: {
     week: 'Completar mi semana',
     day: 'Completar el día',
-    pastWeek: 'Esta semana ya ha pasado. Elige la actual o una posterior.',
     weekCost: 'Compra de la semana',
     newMeals_one: '{{count}} plato nuevo',
     newMeals_other: '{{count}} platos nuevos',

@@ -189,7 +189,6 @@ export const fr: Translation = {
   cook: {
     title: 'Mode cuisine',
     step: 'Étape {{number}}',
-    stepOfTotal: 'Étape {{number}} sur {{total}}',
     previous: 'Précédent',
     next: 'Suivant',
     startTimer: 'Minuteur de {{duration}}',
@@ -232,8 +231,6 @@ export const fr: Translation = {
     addMeal: 'Ajouter un repas',
     addMealTo: 'Ajouter un repas',
     addNamedMeal: 'Ajouter {{name}}',
-    day: 'Jour',
-    days: 'Jours',
     slot: 'Repas',
     full: 'Complet',
     chooseDay: 'Choisissez un jour.',
@@ -271,7 +268,6 @@ export const fr: Translation = {
   fill: {
     week: 'Remplir ma semaine',
     day: 'Remplir ce jour',
-    pastWeek: 'Cette semaine est terminée. Choisissez la semaine en cours ou une semaine à venir.',
     weekCost: 'Courses de la semaine',
     newMeals_one: '{{count}} nouveau repas',
     newMeals_other: '{{count}} nouveaux repas',
