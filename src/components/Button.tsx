@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { ColorRole } from '../constants/colors';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../constants/spacing';
+import { useLayout } from '../hooks/useLayout';
 import { useColors } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -19,6 +20,7 @@ interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
+  /** Left out on a narrow screen, so that two buttons still fit side by side. */
   icon?: IconName;
   isDisabled?: boolean;
   /** Shows a spinner in place of the icon, and disables the button. */
@@ -34,6 +36,7 @@ export function Button({
   isLoading,
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  const { isNarrow } = useLayout();
   const { background, content } = VARIANTS[variant];
   return (
     <Touchable
@@ -48,7 +51,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[content]} aria-hidden />}
-      {icon && !isLoading && <Icon name={icon} color={content} />}
+      {icon && !isLoading && !isNarrow && <Icon name={icon} color={content} />}
       <AppText variant="button" color={content} isCentered style={styles.label}>
         {label}
       </AppText>
@@ -108,7 +111,7 @@ const styles = StyleSheet.create({
     ...base,
     flexGrow: 1,
     minHeight: 50,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 12,
     paddingVertical: spacing.sm,
     borderRadius: radius.button,
   },

@@ -31,9 +31,9 @@ export function Row({ gap = 'sm', wrap, spread, style, ...stackProps }: RowProps
 }
 
 const gapStyles = StyleSheet.create({
-  xs: { gap: spacing.xs },
-  sm: { gap: spacing.sm },
-  md: { gap: spacing.md },
+  xs: { rowGap: spacing.xs, columnGap: spacing.xs },
+  sm: { rowGap: spacing.sm, columnGap: spacing.sm },
+  md: { rowGap: spacing.md, columnGap: spacing.md },
 });
 
 const styles = StyleSheet.create({

@@ -48,6 +48,6 @@ export function StackHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: spacing.sm, gap: 12 },
+  header: { paddingVertical: spacing.sm, columnGap: 12 },
   fullWidth: { maxWidth: '100%' },
 });

@@ -102,8 +102,8 @@ export const fr: Translation = {
     bulk: 'Prise de masse',
   },
   goals: {
-    title: 'Objectifs du jour',
-    focus: 'Priorité',
+    title: 'Objectifs quotidiens',
+    focus: 'Phase',
     focuses: { cut: 'Sèche', maintain: 'Maintien', bulk: 'Masse' },
     decrease: 'Diminuer\u00a0: {{name}}',
     increase: 'Augmenter\u00a0: {{name}}',
@@ -174,7 +174,7 @@ export const fr: Translation = {
     noAllergens: 'Aucun des 14 allergènes majeurs',
     allergenReminder: 'Les produits varient\u00a0: vérifiez toujours les étiquettes.',
     dietConflict: 'Hors de votre régime',
-    dietConflictDetail: 'Ne convient pas à vos préférences alimentaires\u00a0: {{ingredients}}.',
+    dietConflictDetail: 'Ne correspond pas à vos préférences alimentaires\u00a0: {{ingredients}}.',
     markCooked: 'C’est cuisiné',
     cooked: 'Cuisiné',
     addToPlan: 'Planifier',
@@ -285,14 +285,14 @@ export const fr: Translation = {
     weekdayTime: 'Temps de préparation maximal en semaine',
     noLimit: 'Sans limite',
     cookOnce: 'Cuisiner une fois, manger deux fois',
-    cookOnceHint: 'Les dîners reviennent plus tard au déjeuner.',
+    cookOnceHint: 'Les restes du dîner font un prochain déjeuner.',
     shortfall: {
-      proteinLow_one: 'Sur {{count}} jour, il manque environ {{gap}} de protéines.',
-      proteinLow_other: 'Sur {{count}} jours, il manque environ {{gap}} de protéines par jour.',
-      kcalLow_one: 'Sur {{count}} jour, il manque environ {{gap}}.',
-      kcalLow_other: 'Sur {{count}} jours, il manque environ {{gap}} par jour.',
-      kcalHigh_one: 'Sur {{count}} jour, il y a environ {{gap}} de trop.',
-      kcalHigh_other: 'Sur {{count}} jours, il y a environ {{gap}} de trop par jour.',
+      proteinLow_one: 'Pour {{count}} journée, il manque environ {{gap}} de protéines.',
+      proteinLow_other: 'Pour {{count}} journées, il manque environ {{gap}} de protéines par jour.',
+      kcalLow_one: 'Pour {{count}} journée, il manque environ {{gap}}.',
+      kcalLow_other: 'Pour {{count}} journées, il manque environ {{gap}} par jour.',
+      kcalHigh_one: 'Pour {{count}} journée, il y a environ {{gap}} de trop.',
+      kcalHigh_other: 'Pour {{count}} journées, il y a environ {{gap}} de trop par jour.',
     },
     causes: {
       goals:
@@ -488,8 +488,8 @@ export const fr: Translation = {
   },
   errors: {
     crashTitle: 'Un problème est survenu',
-    crashMessage: 'Vos données sont intactes. Redémarrez pour continuer.',
-    restart: 'Redémarrer',
+    crashMessage: 'Vos données sont intactes. Relancez l’app pour continuer.',
+    restart: 'Relancer',
     unreadableTitle: 'Impossible d’ouvrir vos données',
     unreadableMessage:
       'Rien n’a été modifié. Vérifiez qu’il reste de l’espace sur votre téléphone, puis réessayez.',
@@ -498,7 +498,7 @@ export const fr: Translation = {
       'Vos données ont été enregistrées par une version plus récente. Elles restent intactes jusqu’à la mise à jour.',
     invalidValuesTitle: 'Des données sont endommagées',
     invalidValuesMessage:
-      'Gramwise a mis de côté la partie endommagée et ouvert tout le reste. S’il manque quelque chose, importez une sauvegarde depuis Profil.',
+      'Gramwise a mis de côté la partie endommagée et chargé tout le reste. S’il manque quelque chose, importez une sauvegarde depuis l’onglet Profil.',
     writeFailed:
       'Vos dernières modifications ne sont pas encore enregistrées. Vérifiez l’espace libre de votre téléphone.',
   },
@@ -549,7 +549,7 @@ export const fr: Translation = {
         },
         control: {
           heading: 'Export et suppression',
-          body: 'Une sauvegarde ou une liste de courses ne quitte votre téléphone que si vous la partagez. Les sauvegardes ne sont pas chiffrées. Pour tout effacer, supprimez les données depuis Profil ou désinstallez l’app.',
+          body: 'Une sauvegarde ou une liste de courses ne quitte votre téléphone que si vous la partagez. Les sauvegardes ne sont pas chiffrées. Pour tout effacer, supprimez les données depuis l’onglet Profil ou désinstallez l’app.',
         },
       },
     },
@@ -558,11 +558,11 @@ export const fr: Translation = {
       sections: {
         recipes: {
           heading: 'Recettes et images',
-          body: 'Les recettes et les traductions ont été rédigées par un modèle d’IA et n’ont pas été testées en cuisine. Les images sont des images de synthèse, pas des photographies. Les prix sont des estimations pour un supermarché de milieu de gamme de la zone euro.',
+          body: 'Les recettes et les traductions ont été rédigées par un modèle d’IA et n’ont pas été testées en cuisine. Les visuels sont des images de synthèse, pas des photographies. Les prix sont des estimations pour un supermarché de milieu de gamme de la zone euro.',
         },
         ciqual: {
           heading: 'Nutrition\u00a0: Ciqual',
-          body: 'Anses. 2025. Table de composition nutritionnelle des aliments Ciqual 2025. https://doi.org/10.57745/RDMHWY. Etalab Open Licence 2.0.',
+          body: 'Anses. 2025. Table de composition nutritionnelle des aliments Ciqual 2025. https://doi.org/10.57745/RDMHWY. Licence Ouverte Etalab 2.0.',
         },
         usda: {
           heading: 'Nutrition\u00a0: USDA',

@@ -98,7 +98,7 @@ export function DayPicker({
 }
 
 const styles = StyleSheet.create({
-  days: { gap: 4 },
+  days: { rowGap: 4, columnGap: 4 },
   day: { alignItems: 'center', paddingVertical: spacing.xs, borderRadius: radius.tile },
   quarter: { width: '23.5%' },
 });

@@ -38,9 +38,9 @@ export function BulkBanner(): ReactElement {
           {subtitle}
         </AppText>
       </Column>
-      {!isLargeText && (
+      {!isLargeText && !isNarrow && (
         <View style={styles.photos}>
-          {BULK_RECIPES.slice(0, isNarrow ? 2 : 3).map(recipe => (
+          {BULK_RECIPES.slice(0, 3).map(recipe => (
             <RecipePhoto key={recipe.id} recipe={recipe} style={styles.photo} isThumbnail />
           ))}
         </View>

@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
   container: { flexDirection: 'row', alignItems: 'center' },
   row: { flex: 1, paddingVertical: spacing.xs },
   besideButton: { paddingRight: 0 },
-  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', rowGap: 0 },
   amounts: { alignItems: 'flex-end' },
   complete: { textDecorationLine: 'line-through' },
 });

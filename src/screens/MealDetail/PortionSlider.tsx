@@ -61,6 +61,6 @@ export function PortionSlider({ portions, onChange }: PortionSliderProps): React
 
 const styles = StyleSheet.create({
   slider: { height: MIN_TOUCH_SIZE, marginHorizontal: 2 },
-  labels: { gap: 0, marginTop: -4 },
+  labels: { columnGap: 0, marginTop: -4 },
   label: { width: 28 },
 });
