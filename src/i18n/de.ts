@@ -179,9 +179,9 @@ export const de: Translation = {
     batchIngredients_one: 'Für {{count}} Mahlzeit',
     batchIngredients_other: 'Für alle {{count}} Mahlzeiten',
     batchStorageNextDay:
-      'Kühl Reste innerhalb einer Stunde ab, stell sie in den Kühlschrank und iss sie spätestens am nächsten Tag. Wärm warme Gerichte nur einmal auf, bis sie dampfend heiß sind.',
+      'Lass Reste rasch abkühlen, stell sie innerhalb einer Stunde in den Kühlschrank und iss sie spätestens am nächsten Tag. Wärm sie nur einmal auf und erhitze sie dabei gut durch.',
     batchStorageThreeDays:
-      'Kühl Reste innerhalb von zwei Stunden ab, stell sie in den Kühlschrank und iss sie innerhalb von drei Tagen. Wärm warme Gerichte nur einmal auf, bis sie dampfend heiß sind.',
+      'Lass Reste rasch abkühlen, stell sie nach spätestens zwei Stunden in den Kühlschrank und iss sie innerhalb von drei Tagen. Wärm sie nur einmal auf und erhitze sie dabei gut durch.',
   },
   cook: {
     title: 'Kochmodus',
@@ -214,7 +214,7 @@ export const de: Translation = {
     ofKcalGoal: 'von {{goal}}',
     ofProteinGoal: 'von {{goal}} Protein',
     eaten: '{{amount}} gegessen',
-    proteinStatus: { under: 'unter dem Ziel', onTarget: 'im Ziel', over: 'über dem Ziel' },
+    proteinStatus: { under: 'unter dem Ziel', onTarget: 'im Zielbereich', over: 'über dem Ziel' },
     emptyWeekTitle: 'Deine Woche ist noch frei',
     emptyWeekMessage:
       'Einmal tippen, und jeder Tag wird passend zu deinem Kalorien- und Proteinziel geplant.',
@@ -278,7 +278,7 @@ export const de: Translation = {
     weekdayTime: 'Längste Kochzeit unter der Woche',
     noLimit: 'Kein Limit',
     cookOnce: 'Einmal kochen, zweimal essen',
-    cookOnceHint: 'Abendessen gibt es später noch einmal zu Mittag.',
+    cookOnceHint: 'Das Abendessen gibt es an einem späteren Tag noch einmal zu Mittag.',
     shortfall: {
       proteinLow_one: 'An {{count}} Tag fehlen etwa {{gap}} Protein.',
       proteinLow_other: 'An {{count}} Tagen fehlen je etwa {{gap}} Protein.',
@@ -320,7 +320,7 @@ export const de: Translation = {
     itemLimit: 'Pro Woche sind bis zu {{max}} eigene Artikel möglich. Lösche zuerst einen.',
     neededFor: 'Benötigt für',
     alwaysAtHome: 'Immer zu Hause',
-    alwaysAtHomeHint: 'Zählt in keiner Woche zur Liste und zur Summe.',
+    alwaysAtHomeHint: 'Steht nie auf der Liste und zählt nicht zur Summe.',
   },
   pro: {
     name: 'Gramwise Pro',
@@ -331,7 +331,7 @@ export const de: Translation = {
     planBenefitSwap: 'Gerichte tauschen, verschieben und wiederholen',
     planBenefitHighDay: 'Power-Tage fürs Training',
     groceryTitle: 'Eine Liste für den ganzen Einkauf',
-    groceryBenefitSum: 'Alle Zutaten deiner Woche, fertig addiert',
+    groceryBenefitSum: 'Alle Zutaten deiner Woche, zusammengerechnet',
     groceryBenefitAisle: 'Nach Abteilung sortiert, mit geschätzter Summe',
     groceryBenefitShare: 'Beim Einkaufen abhaken oder die Liste teilen',
     readOnly: 'Dein Abo ist abgelaufen. Dein Plan bleibt erhalten, lässt sich aber nicht ändern.',
@@ -354,15 +354,15 @@ export const de: Translation = {
     trialTerms: '{{trial}}, danach {{price}}. Verlängert sich automatisch, bis du kündigst.',
     terms: '{{price}}. Verlängert sich automatisch, bis du kündigst.',
     cancelAppStore:
-      'Kündige in deinen App-Store-Abos mindestens 24 Stunden vor Ende der Testphase oder Laufzeit.',
+      'Du kannst in deinen App-Store-Abos bis 24 Stunden vor Ende der Testphase oder Laufzeit kündigen.',
     cancelGooglePlay:
-      'Kündige in deinen Google-Play-Abos jederzeit vor Ende der Testphase oder Laufzeit.',
+      'Du kannst in deinen Google-Play-Abos jederzeit vor Ende der Testphase oder Laufzeit kündigen.',
     freeTier: 'Gramwise funktioniert auch ohne Abo, mit {{total}} Gerichten und allen Filtern.',
     productsFailed: 'Der Store ist nicht erreichbar. Prüf deine Verbindung.',
     restore: 'Käufe wieder\u00adherstellen',
     successTitle: 'Willkommen bei Gramwise Pro',
     successMessage:
-      'Alle Gerichte, die Portionen, der Planer und die Einkaufsliste gehören jetzt dir.',
+      'Alle Gerichte, Portionen, Wochenplan und Einkaufsliste sind jetzt freigeschaltet.',
     outcomes: {
       active: 'Gramwise Pro ist aktiv.',
       inactive: 'Dieses Abo ist abgelaufen.',
@@ -412,7 +412,7 @@ export const de: Translation = {
       vegetarian: 'Vegetarisch',
       vegan: 'Vegan',
       pescatarian: 'Pescetarisch',
-      noPork: 'Ohne Schwein',
+      noPork: 'Ohne Schweinefleisch',
     },
     avoidAllergens: 'Allergene meiden',
     dislikes: 'Zutaten ausschließen',
@@ -471,7 +471,7 @@ export const de: Translation = {
       newerVersion:
         'Sie stammt aus einer neueren Version von Gramwise. Aktualisiere die App und versuch es noch einmal.',
       invalidValue:
-        'Unter „{{section}}“ fehlt ein Wert oder liegt außerhalb des gültigen Bereichs.',
+        'Unter „{{section}}“ fehlt ein Wert, oder er liegt außerhalb des gültigen Bereichs.',
     },
     deleteAll: 'Alle Daten löschen',
     deleteAllTitle: 'Alle deine Daten löschen?',
@@ -480,7 +480,7 @@ export const de: Translation = {
   },
   errors: {
     crashTitle: 'Etwas ist schiefgelaufen',
-    crashMessage: 'Deine Daten sind sicher. Starte neu, um weiterzumachen.',
+    crashMessage: 'Deine Daten sind sicher. Starte die App neu, um weiterzumachen.',
     restart: 'Neu starten',
     unreadableTitle: 'Deine Daten lassen sich nicht öffnen',
     unreadableMessage:
@@ -490,7 +490,7 @@ export const de: Translation = {
       'Deine Daten wurden von einer neueren Version gespeichert. Bis zum Update bleiben sie unverändert.',
     invalidValuesTitle: 'Einige Daten waren beschädigt',
     invalidValuesMessage:
-      'Gramwise hat den beschädigten Teil beiseitegelegt und alles andere geöffnet. Falls etwas fehlt, importiere unter „Profil“ ein Backup.',
+      'Gramwise hat den beschädigten Teil separat abgelegt und alles andere geladen. Falls etwas fehlt, importiere unter „Profil“ ein Backup.',
     writeFailed:
       'Deine letzten Änderungen sind noch nicht gespeichert. Prüf den freien Speicher deines Handys.',
   },
@@ -504,7 +504,7 @@ export const de: Translation = {
         },
         health: {
           heading: 'Kein medizinischer Rat',
-          body: 'Nährwerte, Preise und Zielvorschläge sind Schätzungen. Hol dir ärztlichen Rat oder eine Ernährungsberatung, bevor du deine Ernährung umstellst, vor allem wenn du schwanger oder unter 18 bist oder eine Erkrankung oder Essstörung hast.',
+          body: 'Nährwerte, Preise und Zielvorschläge sind Schätzungen. Hol dir ärztlichen Rat oder geh zur Ernährungsberatung, bevor du deine Ernährung umstellst, vor allem wenn du schwanger oder unter 18 bist oder eine Erkrankung oder Essstörung hast.',
         },
         safety: {
           heading: 'Allergene und Küchenhygiene',
@@ -537,11 +537,11 @@ export const de: Translation = {
         },
         speech: {
           heading: 'Gesprochene Antworten',
-          body: 'Den heutigen Plan und Timer-Hinweise liest die Sprachausgabe oder der Assistent deines Handys vor. Dafür gelten deren Datenschutzregeln.',
+          body: 'Den heutigen Plan und Timer-Hinweise liest die Sprachausgabe oder der Assistent deines Handys vor. Dafür gelten die Datenschutzbestimmungen des jeweiligen Dienstes.',
         },
         control: {
           heading: 'Exportieren und löschen',
-          body: 'Ein Backup oder eine Einkaufsliste verlässt dein Handy nur, wenn du sie teilst. Backups sind nicht verschlüsselt. Um alles zu entfernen, lösche unter „Profil“ alle Daten oder deinstalliere die App.',
+          body: 'Backups und Einkaufslisten verlassen dein Handy nur, wenn du sie teilst. Backups sind nicht verschlüsselt. Um alles zu entfernen, lösche unter „Profil“ alle Daten oder deinstalliere die App.',
         },
       },
     },
