@@ -51,7 +51,11 @@ export const DISHES: DishTable = {
   },
   'ham-pea-spaghetti-carbonara': {
     style: 'tossed',
-    mix: [{ noodles: 'spaghetti', color: SPAGHETTI, coating: '#f2d27c' }, 'ham:diced', 'peas'],
+    mix: [
+      { noodles: 'spaghetti', color: SPAGHETTI, coating: '#f2d27c' },
+      { food: 'ham:diced', coating: '#b86448', scale: 0.85 },
+      { food: 'peas', share: 0.5 },
+    ],
     garnish: ['parmesan'],
   },
   'butter-chicken-rice': {
@@ -64,7 +68,11 @@ export const DISHES: DishTable = {
   'steak-eggs': {
     style: 'plate',
     main: 'beef-steak',
-    sides: ['egg:fried', 'sweet-potato', { mix: ['spinach:wilted', 'avocado:cubes'] }],
+    sides: [
+      'sweet-potato',
+      { food: 'egg:fried', scale: 0.9 },
+      { mix: ['spinach:wilted', 'avocado:cubes'] },
+    ],
   },
   'massaman-beef-potato-curry': {
     style: 'stew',
@@ -154,7 +162,11 @@ export const DISHES: DishTable = {
   'big-breakfast-eggs-ham-beans': {
     style: 'plate',
     main: 'egg:fried',
-    sides: ['ham', { mix: ['white-beans'], sauce: TOMATO_SAUCE, isSaucy: true }, 'mushrooms'],
+    sides: [
+      { food: 'ham', coating: '#c8805c' },
+      { mix: ['white-beans'], sauce: TOMATO_SAUCE, isSaucy: true },
+      'mushrooms',
+    ],
   },
   'chocolate-almond-granola-parfait': {
     style: 'cream',

@@ -73,7 +73,7 @@ export const DISHES: DishTable = {
   },
   'beef-kofta-tabbouleh': {
     style: 'plate',
-    main: { food: 'beef-mince:kofte', share: 1.4 },
+    main: { food: 'beef-mince:kofte', share: 1.7 },
     sides: [
       {
         mix: [
@@ -120,9 +120,9 @@ export const DISHES: DishTable = {
   },
   'pork-medallions-apple-mustard': {
     style: 'plate',
-    main: 'pork-tenderloin:medallions',
-    sides: ['potato:boiled', 'green-beans', { food: 'apple', coating: '#d8a050' }],
-    sauce: { color: '#e2c884', texture: 'creamy', flecks: ['#a87428'] },
+    main: { food: 'pork-tenderloin:medallions', share: 1.25 },
+    sides: ['potato:boiled', 'green-beans', { food: 'apple:cooked', share: 0.5 }],
+    sauce: { color: '#e8c890', texture: 'creamy', flecks: ['#a87428'] },
     garnish: ['thyme'],
   },
   'sweet-sour-pork': {

@@ -72,12 +72,12 @@ export const DISHES: DishTable = {
   },
   'chicken-pho-rice-noodles': {
     style: 'stew',
-    liquid: { color: '#b98f48', texture: 'broth' },
+    liquid: { color: '#c8a060', texture: 'broth' },
     pieces: [
       { noodles: 'rice-noodles', color: RICE_NOODLE, width: 0.45, isFlat: true },
-      'chicken-breast:shredded',
-      { food: 'pak-choi', scale: 0.7 },
+      'pak-choi',
     ],
+    top: [{ food: 'chicken-breast:strips', coating: '#ecd6b0', share: 0.5 }],
     garnish: ['lime', 'coriander', 'chilli'],
   },
   'harissa-chicken-couscous': {
@@ -166,9 +166,9 @@ export const DISHES: DishTable = {
   },
   'chicken-piccata-asparagus': {
     style: 'plate',
-    main: { food: 'chicken-breast:whole', share: 1.6 },
+    main: { food: 'chicken-breast:whole', share: 1.6, scale: 0.82 },
     sides: ['asparagus'],
-    sauce: { color: '#e6c468', texture: 'creamy', flecks: [HERB_FLECK] },
+    sauce: { color: '#e2b868', texture: 'creamy', flecks: [HERB_FLECK] },
     garnish: ['lemon', 'capers', 'parsley'],
   },
   'spiced-chicken-pineapple-salsa': {

@@ -18,7 +18,14 @@ export const DISHES: DishTable = {
   },
   'seared-salmon-poke-bowl': {
     style: 'sectors',
-    sectors: ['salmon:chunks', 'cucumber', 'mango', 'short-grain-rice', 'edamame', 'radishes'],
+    sectors: [
+      'salmon:chunks',
+      { food: 'cucumber', scale: 0.8 },
+      'mango',
+      'short-grain-rice',
+      'edamame',
+      'radishes',
+    ],
     garnish: ['sesame-seeds'],
   },
   'miso-salmon-sesame-greens': {
@@ -61,8 +68,13 @@ export const DISHES: DishTable = {
   },
   'prawn-mango-salad': {
     style: 'tossed',
-    mix: ['romaine', 'mango', 'avocado:cubes', 'cucumber:cubes'],
-    top: 'prawns:poached',
+    mix: [
+      'romaine',
+      'mango',
+      'avocado:cubes',
+      'cucumber:cubes',
+      { food: 'prawns:poached', share: 1.5 },
+    ],
     garnish: ['coriander', 'chilli'],
   },
   'prawn-mussel-paella': {
@@ -129,8 +141,11 @@ export const DISHES: DishTable = {
   },
   'steamed-fish-ginger-soy': {
     style: 'plate',
-    main: { food: 'pollock:steamed', coating: '#e8c890' },
-    sides: [{ food: 'pak-choi', scale: 0.8 }, 'basmati-rice'],
+    main: { food: 'pollock:steamed', scale: 0.8 },
+    sides: [
+      { food: 'pak-choi', share: 0.5 },
+      { food: 'basmati-rice', share: 1.5 },
+    ],
     sauce: { color: '#6c3a14', texture: 'creamy' },
     garnish: ['spring-onion', 'ginger'],
   },

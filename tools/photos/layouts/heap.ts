@@ -87,7 +87,7 @@ function addInclusions(
     getArea(region) * 0.3,
     getArea(region) * maximumCoverage,
   );
-  embedPieces(context, selectPieces(servings, area), region, [0.1, 0.45]);
+  embedPieces(context, selectPieces(servings, area), region, [0.18, 0.52]);
 }
 
 /** `height` is that of the heap's body at its centre. */
@@ -113,6 +113,13 @@ export function addHeap(
   } else if (grain) {
     addGrainMound(context, grain, region, height);
     addInclusions(context, [...pieces, ...leaves], region, 0.6);
+    // Loose grains on top make the pieces look stirred in.
+    if (pieces.length > 0)
+      scatterPieces(context, grain, {
+        region,
+        count: Math.round(getArea(region) * 1.1),
+        candidateCount: 2,
+      });
   } else if (isSalad) {
     addLeafBed(context, leaves, region, height * 0.6);
     addInclusions(context, pieces, growRegion(region, -0.5), 0.85);

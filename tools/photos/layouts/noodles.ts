@@ -1,6 +1,7 @@
 // Noodles: bundles of parallel strands that curl over a mound.
 import type { Noodles } from '../dish';
 import {
+  type Color,
   type Random,
   TAU,
   type Vector2,
@@ -64,6 +65,13 @@ function smoothValues(values: number[], radius: number): number[] {
   });
 }
 
+/** Stands in for the light that scatters through a strand, without which pasta looks grey. */
+const warmStrandColor = ([red, green, blue]: Color): Color => [
+  red,
+  green * (green / red) ** 0.3,
+  blue * (blue / red) ** 0.18,
+];
+
 function buildStrand(
   path: Vector3[],
   { color, coating, width = DEFAULT_WIDTH, isFlat }: Noodles,
@@ -89,7 +97,10 @@ function buildStrand(
       : 0;
     return {
       position,
-      color: scaleVector(mixColors(color, coating ?? color, coatingWeight), brightness),
+      color: scaleVector(
+        warmStrandColor(mixColors(color, coating ?? color, coatingWeight)),
+        brightness,
+      ),
       roughness: 0.22,
       specular: 0.55,
     };

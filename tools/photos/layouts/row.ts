@@ -93,6 +93,9 @@ export function addSliceRows(context: PlatingContext, serving: Serving, area: Re
   );
   const rowCount = clampValue(Math.round((region.radii[1] * 2) / width), 1, 4);
   const support = context.scene.heightField.createCopy(0.7);
+  // Slices tuck into a taller neighbour instead of climbing it.
+  const ceiling = support.getHeight(...region.center) + 0.8;
+  support.heights.set(support.heights.map(height => Math.min(height, ceiling)));
   for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
     const offset = (rowIndex - (rowCount - 1) / 2) * width * 0.86;
     const chord =

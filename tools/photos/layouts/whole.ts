@@ -9,13 +9,15 @@ import {
   scaleVector,
 } from '../math';
 import type { PlatingContext } from '../plating';
+import type { Scene } from '../scene';
 import { type Serving, getFootprint } from './portion';
-import { addPiece, confinePose, createPieces, settlePose } from './pose';
+import { type Piece, type Pose, addPiece, confinePose, createPieces, settlePose } from './pose';
 import { type Region, getArea, getRegionPoint, samplePoint } from './region';
 import { orientRegion } from './row';
 
 const MAXIMUM_COUNT = 9;
-const MAXIMUM_LENGTH = 15;
+const MAXIMUM_LENGTH = 14.5;
+const RIM_CLEARANCE = 0.5;
 
 /** `count` evenly spread positions, by Lloyd's algorithm. */
 function spreadPositions(region: Region, count: number, random: Random): Vector2[] {
@@ -42,10 +44,21 @@ function arrangeSideBySide(region: Region, count: number, [length, width]: Vecto
   const positions = Array.from({ length: count }, (_, index) => {
     const offset = index - (count - 1) / 2;
     return isLengthwise
-      ? getRegionPoint(region, offset * 1.2, offset * width * 0.95)
+      ? getRegionPoint(region, offset * 0.5, offset * width * 0.95)
       : getRegionPoint(region, offset * spacing, 0);
   });
   return { positions, yawDegrees: (region.angle ?? 0) + (isLengthwise ? 0 : 78) };
+}
+
+/** Moves all poses by the largest shift that any needs, which keeps their spacing. */
+function shiftIntoVessel(scene: Scene, pieces: Piece[], poses: Pose[]): Pose[] {
+  const [dx, dy] = poses
+    .map((pose, index): Vector2 => {
+      const { x, y } = confinePose(scene, pieces[index], pose, RIM_CLEARANCE);
+      return [x - pose.x, y - pose.y];
+    })
+    .reduce((largest, shift) => (getLength(...shift) > getLength(...largest) ? shift : largest));
+  return poses.map(pose => ({ ...pose, x: pose.x + dx, y: pose.y + dy }));
 }
 
 /** `sinkDepth` is added to the food's penetration. */
@@ -65,17 +78,21 @@ export function addWholePieces(
   const { positions, yawDegrees } = isElongated
     ? arrangeSideBySide(region, count, scaleVector(serving.size, fit))
     : { positions: spreadPositions(region, count, random), yawDegrees: region.angle ?? 0 };
-  const initialSupport = scene.heightField.createCopy(0.8);
-  createPieces(serving, count).forEach((piece, index) => {
-    const [x, y] = positions[index];
-    const yaw = (yawDegrees + random.sampleSigned(isElongated || count === 1 ? 6 : 50)) * DEGREE;
-    const initial = confinePose(
-      scene,
+  const support = scene.heightField.createCopy(0.8);
+  const pieces = createPieces(serving, count);
+  const poses = positions.map(([x, y]) => {
+    const yaw = (yawDegrees + random.sampleSigned(isElongated || count === 1 ? 5 : 50)) * DEGREE;
+    return { x, y, yaw, pitch: 0, roll: 0, scale: serving.scale * fit };
+  });
+  (isElongated ? shiftIntoVessel(scene, pieces, poses) : poses).forEach((initial, index) => {
+    const piece = pieces[index];
+    const { pose, height } = settlePose(
+      support,
       piece,
-      { x, y, yaw, pitch: 0, roll: 0, scale: serving.scale * fit },
-      1,
+      confinePose(scene, piece, initial, RIM_CLEARANCE),
+      14,
+      random,
     );
-    const { pose, height } = settlePose(initialSupport, piece, initial, 14, random);
     // The small rise per piece keeps overlapping flat pieces from sharing a plane.
     addPiece(context, piece, pose, height - serving.food.penetration - sinkDepth + 0.06 * index);
   });

@@ -2,7 +2,8 @@ import { plateAssembledDish } from '../assembled';
 import type { Dish } from '../dish';
 import type { PlatingStyle } from '../plating';
 import { plateCream } from './cream';
-import { plateMainAndSides, plateSectors } from './sectors';
+import { plateMainAndSides } from './plate';
+import { plateSectors } from './sectors';
 import { plateStew } from './stew';
 import { plateTossed } from './tossed';
 

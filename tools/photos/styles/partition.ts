@@ -3,7 +3,18 @@ import type { Component } from '../dish';
 import { getComponentKind, isPuree } from '../layouts/component';
 import { isNoodles, isPortion } from '../layouts/heap';
 import { getFootprint, resolvePortion } from '../layouts/portion';
+import { type Region, createRegion, createSector, getDepth, growRegion } from '../layouts/region';
 import type { PlatingContext } from '../plating';
+
+/** `angle` and `span` are in degrees. */
+export interface Sector {
+  component: Component;
+  angle: number;
+  span: number;
+}
+
+/** Neighbouring sectors overlap by this distance, which leaves no gap between them. */
+const OVERLAP = 0.45;
 
 /** Cooked weight divided by the dry weight that recipes state for grains and noodles. */
 const SWELLING = 2.4;
@@ -47,6 +58,32 @@ export function divideAngle(
     boundary += span;
     return { angle: boundary - span / 2, span: Math.abs(span) };
   });
+}
+
+/** The first component lies in front, left or right of the centre, and takes about half at most. */
+export function partitionVessel(context: PlatingContext, components: Component[]): Sector[] {
+  const [firstArea, ...otherAreas] = components.map(component => estimateArea(context, component));
+  const otherAreaSum = otherAreas.reduce((sum, area) => sum + area, 0);
+  const maximumFirstArea = otherAreaSum * (otherAreas.length > 1 ? 0.95 : 1.35);
+  const areas =
+    otherAreas.length > 0
+      ? [Math.min(firstArea * 1.15, maximumFirstArea), ...otherAreas]
+      : [firstArea];
+  const sectors = divideAngle(areas, 0, 360 * context.random.sampleItem([-1, 1]));
+  const isCarved = getComponentKind(components[0]) === 'carved';
+  const rotation =
+    -90 + context.random.sampleItem([-1, 1]) * (isCarved ? 52 : 24) - sectors[0].angle;
+  return sectors.map(({ angle, span }, index) => ({
+    component: components[index],
+    angle: angle + rotation,
+    span,
+  }));
+}
+
+export function createOverlappingSector(floor: Region, { angle, span }: Sector): Region {
+  if (span >= 360) return floor;
+  const sector = createSector(growRegion(floor, -OVERLAP), angle, span);
+  return createRegion((x, y) => getDepth(sector, x, y) + OVERLAP);
 }
 
 const LAYING_ORDER = [
