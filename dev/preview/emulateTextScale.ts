@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Dimensions, StyleSheet, Text, TextInput } from 'react-native';
+import { Dimensions, StyleSheet, Text, TextInput, useWindowDimensions } from 'react-native';
 import type { TextProps, TextStyle } from 'react-native';
 
 /** In react-native-web, `Text` and `TextInput` are `forwardRef` components. */
@@ -20,11 +20,12 @@ function getScaledStyle(props: TextProps, textScale: number): TextStyle {
 
 /**
  * Imitates the system's text size setting, which react-native-web lacks. Call it once, before the
- * first render.
+ * first render. Returns a function that changes the setting while the app runs.
  */
-export function emulateTextScale(textScale: number): void {
+export function emulateTextScale(initialTextScale: number): (textScale: number) => void {
+  let currentTextScale = initialTextScale;
   function setFontScale(): void {
-    Dimensions.get('window').fontScale = textScale;
+    Dimensions.get('window').fontScale = currentTextScale;
   }
   setFontScale();
   // A resize resets `fontScale`. This listener is the first, so it runs before any component's.
@@ -32,7 +33,14 @@ export function emulateTextScale(textScale: number): void {
 
   for (const component of [Text, TextInput] as unknown as ForwardRefComponent[]) {
     const { render } = component;
-    component.render = (props, ref) =>
-      render({ ...props, style: [props.style, getScaledStyle(props, textScale)] }, ref);
+    component.render = function ScaledText(props, ref) {
+      const { fontScale } = useWindowDimensions();
+      return render({ ...props, style: [props.style, getScaledStyle(props, fontScale)] }, ref);
+    };
   }
+
+  return textScale => {
+    currentTextScale = textScale;
+    visualViewport?.dispatchEvent(new Event('resize'));
+  };
 }

@@ -10,6 +10,10 @@ export interface PreviewControls {
   openedUrls: string[];
   /** Delivers a deep link to the running app. */
   emitUrl(url: string): void;
+  /** Moves the app's clock forward. */
+  advanceClock(durationMs: number): void;
+  /** Changes the text size. Present only when the URL has `textScale`. */
+  setTextScale?: (textScale: number) => void;
 }
 
 declare global {

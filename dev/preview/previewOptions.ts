@@ -8,8 +8,18 @@ import type { BillingMode } from '../billing.fake';
 import { SCENARIO_NAMES } from '../scenarios';
 import type { ScenarioName } from '../scenarios';
 
-const STORAGE_FAULTS = ['unreadable', 'failing-writes', 'corrupt', 'newer-version'] as const;
+const STORAGE_FAULTS = [
+  'unreadable',
+  'failing-writes',
+  'corrupt',
+  'newer-version',
+  'unresponsive',
+] as const;
 export type StorageFault = (typeof STORAGE_FAULTS)[number];
+
+/** `photo-cache` throws during rendering, which shows the crash screen. The others reject. */
+const FAILING_SERVICES = ['sharing', 'speaker', 'links', 'photo-cache'] as const;
+export type FailingService = (typeof FAILING_SERVICES)[number];
 
 export interface PreviewOptions {
   /** Null keeps the data in localStorage. A scenario is rebuilt in memory on each load. */
@@ -24,7 +34,11 @@ export interface PreviewOptions {
   isTrialEligible: boolean;
   arePhotosOffline: boolean;
   storageFault: StorageFault | null;
-  textScale: number;
+  failingService: FailingService | null;
+  /** Makes ids, Random and the planner repeatable. */
+  seed: number | null;
+  /** Null leaves the text components untouched. */
+  textScale: number | null;
   hasPhoneInsets: boolean;
   /** The URL that launched the app. */
   link: string | null;
@@ -64,7 +78,9 @@ export function parsePreviewOptions(query: string): PreviewOptions {
     isTrialEligible: readChoice('trial', ['used']) === null,
     arePhotosOffline: readChoice('photos', ['offline']) !== null,
     storageFault,
-    textScale: readValue('textScale', Number) ?? 1,
+    failingService: readChoice('failing', FAILING_SERVICES),
+    seed: readValue('seed', Number),
+    textScale: readValue('textScale', Number),
     hasPhoneInsets: readChoice('insets', ['phone']) !== null,
     link: parameters.get('link'),
   };

@@ -44,5 +44,6 @@ export function createScenarioStorage(data: StoredData, fault: StorageFault | nu
   const storage = createMemoryStorage(entries);
   storage.faults.failReads = fault === 'unreadable';
   storage.faults.failWrites = fault === 'failing-writes';
+  if (fault === 'unresponsive') storage.getAllKeys = () => new Promise(() => undefined);
   return storage;
 }

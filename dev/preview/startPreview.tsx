@@ -18,7 +18,7 @@ function prepareApp(App: AppComponent): ComponentType {
   window.gramwisePreview = controls;
   document.body.classList.add('app');
   document.body.classList.toggle('phone-insets', options.hasPhoneInsets);
-  if (options.textScale !== 1) emulateTextScale(options.textScale);
+  if (options.textScale !== null) controls.setTextScale = emulateTextScale(options.textScale);
   return () => <App services={services} />;
 }
 

@@ -9,7 +9,7 @@ import { createUuid } from '../../src/domain/random';
 import type { RandomSource } from '../../src/domain/random';
 import { roundNumber } from '../../src/domain/rounding';
 import { sumAmounts } from '../../src/domain/scaling';
-import type { UserData, Week } from '../../src/domain/userData';
+import type { UserData, Week, WeightEntry } from '../../src/domain/userData';
 import { createDayMenu, FOUR_COURSES, SIX_COURSES } from './dayMenus';
 
 // Every function in this file mutates `data`.
@@ -33,14 +33,18 @@ export function addCookLog(data: UserData, date: DateKey, recipeId: string): voi
   setPeriod(data.cookLog, getMonthKey(date), month);
 }
 
+export function addWeight(data: UserData, entry: WeightEntry): void {
+  const monthKey = getMonthKey(entry.date);
+  setPeriod(data.weights, monthKey, [...(getPeriod(data.weights, monthKey) ?? []), entry]);
+}
+
 /** One weight a day up to today: a steady weight, then twelve weeks of a cut. */
 export function addWeights(data: UserData, dayCount: number, context: ScenarioContext): void {
   for (let daysAgo = dayCount - 1; daysAgo >= 0; daysAgo -= 1) {
     const date = addCalendarDays(context.today, -daysAgo);
     const trendKg = CURRENT_KG + Math.min(daysAgo, CUT_DAY_COUNT) * KG_LOST_PER_DAY;
     const kg = roundNumber(trendKg + (context.random() - 0.5) * 0.5, 1);
-    const month = getPeriod(data.weights, getMonthKey(date)) ?? [];
-    setPeriod(data.weights, getMonthKey(date), [...month, { date, kg }]);
+    addWeight(data, { date, kg });
   }
 }
 

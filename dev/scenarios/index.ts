@@ -10,6 +10,7 @@ import type { Favourite, StoredData } from '../../src/domain/userData';
 import { PRODUCT_IDS } from '../../src/services/billing';
 import type { KeyValueStorage } from '../../src/services/types';
 import { encodeStoredData } from '../../src/storage/storageFormat';
+import { addEdgeCases, addStalledWeights, addStrictDiet } from './edgeCases';
 import { addCookLog, addPlannedWeeks, addWeights } from './history';
 import type { ScenarioContext } from './history';
 
@@ -20,6 +21,10 @@ export const SCENARIO_NAMES = [
   'pro-full-week',
   'subscription-expired',
   'ten-years',
+  'pro-edge-cases',
+  'pro-strict-diet',
+  'pro-stalled-weight',
+  'pro-unreachable-goals',
 ] as const;
 export type ScenarioName = (typeof SCENARIO_NAMES)[number];
 
@@ -98,6 +103,29 @@ export function buildHistory(now: Date, weekCount: number, language: Language = 
   return data;
 }
 
+function buildEdgeCases(now: Date, language: Language): StoredData {
+  const data = buildSubscriber(now, language);
+  addEdgeCases(data, createContext(now));
+  return data;
+}
+
+function buildStrictDiet(now: Date, language: Language): StoredData {
+  const data = buildFullWeek(now, language);
+  addStrictDiet(data);
+  return data;
+}
+
+function buildStalledWeight(now: Date, language: Language): StoredData {
+  const data = buildSubscriber(now, language);
+  addStalledWeights(data, createContext(now));
+  return data;
+}
+
+function buildUnreachableGoals(now: Date, language: Language): StoredData {
+  const data = buildSubscriber(now, language);
+  return { ...data, settings: { ...data.settings, kcalGoal: 1200, proteinGoal: 400 } };
+}
+
 const BUILDERS: Record<ScenarioName, (now: Date, language: Language) => StoredData> = {
   'first-launch': (_, language) => buildNewInstall(language),
   free: buildFreeUser,
@@ -108,6 +136,10 @@ const BUILDERS: Record<ScenarioName, (now: Date, language: Language) => StoredDa
     entitlement: createEntitlement(now, -10),
   }),
   'ten-years': (now, language) => buildHistory(now, TEN_YEARS_IN_WEEKS, language),
+  'pro-edge-cases': buildEdgeCases,
+  'pro-strict-diet': buildStrictDiet,
+  'pro-stalled-weight': buildStalledWeight,
+  'pro-unreachable-goals': buildUnreachableGoals,
 };
 
 /** The same arguments give the same data, in a new object that the caller may change. */

@@ -1,0 +1,128 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import type { TestContext } from 'node:test';
+import type { Page } from 'playwright-core';
+import { collectConsoleErrors } from './support/browser';
+import { findAccessibilityFaults, findLayoutFaults, waitUntilSettled } from './support/inspection';
+import { setUpBrowser } from './support/testSetup';
+
+const PLANTED_FAULTS = [
+  {
+    fault: 'text cut off at the side',
+    expected: /^clipped text/,
+    html: '<p style="width: 40px; overflow: hidden; white-space: nowrap">Sesame chicken</p>',
+  },
+  {
+    fault: 'text cut off at the bottom',
+    expected: /^clipped text/,
+    html: '<p style="width: 80px; height: 20px; overflow: hidden">Sesame chicken bowl</p>',
+  },
+  {
+    fault: 'text that leaves its card',
+    expected: /^clipped text/,
+    html: '<p style="width: 20px; background: silver">Chicken</p>',
+  },
+  {
+    fault: 'text that leaves the window',
+    expected: /^clipped text/,
+    html: '<p style="margin-left: 370px">Chicken</p>',
+  },
+  {
+    fault: 'a placeholder wider than its field',
+    expected: /^clipped text/,
+    html: '<input style="width: 50px; height: 50px" placeholder="Meal or ingredient">',
+  },
+  {
+    fault: 'a collapsed scroll area',
+    expected: /^clipped text/,
+    html: '<div style="height: 30px; overflow: auto"><p style="height: 200px">Chicken</p></div>',
+  },
+  {
+    fault: 'two texts drawn over each other',
+    expected: /^overlapping text/,
+    html: '<div>Chicken</div><div style="margin-top: -16px">Salmon</div>',
+  },
+  {
+    fault: 'a word split across lines',
+    expected: /^split word: "Frühstück"/,
+    html: '<p style="width: 40px; overflow-wrap: anywhere">Frühstück</p>',
+  },
+  {
+    fault: 'a translation key in a text',
+    expected: /^missing translation/,
+    html: '<p>plan.addMeal</p>',
+  },
+  {
+    fault: 'a translation key in a spoken label',
+    expected: /^missing translation/,
+    html: '<nav aria-label="tabs.plan">Plan</nav>',
+  },
+  {
+    fault: 'an unfilled placeholder',
+    expected: /^missing translation/,
+    html: '<p>{{count}} meals</p>',
+  },
+  {
+    fault: 'a 43 pt touch target',
+    expected: /^small touch target/,
+    html: '<div role="button" style="width: 80px; height: 43px">Add</div>',
+  },
+];
+
+const SOUND_LAYOUTS = [
+  {
+    layout: 'text that scrolling reaches',
+    html: '<div style="height: 100px; overflow: hidden auto"><p style="margin-top: 900px">Chicken</p></div>',
+  },
+  {
+    layout: 'line breaks at a space, a hyphen and a soft hyphen',
+    html: '<p style="width: 1px">High-protein Früh&shy;stück</p>',
+  },
+  {
+    layout: 'a 44 pt touch target',
+    html: '<div role="button" style="width: 44px; height: 44px">Add</div>',
+  },
+];
+
+void describe('detectors', () => {
+  const openTestPage = setUpBrowser();
+
+  async function showHtml(context: TestContext, html: string): Promise<Page> {
+    const page = await openTestPage(context);
+    await page.setContent(
+      `<html lang="en"><title>Planted fault</title><main>${html}</main></html>`,
+    );
+    return page;
+  }
+
+  for (const { fault, expected, html } of PLANTED_FAULTS) {
+    void it(`report ${fault}`, async context => {
+      const faults = await findLayoutFaults(await showHtml(context, html));
+      assert.match(faults.join('\n'), expected);
+    });
+  }
+
+  for (const { layout, html } of SOUND_LAYOUTS) {
+    void it(`accept ${layout}`, async context => {
+      assert.deepEqual(await findLayoutFaults(await showHtml(context, html)), []);
+    });
+  }
+
+  void it('report low contrast', async context => {
+    const page = await showHtml(context, '<p style="color: silver">Chicken</p>');
+    assert.match((await findAccessibilityFaults(page)).join('\n'), /^axe color-contrast/);
+  });
+
+  void it('report a button without a name', async context => {
+    const page = await showHtml(context, '<button></button>');
+    assert.match((await findAccessibilityFaults(page)).join('\n'), /^axe button-name/);
+  });
+
+  void it('report a console error and an uncaught exception', async context => {
+    const page = await openTestPage(context);
+    const errors = collectConsoleErrors(page);
+    await page.setContent('<script>console.error("logged"); throw new Error("thrown")</script>');
+    await waitUntilSettled(page);
+    assert.match(errors.join('\n'), /^console error: logged.*\nconsole error: uncaught thrown$/);
+  });
+});

@@ -1,0 +1,78 @@
+import { buildScenario } from '../../dev/scenarios';
+import type { Language } from '../../src/domain/language';
+import { serializeBackup } from '../../src/storage/backup';
+import { START_TIME, WILDCARD } from '../support/AppDriver';
+import { expectText, tapButton } from './steps';
+import type { AppState, Step } from './types';
+
+const exportedAt = new Date(START_TIME);
+
+function createBackup(language: Language): string {
+  return serializeBackup(buildScenario('pro-full-week', exportedAt, language), exportedAt);
+}
+
+/** Picks a valid backup in the app's language, after `editBackup` has changed its text. */
+function importBackup(editBackup = (text: string) => text): Step {
+  return app =>
+    app.pickFile(app.t('backup.import'), editBackup(createBackup(app.formatter.language)));
+}
+
+export const BACKUP_STATES: AppState[] = [
+  {
+    name: 'import-dialog',
+    parameters: { scenario: 'pro-empty' },
+    tab: 'me',
+    steps: [importBackup()],
+    getLandmark: expectText('backup.confirmTitle'),
+    scrollFractions: [1],
+  },
+  {
+    name: 'import-done-toast',
+    parameters: { scenario: 'pro-empty' },
+    tab: 'me',
+    steps: [importBackup(), tapButton('backup.confirm')],
+    getLandmark: expectText('backup.imported'),
+  },
+  {
+    name: 'import-empty-dialog',
+    parameters: { scenario: 'pro-empty' },
+    tab: 'me',
+    steps: [importBackup(() => '')],
+    getLandmark: expectText('backup.errors.empty'),
+  },
+  {
+    name: 'import-truncated-dialog',
+    parameters: { scenario: 'pro-empty' },
+    tab: 'me',
+    steps: [importBackup(text => text.slice(0, 500))],
+    getLandmark: expectText('backup.errors.truncated'),
+  },
+  {
+    name: 'import-foreign-dialog',
+    parameters: { scenario: 'pro-empty' },
+    tab: 'me',
+    steps: [importBackup(() => '[]')],
+    getLandmark: expectText('backup.errors.foreign'),
+  },
+  {
+    name: 'import-newer-version-dialog',
+    parameters: { scenario: 'pro-empty' },
+    tab: 'me',
+    steps: [importBackup(text => text.replace(/"formatVersion": \d+/, '"formatVersion": 999'))],
+    getLandmark: expectText('backup.errors.newerVersion'),
+  },
+  {
+    name: 'import-invalid-value-dialog',
+    parameters: { scenario: 'pro-empty' },
+    tab: 'me',
+    steps: [importBackup(text => text.replace(/"kg": [\d.]+/, '"kg": -1'))],
+    getLandmark: expectText('backup.errors.invalidValue', { section: WILDCARD }),
+  },
+  {
+    name: 'delete-all-dialog',
+    parameters: { scenario: 'pro-empty' },
+    tab: 'me',
+    steps: [tapButton('backup.deleteAll')],
+    getLandmark: expectText('backup.deleteAllTitle'),
+  },
+];

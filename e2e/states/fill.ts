@@ -1,0 +1,71 @@
+import { addCalendarDays } from '../../src/domain/dates';
+import { TODAY, WILDCARD } from '../support/AppDriver';
+import { expectText, tapButton } from './steps';
+import type { AppState } from './types';
+
+export const FILL_STATES: AppState[] = [
+  {
+    name: 'fill-week-preview',
+    parameters: { scenario: 'pro-empty' },
+    tab: 'plan',
+    steps: [tapButton('fill.week')],
+    getLandmark: expectText('fill.weekCost'),
+    scrollFractions: [1],
+  },
+  {
+    name: 'fill-day-preview',
+    parameters: { scenario: 'pro-edge-cases' },
+    tab: 'plan',
+    steps: [
+      app =>
+        app.tapControl(
+          `${app.formatter.formatLongDate(addCalendarDays(TODAY, 1))}${WILDCARD}`,
+          'tab',
+        ),
+      tapButton('plan.menu'),
+      tapButton('fill.day'),
+    ],
+    getLandmark: expectText('fill.alreadyPlanned'),
+  },
+  {
+    name: 'fill-options-sheet',
+    parameters: { scenario: 'pro-empty' },
+    tab: 'plan',
+    steps: [tapButton('fill.week'), tapButton('fill.options')],
+    getLandmark: expectText('fill.mealsPerDay'),
+    scrollFractions: [1],
+  },
+  {
+    name: 'fill-shortfall-goals',
+    parameters: { scenario: 'pro-unreachable-goals' },
+    tab: 'plan',
+    steps: [tapButton('fill.week')],
+    getLandmark: expectText('fill.causes.goals'),
+  },
+  {
+    name: 'fill-shortfall-exclusions',
+    parameters: { scenario: 'pro-strict-diet' },
+    tab: 'plan',
+    steps: [tapButton('week.showNext'), tapButton('fill.week')],
+    getLandmark: expectText('fill.causes.exclusions'),
+  },
+  {
+    name: 'fill-nothing-to-add',
+    parameters: { scenario: 'pro-empty' },
+    tab: 'plan',
+    steps: [
+      tapButton('fill.day'),
+      tapButton('fill.usePlan'),
+      tapButton('plan.menu'),
+      tapButton('fill.day'),
+    ],
+    getLandmark: expectText('fill.nothingToAdd'),
+  },
+  {
+    name: 'fill-applied-toast',
+    parameters: { scenario: 'pro-empty' },
+    tab: 'plan',
+    steps: [tapButton('fill.week'), tapButton('fill.usePlan')],
+    getLandmark: expectText('common.undo'),
+  },
+];

@@ -1,0 +1,192 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { BATCH_RECIPE_ID } from '../../dev/scenarios/edgeCases';
+import { MAX_ENTRIES_PER_DAY } from '../../src/domain/planEntry';
+import { TODAY, WILDCARD } from '../support/AppDriver';
+import { createMealLink, expectText, fillField, tapButton, tapTab } from './steps';
+import type { AppState, Step } from './types';
+
+/** Free, with boosters, and with a timer on each of its four steps. */
+const FREE_MEAL_LINK = createMealLink('sesame-chicken-rice-bowl');
+
+const openBatchEntry: Step = app =>
+  app.tapControl(`${app.t('slots.lunch')}, ${app.getRecipeTitle(BATCH_RECIPE_ID)}`);
+const startTimer: Step = app => app.tapControl(app.t('cook.startTimer', { duration: WILDCARD }));
+const advanceOneHour: Step = app =>
+  app.page.evaluate(
+    durationMs => window.gramwisePreview.advanceClock(durationMs),
+    millisecondsInHour,
+  );
+const selectToday: Step = app => app.tapControl(app.formatter.formatLongDate(TODAY), 'checkbox');
+const selectBooster: Step = app => app.tapFirstControl(`${WILDCARD} · +${WILDCARD}`, 'checkbox');
+
+export const MEAL_STATES: AppState[] = [
+  {
+    name: 'meal-free',
+    parameters: { scenario: 'free', link: FREE_MEAL_LINK },
+    getLandmark: expectText('meal.perServing', { kcal: WILDCARD, protein: WILDCARD }),
+    scrollFractions: [0.35, 0.7, 1],
+  },
+  {
+    name: 'meal-pro',
+    parameters: { scenario: 'pro-empty', link: FREE_MEAL_LINK },
+    getLandmark: expectText('meal.perServing', { kcal: WILDCARD, protein: WILDCARD }),
+    scrollFractions: [0.35],
+  },
+  {
+    name: 'meal-offline',
+    parameters: { scenario: 'free', photos: 'offline', link: FREE_MEAL_LINK },
+    getLandmark: expectText('meal.markCooked'),
+  },
+  {
+    name: 'meal-locked',
+    parameters: { scenario: 'free', link: createMealLink('salmon-potato-wedges') },
+    getLandmark: expectText('meal.lockedMessage'),
+  },
+  {
+    name: 'meal-unknown',
+    parameters: { scenario: 'free', link: createMealLink('no-such-meal') },
+    getLandmark: expectText('meal.unknownMessage'),
+  },
+  {
+    name: 'meal-bulk',
+    parameters: { scenario: 'pro-empty', link: createMealLink('chicken-biryani-almonds') },
+    getLandmark: expectText('meal.kcalTargetHint'),
+  },
+  {
+    name: 'meal-target-largest',
+    parameters: { scenario: 'pro-empty', link: FREE_MEAL_LINK },
+    steps: [tapTab('meal.kcalTarget'), fillField('meal.kcalTarget', '3000')],
+    getLandmark: expectText('meal.kcalTargetHint'),
+  },
+  {
+    name: 'meal-target-invalid',
+    parameters: { scenario: 'pro-empty', link: FREE_MEAL_LINK },
+    steps: [tapTab('meal.kcalTarget'), fillField('meal.kcalTarget', '5')],
+    getLandmark: expectText('validation.wholeNumberRange', { min: WILDCARD, max: WILDCARD }),
+  },
+  {
+    name: 'meal-cooked-with-booster',
+    parameters: { scenario: 'pro-empty', link: FREE_MEAL_LINK },
+    steps: [tapButton('meal.markCooked'), selectBooster],
+    getLandmark: expectText('meal.boosters'),
+  },
+  {
+    name: 'meal-diet-conflict',
+    parameters: { scenario: 'pro-strict-diet', link: FREE_MEAL_LINK },
+    getLandmark: expectText('meal.dietConflictDetail', { ingredients: WILDCARD }),
+  },
+  {
+    name: 'meal-entry',
+    parameters: { scenario: 'pro-edge-cases' },
+    tab: 'plan',
+    steps: [openBatchEntry],
+    getLandmark: expectText('common.save'),
+  },
+  {
+    name: 'meal-entry-batch-cooking',
+    parameters: { scenario: 'pro-edge-cases' },
+    tab: 'plan',
+    steps: [
+      openBatchEntry,
+      app => app.tapControl(app.t('meal.batchTitle', { days: WILDCARD }), 'switch'),
+    ],
+    getLandmark: expectText('meal.batchStorageNextDay'),
+  },
+  {
+    name: 'meal-entry-discard-dialog',
+    parameters: { scenario: 'pro-edge-cases' },
+    tab: 'plan',
+    steps: [openBatchEntry, selectBooster, tapButton('common.back')],
+    getLandmark: expectText('discard.title'),
+  },
+  {
+    name: 'meal-entry-saved-toast',
+    parameters: { scenario: 'pro-edge-cases' },
+    tab: 'plan',
+    steps: [openBatchEntry, selectBooster, tapButton('common.save')],
+    getLandmark: expectText('plan.saved'),
+  },
+  {
+    name: 'add-to-plan-sheet',
+    parameters: { scenario: 'pro-full-week', link: FREE_MEAL_LINK },
+    steps: [tapButton('meal.addToPlan'), selectToday],
+    getLandmark: expectText('week.current'),
+    scrollFractions: [1],
+  },
+  {
+    name: 'add-to-plan-no-day',
+    parameters: { scenario: 'pro-empty', link: FREE_MEAL_LINK },
+    steps: [tapButton('meal.addToPlan'), tapButton('common.add')],
+    getLandmark: expectText('plan.chooseDay'),
+  },
+  {
+    name: 'add-to-plan-full-day',
+    parameters: { scenario: 'pro-edge-cases', link: FREE_MEAL_LINK },
+    steps: [tapButton('meal.addToPlan'), selectToday],
+    getLandmark: expectText('plan.dayFull', { max: MAX_ENTRIES_PER_DAY }),
+  },
+  {
+    name: 'add-to-plan-toast',
+    parameters: { scenario: 'pro-empty', link: FREE_MEAL_LINK },
+    steps: [tapButton('meal.addToPlan'), selectToday, tapButton('common.add')],
+    getLandmark: expectText('plan.added', { days: WILDCARD }),
+  },
+  {
+    name: 'cook-first-step',
+    parameters: { scenario: 'free', link: FREE_MEAL_LINK },
+    steps: [tapButton('cook.title')],
+    getLandmark: expectText('cook.next'),
+    scrollFractions: [1],
+  },
+  {
+    name: 'cook-ingredients',
+    parameters: { scenario: 'free', link: FREE_MEAL_LINK },
+    steps: [
+      tapButton('cook.title'),
+      tapTab('meal.ingredients'),
+      app => app.tapFirstControl(WILDCARD, 'checkbox'),
+    ],
+    getLandmark: expectText('cook.next'),
+  },
+  {
+    name: 'cook-timers',
+    parameters: { scenario: 'free', link: FREE_MEAL_LINK },
+    steps: [
+      tapButton('cook.title'),
+      startTimer,
+      advanceOneHour,
+      tapButton('cook.next'),
+      startTimer,
+    ],
+    getLandmark: expectText('cook.timerDone'),
+  },
+  {
+    name: 'cook-last-step',
+    parameters: { scenario: 'free', link: FREE_MEAL_LINK },
+    steps: [
+      tapButton('cook.title'),
+      tapButton('cook.next'),
+      tapButton('cook.next'),
+      tapButton('cook.next'),
+    ],
+    getLandmark: expectText('meal.markCooked'),
+  },
+  {
+    name: 'cook-leave-dialog',
+    parameters: { scenario: 'free', link: FREE_MEAL_LINK },
+    steps: [tapButton('cook.title'), startTimer, tapButton('common.close')],
+    getLandmark: expectText('cook.leaveTitle'),
+  },
+  {
+    name: 'cook-finished-toast',
+    parameters: { scenario: 'free', link: FREE_MEAL_LINK },
+    steps: [
+      tapButton('cook.title'),
+      tapButton('cook.next'),
+      tapButton('cook.next'),
+      tapButton('cook.next'),
+      tapButton('meal.markCooked'),
+    ],
+    getLandmark: expectText('cook.cookedToast'),
+  },
+];

@@ -1,0 +1,38 @@
+import type { ParseKeys } from 'i18next';
+import type { AppDriver } from '../support/AppDriver';
+import type { AppState, Step } from './types';
+
+/** Longer than any run, so that the fake store's answer stays pending. */
+export const PENDING_DELAY_MS = '86400000';
+
+export function tapButton(labelKey: ParseKeys): Step {
+  return app => app.tapControl(app.t(labelKey));
+}
+
+export function tapTab(labelKey: ParseKeys): Step {
+  return app => app.tapControl(app.t(labelKey), 'tab');
+}
+
+export function toggleFilter(labelKey: ParseKeys): Step {
+  return app => app.tapControl(app.t(labelKey), 'checkbox');
+}
+
+export function fillField(labelKey: ParseKeys, text: string): Step {
+  return app => app.fillField(app.t(labelKey), text);
+}
+
+/** Opens the menu of the first plan entry or grocery row called `name`. */
+export function openOptions(app: AppDriver, name: string): Promise<void> {
+  return app.tapFirstControl(app.t('common.optionsFor', { name }));
+}
+
+export function expectText(
+  key: ParseKeys,
+  values: Record<string, string | number> = {},
+): AppState['getLandmark'] {
+  return app => app.t(key, values);
+}
+
+export function createMealLink(recipeId: string): string {
+  return `gramwise://meal/${recipeId}`;
+}

@@ -1,0 +1,22 @@
+import axe from 'axe-core';
+import type { Page } from 'playwright-core';
+
+export function waitUntilSettled(page: Page): Promise<void> {
+  return page.evaluate(() => window.inspector.waitUntilSettled());
+}
+
+export async function scrollToFraction(page: Page, fraction: number): Promise<void> {
+  await page.evaluate(value => window.inspector.scrollToFraction(value), fraction);
+  await waitUntilSettled(page);
+}
+
+/** Clipped, overlapping and split text, missing translations and small touch targets. */
+export function findLayoutFaults(page: Page): Promise<string[]> {
+  return page.evaluate(() => window.inspector.findLayoutFaults());
+}
+
+/** The serious and critical findings of axe-core. */
+export async function findAccessibilityFaults(page: Page): Promise<string[]> {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  return page.evaluate(() => window.inspector.findAccessibilityFaults());
+}
