@@ -110,7 +110,7 @@ export const es: Translation = {
     adjustment: 'Incluye un ajuste de {{kcal}}',
     resetAdjustment: 'Restablecer',
     adjustmentHint:
-      'A esto se suma tu ajuste de {{kcal}}. Si cambias el objetivo de calorías, vuelve a cero.',
+      'A esto se suma tu ajuste de {{kcal}}. Si cambias el objetivo de calorías, el ajuste se anula.',
   },
   onboarding: {
     welcomeTitle: 'Te damos la bienvenida a Gramwise',
@@ -171,12 +171,12 @@ export const es: Translation = {
     allergens: 'Alérgenos',
     noAllergens: 'Ninguno de los 14 alérgenos principales',
     allergenReminder: 'Cada producto es distinto: revisa siempre las etiquetas.',
-    dietConflict: 'No encaja en tu dieta',
+    dietConflict: 'No encaja con tu dieta',
     dietConflictDetail: 'No encaja con tus ajustes de dieta: {{ingredients}}.',
     markCooked: 'Ya lo he hecho',
     cooked: 'Cocinado',
     addToPlan: 'Añadir al plan',
-    batchTitle: 'Cocina una vez para {{days}}',
+    batchTitle: 'Cocina una sola vez: {{days}}',
     batchIngredients_one: 'Para {{count}} comida',
     batchIngredients_other: 'Para las {{count}} comidas',
     batchStorageNextDay:
@@ -246,7 +246,7 @@ export const es: Translation = {
     repeat: 'Repetir semana pasada',
     repeatEmpty: 'La semana pasada no tiene platos que repetir.',
     repeatQuestion:
-      'Esta semana ya tiene platos. ¿Quieres añadir los de la semana pasada o sustituirlos por ellos?',
+      'Esta semana ya tiene platos. ¿Quieres añadirles los de la semana pasada o sustituirlos?',
     replace: 'Sustituir',
     repeated_one: '{{count}} plato copiado.',
     repeated_other: '{{count}} platos copiados.',
@@ -291,8 +291,8 @@ export const es: Translation = {
     causes: {
       goals:
         'Ninguna combinación de platos cumple a la vez tus objetivos de calorías y de proteína; este es el plan que más se acerca.',
-      exclusions: 'Tus ajustes de dieta dejan muy pocas recetas para acercarse más.',
-      options: 'Tus opciones dejan poco donde elegir para acercarse más.',
+      exclusions: 'Tus ajustes de dieta dejan muy pocas recetas para afinar más.',
+      options: 'Con tus opciones hay muy pocas recetas para afinar más.',
       existingEntries: 'Los platos que ya has planificado dejan muy poco margen.',
     },
   },
@@ -316,7 +316,7 @@ export const es: Translation = {
     editItem: 'Editar producto',
     itemPlaceholder: 'Café',
     aisle: 'Sección (opcional)',
-    itemAdded: 'Añadido en {{aisle}}',
+    itemAdded: 'Añadido a «{{aisle}}»',
     itemDeleted: 'Producto eliminado',
     itemLimit: 'Puedes añadir hasta {{max}} productos por semana. Elimina uno primero.',
     neededFor: 'Se usa en',
@@ -328,9 +328,9 @@ export const es: Translation = {
     badge: 'Pro',
     unlock: 'Desbloquear con Pro',
     planTitle: 'Planifica tu semana con un toque',
-    planBenefitFill: 'Siete días que cuadran tus calorías y tu proteína',
+    planBenefitFill: 'Siete días ajustados a tus calorías y tu proteína',
     planBenefitSwap: 'Cambia, mueve y repite platos',
-    planBenefitHighDay: 'Días altos para cuando entrenas',
+    planBenefitHighDay: 'Más calorías los días que entrenas',
     groceryTitle: 'Toda la compra en una lista',
     groceryBenefitSum: 'Todos los ingredientes de la semana, ya sumados',
     groceryBenefitAisle: 'Por secciones y con un total estimado',
@@ -364,7 +364,7 @@ export const es: Translation = {
     restore: 'Restaurar compras',
     successTitle: 'Ya tienes Gramwise Pro',
     successMessage:
-      'Todas las recetas, las raciones, el planificador y la lista de la compra son tuyos.',
+      'Disfruta de todas las recetas, las raciones, el planificador y la lista de la compra.',
     outcomes: {
       active: 'Gramwise Pro está activo.',
       inactive: 'Esta suscripción ha finalizado.',
@@ -393,8 +393,8 @@ export const es: Translation = {
     nextMonth: 'Mes siguiente',
   },
   suggestion: {
-    lowerTitle: '¿Bajar tu objetivo {{kcal}}?',
-    raiseTitle: '¿Subir tu objetivo {{kcal}}?',
+    lowerTitle: '¿Reducir tu objetivo en {{kcal}}?',
+    raiseTitle: '¿Aumentar tu objetivo en {{kcal}}?',
     reasons: {
       slowLoss: 'Llevas dos semanas perdiendo menos de 0,25\u00a0kg por semana.',
       fastLoss: 'Estás perdiendo más de 1\u00a0kg por semana.',
@@ -406,7 +406,8 @@ export const es: Translation = {
   },
   diet: {
     title: 'Dieta y alérgenos',
-    description: 'Las recetas que no encajan se ocultan en Explorar y nunca se planifican por ti.',
+    description:
+      'Las recetas que no encajan se ocultan en Explorar y nunca se proponen para tu plan.',
     diet: 'Dieta',
     diets: {
       any: 'Sin restricciones',
@@ -524,7 +525,7 @@ export const es: Translation = {
       sections: {
         data: {
           heading: 'Tus datos se quedan contigo',
-          body: 'Gramwise no tiene cuentas, analíticas ni publicidad. Tus objetivos, planes, listas y registros de peso solo se guardan en este móvil, y nunca los recibimos.',
+          body: 'Gramwise no tiene cuentas, estadísticas de uso ni publicidad. Tus objetivos, planes, listas y registros de peso solo se guardan en este móvil, y nunca los recibimos.',
         },
         photos: {
           heading: 'Imágenes de las recetas',
@@ -549,7 +550,7 @@ export const es: Translation = {
       sections: {
         recipes: {
           heading: 'Recetas e imágenes',
-          body: 'Las recetas y las traducciones las ha escrito un modelo de IA y no se han probado en una cocina. Las imágenes están generadas por ordenador; no son fotografías. Los precios son estimaciones para un supermercado de precio medio de la zona euro.',
+          body: 'Un modelo de IA ha escrito las recetas y las traducciones. Las recetas no se han probado en una cocina. Las imágenes están generadas por ordenador; no son fotografías. Los precios son estimaciones para un supermercado de precio medio de la zona euro.',
         },
         ciqual: {
           heading: 'Nutrición: Ciqual',
