@@ -83,12 +83,13 @@ export const DISHES: DishTable = {
   'smoked-tofu-lentil-stew': {
     style: 'stew',
     liquid: { color: '#a0602c', texture: 'chunky', flecks: ['#70542c', '#544024'] },
-    pieces: [
-      { food: 'green-lentils', coating: '#6c5028' },
-      { food: 'carrot:diced', coating: '#e88428', share: 0.3 },
-      { food: 'leek', coating: '#b0c060', scale: 0.75, share: 0.5 },
+    pieces: [{ food: 'green-lentils', coating: '#7c5c2c' }],
+    top: [
+      'carrot:diced',
+      { food: 'leek', scale: 0.8, share: 0.7 },
+      { food: 'smoked-tofu:cubes', scale: 0.85 },
     ],
-    garnish: [{ food: 'smoked-tofu:cubes', scale: 0.8 }, 'thyme'],
+    garnish: ['carrot:diced', 'thyme'],
     seed: 1,
   },
   'tempeh-quinoa-bowl': {
@@ -101,7 +102,7 @@ export const DISHES: DishTable = {
     vessel: 'bowl',
     mix: [
       { noodles: 'spaghetti', color: SPAGHETTI, coating: '#cc8c40' },
-      { food: 'pak-choi', share: 0.5 },
+      { food: 'pak-choi', share: 0.5, scale: 0.75 },
     ],
     top: { food: 'soy-mince', coating: '#84481c' },
     garnish: ['spring-onion', 'chilli-flakes'],
@@ -126,8 +127,9 @@ export const DISHES: DishTable = {
   },
   'harissa-tofu-roast-vegetables': {
     style: 'plate',
-    main: { food: 'tofu:cubes', coating: '#cc5420' },
+    main: { food: 'tofu:cubes', coating: '#d4843c', share: 0.75 },
     sides: ['couscous', { mix: ['courgette', 'red-pepper:chunks'] }],
+    drizzle: { color: '#d85420' },
     garnish: ['lemon', 'mint'],
   },
   'silken-tofu-alfredo': {
@@ -143,7 +145,9 @@ export const DISHES: DishTable = {
   'red-lentil-soup': {
     style: 'stew',
     liquid: { color: '#e08c34', texture: 'creamy', flecks: ['#f0b458', '#c05c1c'] },
-    pieces: [{ food: 'smoked-tofu:cubes', scale: 0.7, coating: '#b87034' }],
-    garnish: ['lemon', 'cumin'],
+    pieces: [],
+    top: [{ food: 'smoked-tofu:cubes', scale: 0.85, share: 1.3 }],
+    drizzle: { color: '#e8c850' },
+    garnish: ['lemon'],
   },
 };

@@ -9,12 +9,13 @@ export const DISHES: DishTable = {
   'palak-tofu-yoghurt-rice': {
     style: 'stew',
     liquid: {
-      color: '#587424',
+      color: '#607028',
       texture: 'chunky',
       flecks: ['#34501a', '#7c9030'],
       swirl: YOGHURT.color,
     },
-    pieces: [{ food: 'tofu:cubes', coating: '#e0b860', share: 0.5 }],
+    pieces: [],
+    top: ['tofu:cubes'],
     side: 'basmati-rice',
   },
   'red-lentil-dal': {
@@ -23,7 +24,7 @@ export const DISHES: DishTable = {
     pieces: ['red-lentils'],
     top: ['egg:halves'],
     dollop: HERB_YOGHURT,
-    garnish: ['cumin'],
+    garnish: [{ food: 'tomato', scale: 0.6, share: 0.07 }],
   },
   'creamy-tomato-cottage-cheese-penne': {
     style: 'tossed',

@@ -268,7 +268,7 @@ export const PLANT_PROTEINS: FoodLibrary = {
       }),
     ),
   },
-  'smoked-tofu': createBlockCuts(SMOKED_TOFU, { skinColors: ['#b87434', '#8c4c20'] }),
+  'smoked-tofu': createBlockCuts(SMOKED_TOFU, { crumble: 0.2 }),
   'soy-mince': {
     crumbled: createCrumbles(['#b8885a', '#986238', '#744220', '#4a260e'], 0.5),
     balls: createPiece('meat', 8, definePatty({ size: [3.4, 3.3, 3.1], colors: SEITAN }), {
