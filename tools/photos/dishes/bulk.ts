@@ -91,11 +91,11 @@ export const DISHES: DishTable = {
     style: 'tossed',
     mix: [
       { noodles: 'egg-noodles', color: EGG_NOODLE },
-      'pork-tenderloin:strips',
+      { food: 'pork-tenderloin:strips', coating: '#8c4818', share: 1.5 },
       'white-cabbage',
       'carrot:grated',
     ],
-    sauce: '#a45e24',
+    sauce: '#b87838',
     garnish: ['spring-onion'],
   },
   'lamb-chickpea-pilaf': {
@@ -103,12 +103,11 @@ export const DISHES: DishTable = {
     mix: [
       { food: 'basmati-rice', coating: '#dcb068' },
       'lamb-leg',
-      'chickpeas',
-      'carrot:diced',
+      { food: 'chickpeas', share: 0.4 },
+      { food: 'carrot:diced', share: 0.3 },
       'dates',
     ],
     dollop: YOGHURT,
-    garnish: ['cumin'],
   },
   'honey-soy-salmon': {
     style: 'sectors',

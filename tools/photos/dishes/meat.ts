@@ -6,17 +6,17 @@ export const DISHES: DishTable = {
     style: 'plate',
     main: 'beef-steak',
     sides: ['potato:cubes', 'cherry-tomatoes:roasted'],
-    sauce: { color: '#7c8424', texture: 'chunky', flecks: ['#2c4410', '#3c5c14', '#a83414'] },
-    garnish: ['parsley', 'chilli-flakes'],
+    drizzle: { color: '#8c9c28' },
+    garnish: [{ food: 'parsley', scale: 1.2 }, 'chilli-flakes'],
   },
   'beef-broccoli-noodles': {
     style: 'tossed',
     mix: [
       { noodles: 'egg-noodles', color: EGG_NOODLE },
-      'beef-steak:strips',
+      { food: 'beef-steak:strips', coating: '#6c3414', share: 1.5 },
       { food: 'broccoli', share: 2 },
     ],
-    sauce: '#a8662a',
+    sauce: '#c08840',
   },
   'chilli-con-carne': {
     style: 'stew',
@@ -43,9 +43,9 @@ export const DISHES: DishTable = {
   },
   'steak-tagliata-rocket': {
     style: 'tossed',
-    vessel: 'plate',
+    seed: 2,
     mix: ['rocket'],
-    top: 'beef-steak',
+    top: { food: 'beef-steak', scale: 1.08 },
     garnish: ['parmesan:shavings'],
   },
   'beef-stroganoff-noodles': {

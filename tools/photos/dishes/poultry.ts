@@ -90,9 +90,9 @@ export const DISHES: DishTable = {
   'chicken-satay-noodle-salad': {
     style: 'tossed',
     mix: [
-      { noodles: 'rice-noodles', color: RICE_NOODLE, coating: '#dfb070' },
-      'red-cabbage',
-      'carrot:grated',
+      { noodles: 'rice-noodles', color: RICE_NOODLE, coating: '#e0a450' },
+      { food: 'red-cabbage', share: 2 },
+      { food: 'carrot:grated', share: 2 },
       'cucumber:halfMoons',
     ],
     top: 'chicken-breast:strips',
@@ -108,10 +108,10 @@ export const DISHES: DishTable = {
   },
   'mustard-chicken-leeks': {
     style: 'stew',
-    liquid: { color: '#e6d08e', texture: 'creamy', flecks: ['#a87428'] },
+    liquid: { color: '#eed29c', texture: 'creamy', flecks: ['#a87428'] },
     pieces: ['leek'],
     top: ['chicken-breast:whole'],
-    side: 'potato:boiled',
+    side: { food: 'potato:boiled', scale: 0.85 },
     garnish: ['thyme'],
   },
   'pesto-chicken-penne': {
@@ -125,12 +125,12 @@ export const DISHES: DishTable = {
   },
   'chicken-vegetable-noodle-soup': {
     style: 'stew',
-    liquid: { color: '#d2a84e', texture: 'broth', flecks: [HERB_FLECK] },
+    liquid: { color: '#d8ac68', texture: 'broth', flecks: [HERB_FLECK] },
     pieces: [
       { noodles: 'egg-noodles', color: EGG_NOODLE },
-      'chicken-breast:shredded',
-      'carrot',
-      'leek',
+      { food: 'chicken-breast:shredded', coating: '#ecc888' },
+      { food: 'carrot', scale: 0.8 },
+      { food: 'leek', scale: 0.8 },
     ],
     garnish: ['parsley'],
   },
@@ -154,8 +154,12 @@ export const DISHES: DishTable = {
   },
   'chicken-mushroom-risotto': {
     style: 'tossed',
-    mix: [{ food: 'short-grain-rice', coating: '#dcc088' }, 'chicken-breast:chunks', 'mushrooms'],
-    garnish: ['parmesan', 'parsley'],
+    mix: [
+      { food: 'short-grain-rice', coating: '#dcc088' },
+      'chicken-breast:chunks',
+      { food: 'mushrooms', coating: '#94602c' },
+    ],
+    garnish: ['parsley'],
   },
   'coconut-chicken-squash-curry': {
     style: 'stew',

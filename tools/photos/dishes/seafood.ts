@@ -130,7 +130,7 @@ export const DISHES: DishTable = {
   },
   'fish-sweetcorn-chowder': {
     style: 'stew',
-    liquid: { color: '#ecd6a0', texture: 'creamy' },
+    liquid: { color: '#f0d8ac', texture: 'creamy' },
     pieces: [
       'pollock:chunks',
       { food: 'potato:boiled', scale: 0.7, share: 0.5 },
@@ -141,9 +141,9 @@ export const DISHES: DishTable = {
   },
   'steamed-fish-ginger-soy': {
     style: 'plate',
-    main: { food: 'pollock:steamed', scale: 0.8 },
+    main: { food: 'pollock:fillet', scale: 0.9 },
     sides: [
-      { food: 'pak-choi', share: 0.5 },
+      { food: 'pak-choi', share: 0.5, scale: 0.75 },
       { food: 'basmati-rice', share: 1.5 },
     ],
     sauce: { color: '#6c3a14', texture: 'creamy' },

@@ -87,7 +87,7 @@ function addInclusions(
     getArea(region) * 0.3,
     getArea(region) * maximumCoverage,
   );
-  embedPieces(context, selectPieces(servings, area), region, [0.18, 0.52]);
+  embedPieces(context, selectPieces(servings, area), region, [0.08, 0.42]);
 }
 
 /** `height` is that of the heap's body at its centre. */
@@ -108,8 +108,15 @@ export function addHeap(
     leaves.length > 0 && !isSaucy && getCoveredArea(leaves) > getCoveredArea(pieces) * 0.5;
   if (noodles) {
     addNoodleNest(context, noodles, region, height);
-    addInclusions(context, [...pieces, ...leaves], region, 0.44);
-    if (pieces.length + leaves.length > 0) addStrands(context, noodles, region, 0.12);
+    // Large pieces need more coverage than small ones to look as plentiful.
+    const hasLargePieces = pieces.some(({ radius }) => radius > 1.4);
+    addInclusions(
+      context,
+      [...pieces, ...leaves],
+      growRegion(region, -0.6),
+      hasLargePieces ? 0.8 : 0.46,
+    );
+    if (pieces.length + leaves.length > 0) addStrands(context, noodles, region, 0.07);
   } else if (grain) {
     addGrainMound(context, grain, region, height);
     addInclusions(context, [...pieces, ...leaves], region, 0.6);
@@ -117,8 +124,8 @@ export function addHeap(
     if (pieces.length > 0)
       scatterPieces(context, grain, {
         region,
-        count: Math.round(getArea(region) * 1.1),
-        candidateCount: 2,
+        count: Math.round(getArea(region) * 0.6),
+        candidateCount: 5,
       });
   } else if (isSalad) {
     addLeafBed(context, leaves, region, height * 0.6);

@@ -122,8 +122,8 @@ const deepenColor = ([red, green, blue]: Color, exponent: number): Color => [
 
 /** Offsets the shift towards pure red that interreflection and the tone curve cause in a sauce. */
 const warmColor = ([red, green, blue]: Color): Color => [
-  red * 0.94,
-  green * Math.max(1, red / green / 3) ** 0.33,
+  red * 0.97,
+  0.955 * green * Math.max(1, red / green / 3) ** 0.33,
   blue * 0.85,
 ];
 

@@ -20,6 +20,7 @@ import { type Region, getArea, getDepth, getMinorRadius, growRegion, samplePoint
 
 const STEP_LENGTH = 0.14;
 const POINT_COUNT = 120;
+const CANDIDATE_COUNT = 10;
 const DEFAULT_WIDTH = 0.26;
 
 /** A path of slowly changing curvature that turns back before it leaves `region`. */
@@ -121,7 +122,15 @@ export function addStrands(
     (coverage * getArea(region)) / (bundleSize * width * POINT_COUNT * STEP_LENGTH),
   );
   for (let bundle = 0; bundle < bundleCount; bundle++) {
-    const spine = tracePath(region, random);
+    // Of several paths, the one over the fewest strands is taken, which leaves no bare patch.
+    const { spine } = Array.from({ length: CANDIDATE_COUNT }, () => tracePath(region, random))
+      .map(path => ({
+        spine: path,
+        bareCount: path.filter(
+          ([x, y]) => scene.heightField.getHeight(x, y) < base.getHeight(x, y) + 0.1,
+        ).length,
+      }))
+      .reduce((best, next) => (next.bareCount > best.bareCount ? next : best));
     for (let strand = 0; strand < bundleSize; strand++) {
       const path = spine.map(([x, y], index): Vector2 => {
         const [sideX, sideY] = getSideDirection(spine, index);
@@ -152,6 +161,6 @@ export function addNoodleNest(
   height: number,
 ): void {
   const color = mixColors(noodles.color, noodles.coating ?? noodles.color, 0.6);
-  addFiller(context, growRegion(region, -0.9), height, scaleVector(color, 0.8));
+  addFiller(context, growRegion(region, -0.9), height, scaleVector(color, 0.55));
   addStrands(context, noodles, region, 2.3);
 }

@@ -1,7 +1,7 @@
 // Serving level and camera framing that the plating styles share.
 import { buildRegionMesh } from '../layouts/mound';
 import { type Region, growRegion } from '../layouts/region';
-import { parseColor } from '../math';
+import { parseColor, smoothMaximum } from '../math';
 import type { Framing, PlatingContext } from '../plating';
 import type { Vessel } from '../setting/vessel';
 
@@ -18,8 +18,12 @@ export function prepareFloor({ scene, glaze }: PlatingContext, vessel: Vessel): 
     return growRegion(vessel.getRegion(vessel.height), vessel.height < 2 ? -0.85 : -0.5);
   const level = vessel.height - (vessel.height < 4.5 ? 1.25 : 1.6);
   const region = vessel.getRegion(level);
-  const mesh = buildRegionMesh(growRegion(region, 0.1), 0.2, (x, y, inwardness) => ({
-    position: [x, y, level - 0.5 * (1 - (1 - inwardness) ** 8)],
+  const mesh = buildRegionMesh(vessel.getRegion(level + 0.4), 0.1, (x, y) => ({
+    position: [
+      x,
+      y,
+      smoothMaximum(level - 0.5, scene.vesselHeightField.getHeight(x, y) - 0.06, 1.1),
+    ],
     color: parseColor(glaze.color),
     roughness: 0.15,
   }));
