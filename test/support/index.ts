@@ -1,0 +1,6 @@
+export * from './actions';
+export * from './app';
+export * from './builders';
+export * from './catalogue';
+export * from './queries';
+export * from './storage';
