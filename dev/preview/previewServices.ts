@@ -1,4 +1,4 @@
-import { selectSupportedLanguage } from '../../src/domain/language';
+import { findSupportedLanguage } from '../../src/domain/language';
 import { createSeededRandom } from '../../src/domain/random';
 import type { StoredData } from '../../src/domain/userData';
 import { subscribeToForeground } from '../../src/services/system';
@@ -30,7 +30,7 @@ function buildScenarioData(
   localeTags: string[],
 ): StoredData | null {
   if (!scenario) return null;
-  const data = buildScenario(scenario, now, selectSupportedLanguage(localeTags));
+  const data = buildScenario(scenario, now, findSupportedLanguage(localeTags));
   return { ...data, settings: { ...data.settings, theme: theme ?? data.settings.theme } };
 }
 
@@ -94,6 +94,7 @@ export function createPreviewServices(
         showOutput(`Shared:\n${text}`);
         return Promise.resolve();
       },
+      deleteSharedFiles: () => Promise.resolve(),
       shareJsonFile(fileName, contents) {
         downloadJsonFile(fileName, contents);
         return Promise.resolve();

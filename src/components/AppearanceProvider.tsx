@@ -4,11 +4,11 @@ import { I18nextProvider } from 'react-i18next';
 import { AccessibilityInfo, useColorScheme } from 'react-native';
 import type { Language } from '../domain/language';
 import type { ThemeSetting } from '../domain/settings';
-import { ReduceMotionContext } from '../hooks/useAnimatedNumber';
+import { ReduceMotionContext } from '../hooks/useReduceMotion';
 import { IsDarkContext } from '../hooks/useTheme';
 import { getI18n } from '../i18n/getI18n';
 
-function useIsMotionReduced(): boolean {
+function useSystemReduceMotion(): boolean {
   const [isMotionReduced, setIsMotionReduced] = useState(false);
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
@@ -34,7 +34,7 @@ export function AppearanceProvider({
   children,
 }: AppearanceProviderProps): ReactElement {
   const systemScheme = useColorScheme();
-  const isMotionReduced = useIsMotionReduced();
+  const isMotionReduced = useSystemReduceMotion();
   const isDark = (theme === 'system' ? systemScheme : theme) === 'dark';
   return (
     <I18nextProvider i18n={getI18n(language)}>

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { layoutStyles } from './Screen';
-import { Column, Row } from './Stack';
+import { layoutStyles } from './layoutStyles';
+import { Column, Row } from './Flex';
 
 export interface Benefit {
   icon: IconName;

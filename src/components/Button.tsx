@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { ColorRole } from '../constants/colors';
@@ -7,7 +8,7 @@ import { useColors } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
-import { Row } from './Stack';
+import { Row } from './Flex';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
@@ -15,6 +16,9 @@ const VARIANTS = {
   secondary: { background: 'primarySurface', content: 'primary' },
   danger: { background: 'dangerSurface', content: 'danger' },
 } as const;
+
+// A button grows only inside a `ButtonRow`. In a column it would grow in height.
+const IsInRowContext = createContext(false);
 
 interface ButtonProps {
   label: string;
@@ -37,6 +41,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const colors = useColors();
   const { isNarrow } = useLayout();
+  const isInRow = useContext(IsInRowContext);
   const { background, content } = VARIANTS[variant];
   return (
     <Touchable
@@ -46,6 +51,7 @@ export function Button({
       aria-busy={isLoading}
       style={[
         styles.button,
+        isInRow && styles.inRow,
         { backgroundColor: colors[background] },
         isDisabled && styles.disabled,
       ]}
@@ -93,7 +99,7 @@ export function TextButton({
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   return (
     <Row wrap style={styles.row}>
-      {children}
+      <IsInRowContext value>{children}</IsInRowContext>
     </Row>
   );
 }
@@ -109,13 +115,13 @@ const base = {
 const styles = StyleSheet.create({
   button: {
     ...base,
-    flexGrow: 1,
     minHeight: 50,
     paddingHorizontal: 12,
     paddingVertical: spacing.sm,
     borderRadius: radius.button,
   },
   textButton: { ...base, minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
+  inRow: { flexGrow: 1 },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.45 },
   row: { alignItems: 'stretch' },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from './AppText';
 import { Chip } from './Chip';
-import { Column, Row } from './Stack';
+import { Column, Row } from './Flex';
 
 export interface ChoiceProps<Value> {
   label: string;

@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import type { TileTone } from './IconTile';
-import { Column } from './Stack';
+import { Column } from './Flex';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
   },
   compact: { paddingVertical: spacing.xs },
   title: { marginTop: spacing.xs },
-  actions: { minWidth: 220, maxWidth: '100%', marginTop: spacing.sm },
+  actions: { width: '100%', maxWidth: 280, marginTop: spacing.sm },
 });

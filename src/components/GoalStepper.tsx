@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { fonts } from '../constants/typography';
+import { parseNumberInput } from '../domain/numberInput';
 import { clampNumber } from '../domain/rounding';
 import { useFormatter } from '../hooks/useFormatter';
 import type { NumberInput } from '../hooks/useNumberInput';
@@ -8,7 +9,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { IconButton } from './IconButton';
 import { ProgressBar } from './ProgressBar';
-import { Row } from './Stack';
+import { Row } from './Flex';
 import { BareInput, FieldError } from './TextField';
 
 interface GoalStepperProps {
@@ -21,7 +22,8 @@ interface GoalStepperProps {
 export function GoalStepper({ label, input, step }: GoalStepperProps): ReactElement {
   const { t, formatInteger } = useFormatter();
   const { min, max, unit } = input.rule;
-  const value = input.value ?? min;
+  // A typed number outside the range steps to the nearest limit.
+  const value = parseNumberInput(input.text, { ...input.rule, min: 0, max: Infinity }) ?? min;
   const changeValue = (change: number): void =>
     input.setText(formatInteger(clampNumber(value + change, min, max)));
 
@@ -40,7 +42,7 @@ export function GoalStepper({ label, input, step }: GoalStepperProps): ReactElem
           aria-label={label}
           value={input.text}
           onChangeText={input.setText}
-          onBlur={input.validate}
+          onBlur={input.validateInput}
           inputMode="numeric"
           selectTextOnFocus
           maxFontSizeMultiplier={1.2}

@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { useCardStyles } from './Card';
 import { GoalStepper } from './GoalStepper';
 import { Icon } from './Icon';
-import { Column, Row } from './Stack';
+import { Column, Row } from './Flex';
 import { Touchable } from './Touchable';
 
 const FOCUS_ICONS = { cut: 'trending-down', maintain: 'remove', bulk: 'trending-up' } as const;

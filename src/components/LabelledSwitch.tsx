@@ -75,6 +75,6 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.controlBorder,
   },
   trackOn: { backgroundColor: colors.accent },
-  thumb: { width: 22, height: 22, borderRadius: radius.full, backgroundColor: colors.photoControl },
+  thumb: { width: 22, height: 22, borderRadius: radius.full, backgroundColor: colors.switchThumb },
   disabled: { opacity: 0.6 },
 }));

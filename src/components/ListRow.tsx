@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Row } from './Stack';
+import { Row } from './Flex';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {

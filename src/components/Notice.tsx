@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import type { TileTone } from './IconTile';
-import { layoutStyles } from './Screen';
+import { layoutStyles } from './layoutStyles';
 
 interface NoticeProps {
   message: string;
@@ -40,23 +40,7 @@ export function Notice({
   );
 }
 
-/** Small print with an icon. */
-export function Footnote({
-  message,
-  icon = 'information-circle-outline',
-}: Pick<NoticeProps, 'message' | 'icon'>): ReactElement {
-  return (
-    <View style={styles.footnote}>
-      <Icon name={icon} size={16} color="textMuted" />
-      <AppText variant="caption" color="textMuted" style={layoutStyles.fill}>
-        {message}
-      </AppText>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: 14, paddingVertical: spacing.sm, borderRadius: radius.button },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  footnote: { flexDirection: 'row', gap: spacing.xs },
 });

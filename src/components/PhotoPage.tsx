@@ -7,8 +7,9 @@ import { MIN_TOUCH_SIZE, radius, spacing } from '../constants/spacing';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { createStylesHook, useStatusBarStyle } from '../hooks/useTheme';
 import { StatusBarScrim } from './StatusBarScrim';
-import { KEYBOARD_CLEARANCE, layoutStyles, Screen, ScreenFooter, useContentStyle } from './Screen';
-import { Row } from './Stack';
+import { layoutStyles } from './layoutStyles';
+import { KEYBOARD_CLEARANCE, Screen, ScreenFooter, useContentStyle } from './Screen';
+import { Row } from './Flex';
 
 interface PhotoPageProps {
   /** Fills a frame of `photoHeight`, which starts under the status bar. */

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_CONTENT_WIDTH, spacing } from '../constants/spacing';
+import { spacing } from '../constants/spacing';
 import { createStylesHook } from '../hooks/useTheme';
+import { layoutStyles } from './layoutStyles';
 
 /** Keeps a focused field and its error above the keyboard and a footer that sticks to it. */
 export const KEYBOARD_CLEARANCE = 120;
@@ -51,19 +52,6 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactElemen
     </View>
   );
 }
-
-export const layoutStyles = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
-  column: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.md,
-  },
-  content: { paddingTop: 2 },
-  spaced: { gap: 12 },
-});
 
 const useStyles = createStylesHook(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },

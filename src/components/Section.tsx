@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../constants/spacing';
 import { AppText } from './AppText';
-import { layoutStyles } from './Screen';
-import { Column, Row } from './Stack';
+import { layoutStyles } from './layoutStyles';
+import { Column, Row } from './Flex';
 
 interface SectionProps {
   title: string;

@@ -44,7 +44,7 @@ const useStyles = createStylesHook(colors => ({
   },
   segment: {
     flexGrow: 1,
-    minWidth: '50%',
+    minWidth: '45%',
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',

@@ -5,8 +5,8 @@ import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useFormatter } from '../hooks/useFormatter';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { layoutStyles } from './Screen';
-import { Column, Row } from './Stack';
+import { layoutStyles } from './layoutStyles';
+import { Column, Row } from './Flex';
 
 interface StackHeaderProps {
   title: string;

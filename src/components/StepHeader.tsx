@@ -4,8 +4,8 @@ import { MIN_TOUCH_SIZE, spacing } from '../constants/spacing';
 import { useFormatter } from '../hooks/useFormatter';
 import { AppText } from './AppText';
 import { ProgressBar } from './ProgressBar';
-import { layoutStyles } from './Screen';
-import { Column, Row } from './Stack';
+import { layoutStyles } from './layoutStyles';
+import { Column, Row } from './Flex';
 
 interface StepHeaderProps {
   stepIndex: number;

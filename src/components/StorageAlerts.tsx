@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useFormatter } from '../hooks/useFormatter';
 import { useOverlay } from '../hooks/useOverlay';
 import { useColors } from '../hooks/useTheme';
@@ -10,7 +11,7 @@ import { flushWrites } from '../store/thunks/dataThunks';
 import { TextButton } from './Button';
 import { Notice } from './Notice';
 import { MessageDialog } from './overlay/MessageDialog';
-import { layoutStyles } from './Screen';
+import { layoutStyles } from './layoutStyles';
 
 interface StorageAlertsProps {
   hasInvalidValues: boolean;
@@ -25,6 +26,7 @@ export function StorageAlerts({ hasInvalidValues, children }: StorageAlertsProps
   const insets = useSafeAreaInsets();
   const { openOverlay } = useOverlay();
   const hasWriteFailed = useAppSelector(state => state.session.hasWriteFailed);
+  useAnnouncement(hasWriteFailed ? t('errors.writeFailed') : null);
 
   const reportInvalidValues = useEffectEvent(() =>
     openOverlay(

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing } from '../constants/spacing';
 import { AppText } from './AppText';
-import { layoutStyles } from './Screen';
-import { Row } from './Stack';
+import { layoutStyles } from './layoutStyles';
+import { Row } from './Flex';
 
 interface TabHeaderProps {
   title: string;

@@ -4,11 +4,12 @@ import { TextInput, View } from 'react-native';
 import type { TextInputProps } from 'react-native';
 import { radius, spacing } from '../constants/spacing';
 import { fonts } from '../constants/typography';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createStylesHook, useColors, useIsDark } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { layoutStyles } from './Screen';
-import { Column, Row } from './Stack';
+import { layoutStyles } from './layoutStyles';
+import { Column, Row } from './Flex';
 
 interface BareInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -46,8 +47,9 @@ export function BareInput({ style, ...inputProps }: BareInputProps): ReactElemen
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
   return (
-    <Row gap="xs" role="alert" aria-live="polite">
+    <Row gap="xs" role="alert">
       <Icon name="alert-circle" size={16} color="danger" />
       <AppText variant="note" color="danger" style={layoutStyles.fill}>
         {message}

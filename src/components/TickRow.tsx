@@ -21,7 +21,9 @@ export function TickRow({ label, role, isTicked, onPress }: TickRowProps): React
       style={listRowStyles.row}
     >
       <RoundTick isTicked={isTicked} />
-      <AppText style={listRowStyles.label}>{label}</AppText>
+      <AppText maxFontSizeMultiplier={1.6} style={listRowStyles.label}>
+        {label}
+      </AppText>
     </Touchable>
   );
 }

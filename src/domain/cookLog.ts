@@ -1,4 +1,5 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { isLeapYear } from 'date-fns/isLeapYear';
 import { addCalendarDays, getMonthKey, parseDateKey } from './dates';
 import type { DateKey } from './dates';
 import { getPeriod } from './periodMap';
@@ -14,9 +15,19 @@ export function getCookedRecipeIds(cookLog: PeriodMap<CookLogMonth>, date: DateK
   return getPeriod(cookLog, getMonthKey(date))?.[date] ?? [];
 }
 
-function isMonthComplete(cookLog: PeriodMap<CookLogMonth>, date: DateKey): boolean {
-  const loggedDayCount = Object.keys(getPeriod(cookLog, getMonthKey(date)) ?? {}).length;
-  return loggedDayCount === getDaysInMonth(parseDateKey(date));
+function countLoggedDays(months: CookLogMonth[]): number {
+  return months.reduce((sum, month) => sum + Object.keys(month).length, 0);
+}
+
+/** The logged days that end on `date` and can be counted at once: its year, its month, or itself. */
+function countStepDays(cookLog: PeriodMap<CookLogMonth>, date: DateKey): number {
+  const day = parseDateKey(date);
+  if (date.endsWith('-12-31')) {
+    const dayCount = countLoggedDays(Object.values(cookLog[date.slice(0, 4)] ?? {}));
+    if (dayCount === (isLeapYear(day) ? 366 : 365)) return dayCount;
+  }
+  const month = getPeriod(cookLog, getMonthKey(date)) ?? {};
+  return countLoggedDays([month]) === getDaysInMonth(day) ? day.getDate() : 1;
 }
 
 /** Counts the consecutive days with a cook log that end today or yesterday. */
@@ -25,8 +36,7 @@ export function calculateStreak(cookLog: PeriodMap<CookLogMonth>, today: DateKey
   let date = hasLog(today) ? today : addCalendarDays(today, -1);
   let dayCount = 0;
   while (hasLog(date)) {
-    // A complete month is counted in one step, so that a streak of years stays fast.
-    const stepDayCount = isMonthComplete(cookLog, date) ? parseDateKey(date).getDate() : 1;
+    const stepDayCount = countStepDays(cookLog, date);
     dayCount += stepDayCount;
     date = addCalendarDays(date, -stepDayCount);
   }

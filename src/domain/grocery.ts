@@ -1,9 +1,8 @@
 import type { Catalogue, Ingredient, IngredientAmount } from './catalogue';
 import { calculateCostEur } from './nutrition';
-import { getMealAmounts } from './planEntry';
+import { getMealAmounts, sumMealGrams } from './planEntry';
 import type { PlanEntry } from './planEntry';
 import { roundNumber } from './rounding';
-import { sumAmounts } from './scaling';
 
 export interface GroceryRow extends IngredientAmount {
   ingredient: Ingredient;
@@ -21,16 +20,14 @@ export function buildGroceryRows(
   entries: readonly PlanEntry[],
   catalogue: Catalogue,
 ): GroceryRow[] {
-  const amounts = sumAmounts(entries.flatMap(entry => getMealAmounts(entry, catalogue)));
-  return amounts.flatMap(amount => {
-    const ingredient = catalogue.ingredientsById.get(amount.ingredientId);
-    if (!ingredient) return [];
-    return {
-      ...amount,
-      ingredient,
-      costEur: calculateCostEur([amount], catalogue.ingredientsById),
-    };
+  const rows: GroceryRow[] = [];
+  sumMealGrams(entries, catalogue).forEach((grams, ingredientId) => {
+    const ingredient = catalogue.ingredientsById.get(ingredientId);
+    if (!ingredient) return;
+    const costEur = calculateCostEur([{ ingredientId, grams }], catalogue.ingredientsById);
+    rows.push({ ingredientId, grams, ingredient, costEur });
   });
+  return rows;
 }
 
 /** Rounded to €0.10. */

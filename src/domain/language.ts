@@ -9,7 +9,7 @@ export function getLocalized<Value>(values: Localized<Value>, language: Language
 }
 
 /** Returns the first supported language in `localeTags` (`fr-CA`, `de_DE`), or English. */
-export function selectSupportedLanguage(localeTags: readonly string[]): Language {
+export function findSupportedLanguage(localeTags: readonly string[]): Language {
   for (const localeTag of localeTags) {
     const [languageCode] = localeTag.toLowerCase().split(/[-_]/);
     const language = LANGUAGES.find(candidate => candidate === languageCode);

@@ -1,7 +1,11 @@
 import type { Catalogue, IngredientAmount, IngredientsById } from './catalogue';
 import { addCalendarDays } from './dates';
+import type { DateKey } from './dates';
 import { getMealAmounts, SLOTS } from './planEntry';
 import type { PlanEntry, RecipeEntry } from './planEntry';
+
+// The catalogue names every kind of rice grain `rice` or `<kind>-rice`.
+const RICE_ID_PATTERN = /(^|-)rice$/;
 
 /** How many days after cooking a dish may still be eaten: 1 with rice or seafood, otherwise 3. */
 export function getLeftoverDayLimit(
@@ -11,7 +15,9 @@ export function getLeftoverDayLimit(
   const isPerishable = amounts.some(({ ingredientId }) => {
     const sources = ingredientsById.get(ingredientId)?.animalSources ?? [];
     return (
-      ingredientId.endsWith('-rice') || sources.includes('fish') || sources.includes('shellfish')
+      RICE_ID_PATTERN.test(ingredientId) ||
+      sources.includes('fish') ||
+      sources.includes('shellfish')
     );
   });
   return isPerishable ? 1 : 3;
@@ -28,15 +34,32 @@ export function findLeftoverEntries(
   candidates: readonly PlanEntry[],
   catalogue: Catalogue,
 ): RecipeEntry[] {
-  const entryAmounts = getMealAmounts(entry, catalogue);
   return candidates
     .filter(candidate => candidate.kind === 'recipe')
     .filter(candidate => candidate.recipeId === entry.recipeId && candidate.id !== entry.id)
     .filter(candidate => !candidate.cooked && isEatenNoEarlier(candidate, entry))
     .filter(candidate => {
-      const amounts = [...entryAmounts, ...getMealAmounts(candidate, catalogue)];
+      const amounts = [entry, candidate].flatMap(meal => getMealAmounts(meal, catalogue));
       const dayLimit = getLeftoverDayLimit(amounts, catalogue.ingredientsById);
       return candidate.date <= addCalendarDays(entry.date, dayLimit);
     })
     .sort((first, second) => first.date.localeCompare(second.date));
+}
+
+/** The earliest earlier date in `weekEntries` on which `entry` can be cooked along with another. */
+export function findCookingDate(
+  entry: PlanEntry,
+  weekEntries: readonly PlanEntry[],
+  catalogue: Catalogue,
+): DateKey | undefined {
+  const uncookedEntry = { ...entry, cooked: false };
+  return weekEntries
+    .filter(source => source.kind === 'recipe')
+    .filter(
+      source =>
+        source.date < entry.date &&
+        findLeftoverEntries(source, [uncookedEntry], catalogue).length > 0,
+    )
+    .map(source => source.date)
+    .sort()[0];
 }

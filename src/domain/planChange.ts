@@ -1,7 +1,7 @@
 import type { Catalogue } from './catalogue';
 import { getWeekDates, getWeekStart } from './dates';
 import type { DateKey } from './dates';
-import { getMealAmounts, takeEntriesWithinLimit } from './planEntry';
+import { sumMealGrams, takeEntriesWithinLimit } from './planEntry';
 import type { PlanEntry } from './planEntry';
 import type { Week } from './userData';
 
@@ -36,9 +36,8 @@ function pruneTicks(
   entries: PlanEntry[],
   catalogue: Catalogue,
 ): Week['tickedGrams'] {
-  const amounts = entries.flatMap(entry => getMealAmounts(entry, catalogue));
-  const neededIds = new Set(amounts.map(amount => amount.ingredientId));
-  return Object.fromEntries(Object.entries(tickedGrams).filter(([id]) => neededIds.has(id)));
+  const neededGrams = sumMealGrams(entries, catalogue);
+  return Object.fromEntries(Object.entries(tickedGrams).filter(([id]) => neededGrams.has(id)));
 }
 
 /** Returns the changed fields of `week`. An addition past the daily limit is left out. */

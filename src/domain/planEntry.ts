@@ -1,7 +1,7 @@
 import type { Catalogue, Category, IngredientAmount } from './catalogue';
 import type { DateKey } from './dates';
 import { calculateMacros } from './nutrition';
-import { scaleIngredients } from './scaling';
+import { listServingAmounts, scaleIngredients } from './scaling';
 import type { Serving } from './scaling';
 
 /** In the order in which a day lists them. */
@@ -65,6 +65,15 @@ export function createPlanEntry(id: string, meal: Meal, { date, slot }: PlanPosi
   return { kind: 'recipe', recipeId, scale, boosterIds, ...entryState };
 }
 
+/** Returns `target` with the cooked mark of `source`, unless they are of different recipes. */
+export function copyCookedMark(source: PlanEntry, target: PlanEntry): PlanEntry {
+  const getRecipeId = (entry: PlanEntry): string | null =>
+    entry.kind === 'recipe' ? entry.recipeId : null;
+  if (getRecipeId(source) !== getRecipeId(target)) return target;
+  const marked = { ...createPlanEntry(target.id, target, target), cooked: source.cooked };
+  return source.cookLogDate ? { ...marked, cookLogDate: source.cookLogDate } : marked;
+}
+
 /** Empty for a quick meal, and for a recipe id that the catalogue lacks. */
 export function getMealAmounts(meal: Meal, catalogue: Catalogue): IngredientAmount[] {
   if (meal.kind === 'quick') return [];
@@ -72,14 +81,34 @@ export function getMealAmounts(meal: Meal, catalogue: Catalogue): IngredientAmou
   return recipe ? scaleIngredients(recipe, meal) : [];
 }
 
+/** Scales the macros of one serving, which is cheaper than scaling each ingredient. */
+function calculateMealIntake(meal: Meal, catalogue: Catalogue): Intake {
+  if (meal.kind === 'quick') return meal;
+  const recipe = catalogue.recipesById.get(meal.recipeId);
+  const amounts = recipe ? listServingAmounts(recipe, meal.boosterIds) : [];
+  const { kcal, protein } = calculateMacros(amounts, catalogue.ingredientsById);
+  return { kcal: kcal * meal.scale, protein: protein * meal.scale };
+}
+
+/** The unrounded grams of `meals` by ingredient id, in order of first appearance. */
+export function sumMealGrams(meals: readonly Meal[], catalogue: Catalogue): Map<string, number> {
+  const gramsById = new Map<string, number>();
+  for (const meal of meals) {
+    if (meal.kind === 'quick') continue;
+    const recipe = catalogue.recipesById.get(meal.recipeId);
+    if (!recipe) continue;
+    for (const { ingredientId, grams } of listServingAmounts(recipe, meal.boosterIds)) {
+      gramsById.set(ingredientId, (gramsById.get(ingredientId) ?? 0) + grams * meal.scale);
+    }
+  }
+  return gramsById;
+}
+
 /** The unrounded total of `meals`. */
 export function calculateIntake(meals: readonly Meal[], catalogue: Catalogue): Intake {
   const total: Intake = { kcal: 0, protein: 0 };
   for (const meal of meals) {
-    const intake =
-      meal.kind === 'quick'
-        ? meal
-        : calculateMacros(getMealAmounts(meal, catalogue), catalogue.ingredientsById);
+    const intake = calculateMealIntake(meal, catalogue);
     total.kcal += intake.kcal;
     total.protein += intake.protein;
   }

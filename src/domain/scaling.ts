@@ -44,13 +44,17 @@ export function sumAmounts(amounts: readonly IngredientAmount[]): IngredientAmou
   return Array.from(gramsById, ([ingredientId, grams]) => ({ ingredientId, grams }));
 }
 
+/** The amounts at scale 1. A booster can repeat an ingredient of `recipe`. */
+export function listServingAmounts(recipe: Recipe, boosterIds: string[]): IngredientAmount[] {
+  return recipe.ingredients.concat(recipe.boosters.filter(({ id }) => boosterIds.includes(id)));
+}
+
 /** The unrounded grams of `recipe` and its chosen boosters, one amount per ingredient. */
 export function scaleIngredients(
   recipe: Recipe,
   { scale, boosterIds }: Serving,
 ): IngredientAmount[] {
-  const boosters = recipe.boosters.filter(booster => boosterIds.includes(booster.id));
-  return sumAmounts([...recipe.ingredients, ...boosters]).map(({ ingredientId, grams }) => ({
+  return sumAmounts(listServingAmounts(recipe, boosterIds)).map(({ ingredientId, grams }) => ({
     ingredientId,
     grams: grams * scale,
   }));

@@ -1,13 +1,12 @@
-import { createContext, useContext, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Animated, Easing } from 'react-native';
-
-export const ReduceMotionContext = createContext(false);
+import { useIsMotionReduced } from './useReduceMotion';
 
 export const ANIMATION_DURATION_MS = 240;
 
 /** A value that eases to each new `target`, or jumps to it under Reduce Motion. */
 export function useAnimatedNumber(target: number, initialValue = target): Animated.Value {
-  const isMotionReduced = useContext(ReduceMotionContext);
+  const isMotionReduced = useIsMotionReduced();
   const [value] = useState(() => new Animated.Value(initialValue));
   const previousTarget = useRef(initialValue);
 

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { selectSupportedLanguage } from '../domain/language';
+import { findSupportedLanguage } from '../domain/language';
 import type { Language } from '../domain/language';
 import type { Services } from '../services/types';
 import { loadStoredData } from '../storage/loadStoredData';
@@ -19,7 +19,7 @@ export interface AppStartup {
 
 /** Loads the stored data and only then creates the store, so a failed read is never overwritten. */
 export function useAppStartup(services: Services): AppStartup {
-  const [deviceLanguage] = useState(() => selectSupportedLanguage(services.device.getLocaleTags()));
+  const [deviceLanguage] = useState(() => findSupportedLanguage(services.device.getLocaleTags()));
   const [startup, setStartup] = useState<Startup>({ status: 'loading' });
 
   useEffect(() => {

@@ -11,7 +11,7 @@ export interface GoalsInput {
   proteinInput: NumberInput;
   isChanged: boolean;
   /** Returns the goals, or null after showing the errors. */
-  validate: () => Goals | null;
+  validateInput: () => Goals | null;
 }
 
 export function useGoalsInput(initialGoals: Goals): GoalsInput {
@@ -24,9 +24,9 @@ export function useGoalsInput(initialGoals: Goals): GoalsInput {
     kcalInput,
     proteinInput,
     isChanged: focus !== initialGoals.focus || kcalInput.isChanged || proteinInput.isChanged,
-    validate: () => {
-      const kcalGoal = kcalInput.validate();
-      const proteinGoal = proteinInput.validate();
+    validateInput: () => {
+      const kcalGoal = kcalInput.validateInput();
+      const proteinGoal = proteinInput.validateInput();
       return kcalGoal === null || proteinGoal === null ? null : { focus, kcalGoal, proteinGoal };
     },
   };

@@ -6,15 +6,15 @@ import { useOverlay } from './useOverlay';
 /** While `shouldConfirm` is true, leaving the screen by any route opens `renderDialog` first. */
 export function useLeaveConfirmation(
   shouldConfirm: boolean,
-  renderDialog: (actions: { leave: () => void; stay: () => void }) => ReactElement,
+  renderDialog: (actions: { confirmLeave: () => void; cancelLeave: () => void }) => ReactElement,
 ): void {
   const navigation = useAppNavigation();
   const { openOverlay, closeOverlay } = useOverlay();
   usePreventRemove(shouldConfirm, ({ data }) => {
-    const leave = (): void => {
+    const confirmLeave = (): void => {
       closeOverlay();
       navigation.dispatch(data.action);
     };
-    openOverlay(renderDialog({ leave, stay: closeOverlay }));
+    openOverlay(renderDialog({ confirmLeave, cancelLeave: closeOverlay }));
   });
 }

@@ -8,7 +8,7 @@ export interface NameInput {
   isChanged: boolean;
   error: string | null;
   /** Returns the cleaned name, or null after showing the error. */
-  validate: () => string | null;
+  validateInput: () => string | null;
 }
 
 export function useNameInput(initialName = ''): NameInput {
@@ -28,7 +28,7 @@ export function useNameInput(initialName = ''): NameInput {
     setText,
     isChanged: text !== initialName,
     error: getError(),
-    validate: () => {
+    validateInput: () => {
       setIsValidated(true);
       return 'name' in result ? result.name : null;
     },

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { parseNumberInput } from '../domain/numberInput';
 import type { NumberRule } from '../domain/numberInput';
-import type { Formatter } from '../i18n/getFormatter';
 import { useFormatter } from './useFormatter';
 
 export interface NumberInput {
@@ -11,17 +10,10 @@ export interface NumberInput {
   /** Null while `text` is invalid. */
   value: number | null;
   isChanged: boolean;
-  /** The allowed range, once `validate` has seen invalid text. */
+  /** The allowed range, once `validateInput` has seen invalid text. */
   error: string | null;
   /** Returns `value`, and shows the error when it is null. */
-  validate: () => number | null;
-}
-
-export function formatRangeError(rule: NumberRule, { t, formatInteger }: Formatter): string {
-  const range = { min: formatInteger(rule.min), max: formatInteger(rule.max) };
-  return rule.decimalCount === 0
-    ? t('validation.wholeNumberRange', range)
-    : t('validation.numberRange', range);
+  validateInput: () => number | null;
 }
 
 export function useNumberInput(rule: NumberRule, initialValue?: number): NumberInput {
@@ -37,12 +29,12 @@ export function useNumberInput(rule: NumberRule, initialValue?: number): NumberI
     text,
     value,
     isChanged: text !== initialText,
-    error: isErrorVisible && value === null ? formatRangeError(rule, formatter) : null,
+    error: isErrorVisible && value === null ? formatter.formatRangeError(rule) : null,
     setText: newText => {
       setTypedText(newText);
       setIsErrorVisible(false);
     },
-    validate: () => {
+    validateInput: () => {
       setIsErrorVisible(true);
       return value;
     },

@@ -2,7 +2,7 @@ import { createContext, useContext, useEffect } from 'react';
 import type { ReactElement } from 'react';
 
 export interface Overlay {
-  /** Shows a `Sheet` or a `Dialog`, in place of the one that is open. */
+  /** Shows a `Sheet` or a `Dialog`, in place of the one that is open. Asks first when that has unsaved input. */
   openOverlay: (content: ReactElement) => void;
   closeOverlay: () => void;
   /** As `closeOverlay`, but asks first when the content has unsaved input. */

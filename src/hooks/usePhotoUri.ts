@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useState } from 'react';
 import { useServices } from './useServices';
 
 export interface PhotoSource {
@@ -14,6 +15,8 @@ const MAX_RELOAD_COUNT = 1;
 /** `photoKey` must not change during the life of the component. */
 export function usePhotoUri(photoKey: string): PhotoSource {
   const { photoCache, device } = useServices();
+  // Undefined in a sheet, which belongs to no screen.
+  const navigation = useContext(NavigationContext);
   const [uri, setUri] = useState(() => photoCache.getLastUri(photoKey));
   const [failureCount, setFailureCount] = useState(0);
   const shouldLoad = uri === undefined && failureCount <= MAX_RELOAD_COUNT;
@@ -26,12 +29,14 @@ export function usePhotoUri(photoKey: string): PhotoSource {
       photoCache.loadPhoto(photoKey, controller.signal).then(setUri, () => undefined);
     };
     loadPhoto();
-    const unsubscribe = device.subscribeToForeground(loadPhoto);
+    const unsubscribeFromForeground = device.subscribeToForeground(loadPhoto);
+    const unsubscribeFromFocus = navigation?.addListener('focus', loadPhoto);
     return () => {
       controller.abort();
-      unsubscribe();
+      unsubscribeFromForeground();
+      unsubscribeFromFocus?.();
     };
-  }, [device, photoCache, photoKey, shouldLoad]);
+  }, [device, navigation, photoCache, photoKey, shouldLoad]);
 
   const reportFailure = (): void => {
     void photoCache.evictPhoto(photoKey).then(() => {

@@ -1,6 +1,6 @@
 import { MAX_ENTRIES_PER_DAY } from '../domain/planEntry';
 import { useAppDispatch } from '../store/hooks';
-import { changePlan } from '../store/thunks/planThunks';
+import { undoPlanChange } from '../store/thunks/planThunks';
 import type { PlanChangeResult } from '../store/thunks/planThunks';
 import { useFormatter } from './useFormatter';
 import { useToast } from './useToast';
@@ -25,7 +25,7 @@ export function usePlanFeedback(): PlanFeedback {
   const reportChange: PlanFeedback['reportChange'] = (result, successMessage) => {
     if (result.status !== 'applied') return reportRefusal(result.status);
     const undoChange = (): void => {
-      const undoResult = dispatch(changePlan(result.undoChange));
+      const undoResult = dispatch(undoPlanChange(result.undoChange));
       if (undoResult.status !== 'applied') reportRefusal(undoResult.status);
     };
     showToast({ message: successMessage, tone: 'success', onUndo: undoChange });

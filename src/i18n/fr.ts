@@ -171,12 +171,15 @@ export const fr: Translation = {
     boosters: 'Boosters',
     steps: 'Préparation',
     allergens: 'Allergènes',
+    contains: 'Contient\u00a0: {{allergens}}',
     noAllergens: 'Aucun des 14 allergènes majeurs',
     allergenReminder: 'Les produits varient\u00a0: vérifiez toujours les étiquettes.',
     dietConflict: 'Hors de votre régime',
     dietConflictDetail: 'Ne correspond pas à vos préférences alimentaires\u00a0: {{ingredients}}.',
     markCooked: 'C’est cuisiné',
     cooked: 'Cuisiné',
+    cookedInPlan:
+      'Un repas cuisiné de votre planning compte pour aujourd’hui. Décochez-le dans le planning.',
     addToPlan: 'Planifier',
     batchTitle: 'Cuisinez une fois pour {{days}}',
     batchIngredients_one: 'Pour {{count}} repas',
@@ -243,6 +246,7 @@ export const fr: Translation = {
     cookedEntry: 'Cuisiné\u00a0: {{name}}',
     eatenEntry: 'Consommé\u00a0: {{name}}',
     swap: 'Remplacer',
+    leftovers: 'Restes de {{days}}',
     swapFor: 'À la place de\u00a0: {{name}}',
     swapMore: 'Autres idées',
     swapNone: 'Aucune autre recette ne convient à vos préférences et à vos options.',
@@ -344,6 +348,8 @@ export const fr: Translation = {
     groceryBenefitShare: 'Une liste à cocher en magasin ou à partager',
     readOnly:
       'Votre abonnement a pris fin. Votre planning est conservé, mais n’est plus modifiable.',
+    required:
+      'Modifier votre planning nécessite Gramwise Pro. Abonnez-vous ou restaurez votre achat.',
     renew: 'Se réabonner',
   },
   paywall: {
@@ -482,6 +488,8 @@ export const fr: Translation = {
       invalidValue: 'Une valeur est manquante ou hors limites dans «\u00a0{{section}}\u00a0».',
     },
     deleteAll: 'Supprimer les données',
+    deleted: 'Toutes les données ont été supprimées',
+    deleteFailed: 'Certains fichiers n’ont pas pu être supprimés. Veuillez réessayer.',
     deleteAllTitle: 'Supprimer toutes vos données\u00a0?',
     deleteAllMessage:
       'Vos plannings, listes, pesées, favoris et réglages seront définitivement supprimés de ce téléphone. Un abonnement en cours n’est pas résilié.',

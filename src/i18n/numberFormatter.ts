@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Language } from '../domain/language';
+import type { NumberRule } from '../domain/numberInput';
 import type { Intake } from '../domain/planEntry';
 import { roundNumber } from '../domain/rounding';
 import { countPieces } from '../domain/scaling';
@@ -28,6 +29,7 @@ export interface NumberFormatter {
   formatWeightChange: (kg: number) => string;
   formatPrice: (eur: number) => string;
   formatDuration: (minutes: number) => string;
+  formatRangeError: (rule: NumberRule) => string;
 }
 
 function createRoundingFormat(
@@ -96,6 +98,11 @@ export function createNumberFormatter(language: Language, t: TFunction): NumberF
       const roundedKg = roundNumber(kg, 2);
       return getSignPrefix(roundedKg) + formatBodyWeight(Math.abs(roundedKg));
     },
+    formatRangeError: ({ min, max, decimalCount }) =>
+      t(decimalCount === 0 ? 'validation.wholeNumberRange' : 'validation.numberRange', {
+        min: formatInteger(min),
+        max: formatInteger(max),
+      }),
     formatDuration: totalMinutes => {
       if (totalMinutes < 90) return t('units.minutes', { minutes: totalMinutes });
       const hours = t('units.hours', { hours: Math.floor(totalMinutes / 60) });

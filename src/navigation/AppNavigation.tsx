@@ -30,7 +30,8 @@ export function AppNavigation({ isLaunch, hasInvalidValues }: AppNavigationProps
       <ToastProvider>
         <OverlayProvider>
           <StorageAlerts hasInvalidValues={isLaunch && hasInvalidValues}>
-            <RootNavigator isLaunch={isLaunch} />
+            {/* The launch link would replace the report of damaged data, which shows only once. */}
+            <RootNavigator shouldOpenLaunchLink={isLaunch && !hasInvalidValues} />
           </StorageAlerts>
         </OverlayProvider>
       </ToastProvider>

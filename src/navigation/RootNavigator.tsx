@@ -1,7 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useContext } from 'react';
 import type { ReactElement } from 'react';
-import { ReduceMotionContext } from '../hooks/useAnimatedNumber';
+import { useIsMotionReduced } from '../hooks/useReduceMotion';
 import { useStatusBarStyle } from '../hooks/useTheme';
 import { CookModeScreen } from '../screens/CookMode/CookModeScreen';
 import { DietScreen } from '../screens/Diet/DietScreen';
@@ -20,11 +19,15 @@ import { useDeepLinks } from './useDeepLinks';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
-export function RootNavigator({ isLaunch }: { isLaunch: boolean }): ReactElement {
+export function RootNavigator({
+  shouldOpenLaunchLink,
+}: {
+  shouldOpenLaunchLink: boolean;
+}): ReactElement {
   const isOnboarded = useAppSelector(state => state.settings.onboarded);
-  const isMotionReduced = useContext(ReduceMotionContext);
+  const isMotionReduced = useIsMotionReduced();
   const statusBarStyle = useStatusBarStyle();
-  useDeepLinks(isLaunch);
+  useDeepLinks(shouldOpenLaunchLink);
 
   return (
     <Stack.Navigator

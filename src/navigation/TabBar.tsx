@@ -27,8 +27,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     const isSelected = index === state.index;
     const color = isSelected ? 'primary' : 'textMuted';
     const selectTab = (): void => {
-      navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-      navigation.navigate(route.name);
+      const event = navigation.emit({
+        type: 'tabPress',
+        target: route.key,
+        canPreventDefault: true,
+      });
+      if (!event.defaultPrevented) navigation.navigate(route.name);
     };
     return (
       <Touchable

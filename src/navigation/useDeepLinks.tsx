@@ -8,8 +8,8 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { updateCurrentTime } from '../store/thunks/timeThunks';
 import { parseDeepLink } from './parseDeepLink';
 
-/** Opens every link that arrives and, when `isLaunch` is true, the link that launched the app. */
-export function useDeepLinks(isLaunch: boolean): void {
+/** Opens every link that arrives while the app runs, and optionally the link that launched it. */
+export function useDeepLinks(shouldOpenLaunchLink: boolean): void {
   const { links } = useServices();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -29,7 +29,7 @@ export function useDeepLinks(isLaunch: boolean): void {
   });
 
   useEffect(() => {
-    if (isLaunch) void links.getInitialUrl().then(url => openUrl(url));
+    if (shouldOpenLaunchLink) void links.getInitialUrl().then(url => openUrl(url));
     return links.subscribeToUrls(url => openUrl(url));
-  }, [isLaunch, links]);
+  }, [shouldOpenLaunchLink, links]);
 }

@@ -38,10 +38,12 @@ export interface PhotoCache {
   evictPhoto(photoKey: string): Promise<void>;
 }
 
-/** Both methods resolve when the user closes the share sheet without sharing. */
+/** Sharing resolves also when the user closes the share sheet without sharing. */
 export interface Sharing {
   shareText(text: string): Promise<void>;
   shareJsonFile(fileName: string, contents: string): Promise<void>;
+  /** Deletes the app's own copies of shared files. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 export interface PickedFile {

@@ -19,6 +19,8 @@ import type { RootState } from './types';
 export interface PlanPreview {
   /** Their ids are temporary. */
   newEntries: PlanEntry[];
+  /** The existing and the new entries of the whole week. */
+  weekEntries: PlanEntry[];
   /** The filled days, with their existing and their new entries. */
   days: DaySummary[];
   shortfall: Shortfall | null;
@@ -76,6 +78,7 @@ export function buildPlanPreview(
   );
   return {
     newEntries,
+    weekEntries: entries,
     days: dates.map(date => summarizeDay(date, { ...week, entries }, state.settings, catalogue)),
     shortfall,
     weekCostEur: estimateTotalEur(rowsToBuy),
@@ -83,7 +86,13 @@ export function buildPlanPreview(
   };
 }
 
-export function findSwapMeals(state: RootState, entry: PlanEntry, seed: number): RecipeMeal[] {
+export function findSwapMeals(
+  state: RootState,
+  entry: PlanEntry,
+  seed: number,
+  skippedRecipeIds: readonly string[],
+): RecipeMeal[] {
   const request = createRequest(state, entry.date, state.settings.plannerOptions, seed);
-  return suggestSwaps({ ...request, entry, goal: getDayGoal(state, entry.date) }, catalogue);
+  const goal = getDayGoal(state, entry.date);
+  return suggestSwaps({ ...request, entry, goal, skippedRecipeIds }, catalogue);
 }

@@ -22,17 +22,17 @@ function startMinuteTimer(store: AppStore, { clock }: Services): Unsubscribe {
 
 /** Keeps the date, the entitlement and the assistant's answers current while the app runs. */
 export function startBackgroundTasks(store: AppStore, services: Services): Unsubscribe {
-  const requestEntitlement = (): void => void store.dispatch(refreshEntitlement());
+  const startEntitlementRefresh = (): void => void store.dispatch(refreshEntitlement());
   const subscriptions = [
     startMinuteTimer(store, services),
-    services.billing.subscribeToChanges(requestEntitlement),
+    services.billing.subscribeToChanges(startEntitlementRefresh),
     services.device.subscribeToForeground(() => {
       store.dispatch(updateCurrentTime());
       void store.dispatch(flushWrites());
-      requestEntitlement();
+      startEntitlementRefresh();
     }),
   ];
-  requestEntitlement();
+  startEntitlementRefresh();
   saveVoiceAnswers(store.getState(), services.voiceAssistant);
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

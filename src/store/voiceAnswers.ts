@@ -1,11 +1,18 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { getEntriesOnDate } from '../domain/planEntry';
+import type { PlanEntry } from '../domain/planEntry';
 import { buildDayAnswer } from '../i18n/buildDayAnswer';
 import { getFormatter } from '../i18n/getFormatter';
+import type { Formatter } from '../i18n/getFormatter';
 import type { VoiceAssistant } from '../services/types';
 import { selectUpcomingEntries } from './selectors/planSelectors';
 import { selectLanguage } from './selectors/sessionSelectors';
 import type { RootState } from './types';
+
+/** Each entry is a cache key, so that an edit translates only its own day again. */
+const getDayAnswer = weakMapMemoize((formatter: Formatter, ...dayEntries: PlanEntry[]) =>
+  buildDayAnswer(dayEntries, formatter),
+);
 
 export function haveVoiceAnswersChanged(state: RootState, previousState: RootState): boolean {
   return (
@@ -20,7 +27,8 @@ export function saveVoiceAnswers(state: RootState, voiceAssistant: VoiceAssistan
   const entries = selectUpcomingEntries(state);
   const dates = Array.from(new Set(entries.map(entry => entry.date)));
   const answers = dates.map(
-    date => [date, buildDayAnswer(getEntriesOnDate(entries, date), formatter)] as const,
+    date =>
+      [date, getDayAnswer(formatter, ...entries.filter(entry => entry.date === date))] as const,
   );
-  voiceAssistant.saveAnswers(Object.fromEntries(answers), buildDayAnswer([], formatter));
+  voiceAssistant.saveAnswers(Object.fromEntries(answers), getDayAnswer(formatter));
 }

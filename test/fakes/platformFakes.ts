@@ -137,6 +137,9 @@ export function createFakeSharing(): FakeSharing {
       if (sharing.shouldFail) throw new Error('Injected shareText failure');
       sharing.sharedTexts.push(text);
     },
+    async deleteSharedFiles() {
+      sharing.sharedFiles = [];
+    },
     async shareJsonFile(fileName, contents) {
       if (sharing.shouldFail) throw new Error('Injected shareJsonFile failure');
       sharing.sharedFiles.push({ fileName, contents });

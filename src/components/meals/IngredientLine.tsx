@@ -3,7 +3,7 @@ import type { IngredientAmount } from '../../domain/catalogue';
 import { useFormatter } from '../../hooks/useFormatter';
 import { AppText } from '../AppText';
 import { listRowStyles } from '../ListRow';
-import { Row } from '../Stack';
+import { Row } from '../Flex';
 import { IngredientAmountText } from './IngredientAmountText';
 
 /** An ingredient's name opposite its grams, for use inside a row. */
@@ -11,7 +11,9 @@ export function IngredientLine({ amount }: { amount: IngredientAmount }): ReactE
   const { getIngredientName, formatIngredientGrams } = useFormatter();
   return (
     <Row fill wrap spread style={listRowStyles.texts}>
-      <AppText style={listRowStyles.label}>{getIngredientName(amount.ingredientId)}</AppText>
+      <AppText maxFontSizeMultiplier={1.6} style={listRowStyles.label}>
+        {getIngredientName(amount.ingredientId)}
+      </AppText>
       <IngredientAmountText amount={amount} formatWeight={formatIngredientGrams} />
     </Row>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../constants/spacing';
+import { MIN_TOUCH_SIZE, spacing } from '../../constants/spacing';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -10,8 +10,8 @@ import { AppText } from '../AppText';
 import { Button, TextButton } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { Icon } from '../Icon';
-import { layoutStyles } from '../Screen';
-import { Column, Row } from '../Stack';
+import { layoutStyles } from '../layoutStyles';
+import { Column, Row } from '../Flex';
 import { Touchable } from '../Touchable';
 import { FilterChips } from './FilterChips';
 import type { MealCardActions } from './MealCard';
@@ -49,8 +49,8 @@ export function MealBrowser({
     <Column>
       {!hasQuery && !hasFilters && <Column style={styles.banner}>{banner}</Column>}
       {hasFilters && recipes.length > 0 && (
-        <Row spread>
-          <AppText variant="note" color="textMuted" style={layoutStyles.fill}>
+        <Row wrap spread style={styles.activeFilters}>
+          <AppText variant="note" color="textMuted" style={layoutStyles.shrink}>
             {activeFilters.map(filterId => t(`filters.${filterId}`)).join(' · ')}
           </AppText>
           <TextButton label={t('common.clear')} onPress={clearCriteria} />
@@ -101,6 +101,12 @@ export function MealBrowser({
 }
 
 const styles = StyleSheet.create({
+  activeFilters: { rowGap: 0 },
   banner: { marginBottom: spacing.sm },
-  hiddenRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: 44 },
+  hiddenRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: MIN_TOUCH_SIZE,
+  },
 });

@@ -11,13 +11,14 @@ import { selectIsPro } from '../../store/selectors/sessionSelectors';
 import { AppText } from '../AppText';
 import { useCardStyles } from '../Card';
 import { Pill } from '../Pill';
-import { Row } from '../Stack';
+import { Row } from '../Flex';
 import { Touchable } from '../Touchable';
 import { CornerAddButton, CornerHeart, CornerLock } from './CardCorner';
 import { DietConflictLabel } from './DietConflictLabel';
 import { RecipePhoto } from './RecipePhoto';
 
-const SMALL_CARD_WIDTH = 160;
+const SMALL_CARD_WIDTH = 165;
+const PHOTO_ASPECT_RATIO = 1.1;
 
 export interface MealCardActions {
   onOpen: (recipe: Recipe) => void;
@@ -41,16 +42,17 @@ export const MealCard = memo(function MealCard({
   const isLocked = useAppSelector(state => isRecipeLocked(recipe, selectIsPro(state)));
   const hasDietConflict = useAppSelector(state => selectExcludedRecipeIds(state).has(recipe.id));
 
+  const isSmall = width < SMALL_CARD_WIDTH;
   const title = getRecipeTitle(recipe);
   const protein = formatProtein(recipe.proteinPerServing);
   const kcal = formatKcal(recipe.kcalPerServing);
   const duration = formatDuration(recipe.minutes);
   const spokenParts = [
     title,
+    hasDietConflict && t('meal.dietConflict'),
     protein,
     kcal,
     duration,
-    hasDietConflict && t('meal.dietConflict'),
     isLocked && t('meal.locked'),
   ];
 
@@ -67,14 +69,9 @@ export const MealCard = memo(function MealCard({
         onPress={() => onOpen(recipe)}
         style={styles.button}
       >
-        <View>
-          <RecipePhoto recipe={recipe} style={styles.photo} />
-          <View style={styles.duration}>
-            <Pill icon="time-outline" text={duration} color="onSummary" background="photoBadge" />
-          </View>
-        </View>
-        <View style={styles.texts}>
-          <AppText variant={width < SMALL_CARD_WIDTH ? 'label' : 'bodyStrong'}>{title}</AppText>
+        <RecipePhoto recipe={recipe} style={styles.photo} />
+        <View style={[styles.texts, isSmall && styles.smallTexts]}>
+          <AppText variant={isSmall ? 'label' : 'bodyStrong'}>{title}</AppText>
           {hasDietConflict && <DietConflictLabel />}
           <Row wrap spread style={styles.figures}>
             <AppText variant="captionStrong" color="primary">
@@ -84,6 +81,9 @@ export const MealCard = memo(function MealCard({
               {kcal}
             </AppText>
           </Row>
+        </View>
+        <View style={styles.photoOverlay}>
+          <Pill icon="time-outline" text={duration} color="onSummary" background="photoBadge" />
         </View>
       </Touchable>
       {renderCorner()}
@@ -95,11 +95,19 @@ const styles = StyleSheet.create({
   button: { flexGrow: 1 },
   photo: {
     width: '100%',
-    aspectRatio: 1.1,
+    aspectRatio: PHOTO_ASPECT_RATIO,
     borderTopLeftRadius: radius.card - 1,
     borderTopRightRadius: radius.card - 1,
   },
-  duration: { position: 'absolute', left: 8, bottom: 8 },
+  photoOverlay: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    aspectRatio: PHOTO_ASPECT_RATIO,
+    justifyContent: 'flex-end',
+    padding: 8,
+  },
+  smallTexts: { paddingHorizontal: 7 },
   texts: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xs, padding: spacing.sm },
   figures: { columnGap: 4, rowGap: 0 },
 });

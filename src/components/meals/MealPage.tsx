@@ -10,8 +10,8 @@ import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import type { IconButtonVariant } from '../IconButton';
 import { PhotoPage } from '../PhotoPage';
-import { layoutStyles } from '../Screen';
-import { Column } from '../Stack';
+import { layoutStyles } from '../layoutStyles';
+import { Column } from '../Flex';
 import { RecipePhoto } from './RecipePhoto';
 
 function HeartButton({

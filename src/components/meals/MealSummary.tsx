@@ -6,7 +6,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useLayout } from '../../hooks/useLayout';
 import type { Formatter } from '../../i18n/getFormatter';
 import { AppText } from '../AppText';
-import { Column } from '../Stack';
+import { Column } from '../Flex';
 import { MealThumbnail } from './MealThumbnail';
 
 function formatServing(meal: Meal, { formatPortions, getIngredientName }: Formatter): string[] {

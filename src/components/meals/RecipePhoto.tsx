@@ -12,7 +12,7 @@ interface RecipePhotoProps {
   recipe: Recipe;
   /** Sets the size and the corner radius. */
   style: StyleProp<ViewStyle>;
-  /** A thumbnail waits in the blurhash's average colour, which is all that shows at its size. */
+  /** Draws only the blurhash's average colour while loading, which is enough at a small size. */
   isThumbnail?: boolean;
 }
 

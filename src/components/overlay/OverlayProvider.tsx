@@ -14,6 +14,8 @@ interface OverlayState {
   modalKey: number;
   content: ReactElement;
   phase: 'open' | 'confirmingDiscard' | 'closing';
+  /** Opens once the user has agreed to discard the unsaved input of `content`. */
+  nextContent?: ReactElement;
 }
 
 /**
@@ -29,13 +31,21 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
   const overlay = useMemo((): Overlay => {
     const setPhase = (phase: OverlayState['phase']): void => {
       Keyboard.dismiss();
-      setState(current => current && { ...current, phase });
+      setState(current =>
+        current && current.phase !== 'closing'
+          ? { ...current, phase, nextContent: undefined }
+          : current,
+      );
     };
     return {
       openOverlay: content => {
         Keyboard.dismiss();
         const key = ++openCount.current;
+        const mustConfirm = hasUnsavedInput.current;
         setState(current => {
+          if (mustConfirm && current && current.phase !== 'closing') {
+            return { ...current, phase: 'confirmingDiscard', nextContent: content };
+          }
           // iOS drops a modal that opens over a system sheet, and never presents it later.
           const isPresented = current !== null && current.modalKey === presentedModalKey.current;
           return { key, modalKey: isPresented ? current.modalKey : key, content, phase: 'open' };
@@ -58,6 +68,10 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
 
   const isConfirming = state?.phase === 'confirmingDiscard';
   const resumeEditing = (): void => setState(current => current && { ...current, phase: 'open' });
+  const discardInput = (): void => {
+    overlay.closeOverlay();
+    if (state?.nextContent) overlay.openOverlay(state.nextContent);
+  };
 
   return (
     <OverlayContext value={overlay}>
@@ -81,7 +95,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
           </View>
           {isConfirming && (
             <OverlayLayer isVisible onPressBackdrop={resumeEditing}>
-              <DiscardDialog onDiscard={overlay.closeOverlay} onKeepEditing={resumeEditing} />
+              <DiscardDialog onDiscard={discardInput} onKeepEditing={resumeEditing} />
             </OverlayLayer>
           )}
         </Modal>

@@ -1,6 +1,6 @@
 import { useContext } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { Animated, ScrollView, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing } from '../../constants/spacing';
@@ -10,8 +10,9 @@ import { useOverlay } from '../../hooks/useOverlay';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
-import { Column, Row } from '../Stack';
+import { Column, Row } from '../Flex';
 import { OverlayProgressContext } from './OverlayLayer';
+import { SheetScrollView } from './SheetScrollView';
 
 interface SheetProps {
   title: string;
@@ -59,9 +60,7 @@ export function Sheet({ title, caption, children, footer }: SheetProps): ReactEl
           </Column>
           <IconButton icon="close" label={t('common.close')} onPress={dismissOverlay} />
         </Row>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <SheetScrollView>{children}</SheetScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>
@@ -82,6 +81,5 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.background,
   },
   header: { padding: spacing.md, paddingBottom: spacing.sm },
-  content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   footer: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
 }));

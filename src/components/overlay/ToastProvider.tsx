@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { AccessibilityInfo, Animated, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, shadows, spacing } from '../../constants/spacing';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLayout } from '../../hooks/useLayout';
 import { useSingleCall } from '../../hooks/useSingleCall';
@@ -13,8 +14,8 @@ import type { ShowToast, Toast } from '../../hooks/useToast';
 import { AppText } from '../AppText';
 import { TextButton } from '../Button';
 import { Icon } from '../Icon';
-import { layoutStyles } from '../Screen';
-import { Row } from '../Stack';
+import { layoutStyles } from '../layoutStyles';
+import { Row } from '../Flex';
 
 const TOAST_DURATION_MS = 4000;
 const UNDO_TOAST_DURATION_MS = 8000;
@@ -24,7 +25,7 @@ const BOTTOM_CLEARANCE = 88;
 const TONE_ICONS = {
   success: { name: 'checkmark-circle', color: 'onSummaryAccent' },
   info: { name: 'information-circle', color: 'onSummaryMuted' },
-  error: { name: 'alert-circle', color: 'carbs' },
+  error: { name: 'alert-circle', color: 'onSummaryWarning' },
 } as const;
 
 function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void }): ReactElement {
@@ -33,6 +34,7 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void }): Rea
   const { isLargeText } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const opacity = useAnimatedNumber(1, 0);
+  useAnnouncement(toast.onUndo ? `${toast.message}, ${t('common.undo')}` : toast.message);
   const undoAction = useSingleCall(() => {
     onHide();
     toast.onUndo?.();
@@ -73,7 +75,6 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   useEffect(() => {
     if (!shown) return;
-    AccessibilityInfo.announceForAccessibility(shown.toast.message);
     const timer = setTimeout(
       () => setShown(null),
       shown.toast.onUndo ? UNDO_TOAST_DURATION_MS : TOAST_DURATION_MS,

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import type { Recipe } from '../../domain/catalogue';
 import type { DateKey } from '../../domain/dates';
-import { suggestSlot } from '../../domain/planEntry';
+import { getEntriesOnDate, suggestSlot } from '../../domain/planEntry';
 import type { RecipeMeal, Slot } from '../../domain/planEntry';
 import type { Serving } from '../../domain/scaling';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePlanFeedback } from '../../hooks/usePlanFeedback';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useStateSnapshot } from '../../store/hooks';
 import { selectWeekAround } from '../../store/selectors/planSelectors';
 import { addPlanEntries } from '../../store/thunks/planThunks';
 import { PositionSheet } from './PositionSheet';
@@ -28,13 +28,12 @@ export function AddToPlanSheet({
   const { t, getRecipeTitle, formatPortions, formatWeekdayList } = useFormatter();
   const dispatch = useAppDispatch();
   const { reportChange } = usePlanFeedback();
-  const initialSlot = useAppSelector(state => {
-    const weekEntries = date ? selectWeekAround(state, date).entries : [];
-    return suggestSlot(
-      recipe.category,
-      weekEntries.filter(entry => entry.date === date),
-    );
-  });
+  const snapshot = useStateSnapshot();
+
+  const getDefaultSlot = (day: DateKey | undefined): Slot => {
+    const dayEntries = day ? getEntriesOnDate(selectWeekAround(snapshot, day).entries, day) : [];
+    return suggestSlot(recipe.category, dayEntries);
+  };
 
   const addEntries = (dates: DateKey[], slot: Slot): void => {
     const meal: RecipeMeal = { kind: 'recipe', recipeId: recipe.id, ...serving };
@@ -51,7 +50,7 @@ export function AddToPlanSheet({
       caption={`${getRecipeTitle(recipe)} · ${formatPortions(serving.scale)}`}
       confirmLabel={t('common.add')}
       initialDate={date}
-      initialSlot={initialSlot}
+      getDefaultSlot={getDefaultSlot}
       onConfirm={addEntries}
     />
   );

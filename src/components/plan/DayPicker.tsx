@@ -1,30 +1,24 @@
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, spacing } from '../../constants/spacing';
-import {
-  addCalendarDays,
-  DAYS_PER_WEEK,
-  getWeekDates,
-  getWeekStart,
-  parseDateKey,
-} from '../../domain/dates';
+import { getWeekDates, parseDateKey } from '../../domain/dates';
 import type { DateKey } from '../../domain/dates';
 import { getEntriesOnDate, MAX_ENTRIES_PER_DAY } from '../../domain/planEntry';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLayout } from '../../hooks/useLayout';
+import { useWeekLabel } from '../../hooks/useWeekLabel';
 import { useAppSelector } from '../../store/hooks';
 import { selectWeek } from '../../store/selectors/planSelectors';
 import { AppText } from '../AppText';
 import { useCardStyles } from '../Card';
-import { layoutStyles } from '../Screen';
-import { Column, Row } from '../Stack';
+import { layoutStyles } from '../layoutStyles';
+import { Column, Row } from '../Flex';
 import { Touchable } from '../Touchable';
-import { useWeekLabel, WeekArrows } from './WeekHeader';
+import { WeekArrows } from './WeekArrows';
 
 interface DayPickerProps {
-  /** The picker opens at this date's week. */
-  initialDate: DateKey;
+  weekStart: DateKey;
+  onShiftWeek: (weekCount: number) => void;
   selectedDates: readonly DateKey[];
   role: 'checkbox' | 'radio';
   /** An entry that is being moved, and so does not count towards its day's limit. */
@@ -33,7 +27,8 @@ interface DayPickerProps {
 }
 
 export function DayPicker({
-  initialDate,
+  weekStart,
+  onShiftWeek,
   selectedDates,
   role,
   movedEntryId,
@@ -42,7 +37,6 @@ export function DayPicker({
   const cardStyles = useCardStyles();
   const { t, formatShortWeekday, formatLongDate } = useFormatter();
   const { isNarrow, isLargeText } = useLayout();
-  const [weekStart, setWeekStart] = useState(getWeekStart(initialDate));
   const weekLabel = useWeekLabel(weekStart);
   const entries = useAppSelector(state => selectWeek(state, weekStart).entries);
 
@@ -63,7 +57,7 @@ export function DayPicker({
         style={[
           cardStyles.surface,
           styles.day,
-          isNarrow || isLargeText ? styles.quarter : layoutStyles.fill,
+          isNarrow || isLargeText ? styles.quarterWidth : layoutStyles.fill,
           isSelected && cardStyles.selected,
         ]}
       >
@@ -86,9 +80,7 @@ export function DayPicker({
         <AppText variant="label" color="textMuted" style={layoutStyles.fill}>
           {weekLabel}
         </AppText>
-        <WeekArrows
-          onShift={weekCount => setWeekStart(addCalendarDays(weekStart, weekCount * DAYS_PER_WEEK))}
-        />
+        <WeekArrows onShift={onShiftWeek} />
       </Row>
       <Row wrap style={styles.days}>
         {getWeekDates(weekStart).map(renderDay)}
@@ -100,5 +92,5 @@ export function DayPicker({
 const styles = StyleSheet.create({
   days: { rowGap: 4, columnGap: 4 },
   day: { alignItems: 'center', paddingVertical: spacing.xs, borderRadius: radius.tile },
-  quarter: { width: '23.5%' },
+  quarterWidth: { width: '23.5%' },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
+import { addCalendarDays, DAYS_PER_WEEK, getWeekStart } from '../../domain/dates';
 import type { DateKey } from '../../domain/dates';
 import { MAX_ENTRIES_PER_DAY } from '../../domain/planEntry';
 import type { Slot } from '../../domain/planEntry';
@@ -11,7 +12,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectSelectedDate } from '../../store/selectors/sessionSelectors';
 import { Button } from '../Button';
 import { Sheet } from '../overlay/Sheet';
-import { Column } from '../Stack';
+import { Column } from '../Flex';
 import { FieldError } from '../TextField';
 import { DayPicker } from './DayPicker';
 import { SlotChips } from './SlotChips';
@@ -21,7 +22,8 @@ interface PositionSheetProps {
   caption: string;
   confirmLabel: string;
   initialDate?: DateKey;
-  initialSlot: Slot;
+  /** The slot to use until the user picks one. `date` is the first selected day. */
+  getDefaultSlot: (date: DateKey | undefined) => Slot;
   /** Set when moving an entry, which takes exactly one day. */
   movedEntryId?: string;
   /** `dates` is sorted and not empty. */
@@ -34,7 +36,7 @@ export function PositionSheet({
   caption,
   confirmLabel,
   initialDate,
-  initialSlot,
+  getDefaultSlot,
   movedEntryId,
   onConfirm,
 }: PositionSheetProps): ReactElement {
@@ -42,10 +44,18 @@ export function PositionSheet({
   const { closeOverlay } = useOverlay();
   const selectedDate = useAppSelector(selectSelectedDate);
   const [dates, setDates] = useState(initialDate ? [initialDate] : []);
-  const [slot, setSlot] = useState(initialSlot);
+  const [weekStart, setWeekStart] = useState(getWeekStart(initialDate ?? selectedDate));
+  const [chosenSlot, setSlot] = useState<Slot | null>(null);
   const [error, setError] = useState<string | null>(null);
   const isSingleDay = movedEntryId !== undefined;
 
+  const slot = chosenSlot ?? getDefaultSlot(dates[0]);
+
+  // Clears the selection, so that nothing is added to a day that is out of view.
+  const shiftWeek = (weekCount: number): void => {
+    setWeekStart(addCalendarDays(weekStart, weekCount * DAYS_PER_WEEK));
+    setDates([]);
+  };
   const pressDate = (date: DateKey, isFull: boolean): void => {
     if (isFull && !dates.includes(date))
       return setError(t('plan.dayFull', { max: MAX_ENTRIES_PER_DAY }));
@@ -67,7 +77,8 @@ export function PositionSheet({
     >
       <Column gap="xs">
         <DayPicker
-          initialDate={initialDate ?? selectedDate}
+          weekStart={weekStart}
+          onShiftWeek={shiftWeek}
           selectedDates={dates}
           role={isSingleDay ? 'radio' : 'checkbox'}
           movedEntryId={movedEntryId}

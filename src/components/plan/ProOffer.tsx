@@ -10,7 +10,7 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { PhotoStrip } from '../meals/PhotoStrip';
 import { Screen, ScreenScrollView } from '../Screen';
-import { Column } from '../Stack';
+import { Column } from '../Flex';
 import { TabHeader } from '../TabHeader';
 
 interface ProOfferProps {

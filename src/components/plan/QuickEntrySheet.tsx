@@ -17,7 +17,7 @@ import { Button } from '../Button';
 import { Chip } from '../Chip';
 import { NumberField } from '../NumberField';
 import { Sheet } from '../overlay/Sheet';
-import { Column, Row } from '../Stack';
+import { Column, Row } from '../Flex';
 import { TextField } from '../TextField';
 import { SlotChips } from './SlotChips';
 
@@ -58,9 +58,9 @@ export function QuickEntrySheet({ date, entry, onSaved }: QuickEntrySheetProps):
     onSaved?.();
   });
   const submitForm = (): void => {
-    const name = nameInput.validate();
-    const kcal = kcalInput.validate();
-    const protein = proteinInput.validate();
+    const name = nameInput.validateInput();
+    const kcal = kcalInput.validateInput();
+    const protein = proteinInput.validateInput();
     if (name !== null && kcal !== null && protein !== null)
       saveMeal({ kind: 'quick', name, kcal, protein });
   };

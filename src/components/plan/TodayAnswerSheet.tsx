@@ -9,7 +9,7 @@ import { selectToday } from '../../store/selectors/sessionSelectors';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { Footnote } from '../Notice';
+import { Footnote } from '../Footnote';
 import { Sheet } from '../overlay/Sheet';
 
 /** Shows the answer to "What am I eating today?", and speaks it for as long as it is open. */

@@ -1,39 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { countDaysBetween, DAYS_PER_WEEK, getWeekStart } from '../../domain/dates';
-import type { DateKey } from '../../domain/dates';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/spacing';
+import { getWeekStart } from '../../domain/dates';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useWeekLabel } from '../../hooks/useWeekLabel';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSelectedWeekStart, selectToday } from '../../store/selectors/sessionSelectors';
-import { shiftSelectedWeek } from '../../store/slices/sessionSlice';
-import { IconButton } from '../IconButton';
+import { setSelectedDate, shiftSelectedWeek } from '../../store/slices/sessionSlice';
+import { TextButton } from '../Button';
+import { layoutStyles } from '../layoutStyles';
 import { TabHeader } from '../TabHeader';
-
-const RELATIVE_WEEK_KEYS = new Map([
-  [-1, 'week.previous' as const],
-  [0, 'week.current' as const],
-  [1, 'week.next' as const],
-]);
-
-/** "This week · 11–17 Jan", or only the dates for a week further away. */
-export function useWeekLabel(weekStart: DateKey): string {
-  const { t, formatWeekRange } = useFormatter();
-  const today = useAppSelector(selectToday);
-  const range = formatWeekRange(weekStart, today);
-  const relativeKey = RELATIVE_WEEK_KEYS.get(
-    countDaysBetween(getWeekStart(today), weekStart) / DAYS_PER_WEEK,
-  );
-  return relativeKey ? `${t(relativeKey)} · ${range}` : range;
-}
-
-export function WeekArrows({ onShift }: { onShift: (weekCount: number) => void }): ReactElement {
-  const { t } = useFormatter();
-  return (
-    <>
-      <IconButton icon="chevron-back" label={t('week.showPrevious')} onPress={() => onShift(-1)} />
-      <IconButton icon="chevron-forward" label={t('week.showNext')} onPress={() => onShift(1)} />
-    </>
-  );
-}
+import { WeekArrows } from './WeekArrows';
 
 /** The header of Plan and Grocery, which share the selected week. */
 export function WeekHeader({
@@ -43,12 +20,30 @@ export function WeekHeader({
   title: string;
   children: ReactNode;
 }): ReactElement {
+  const { t } = useFormatter();
   const dispatch = useAppDispatch();
-  const weekLabel = useWeekLabel(useAppSelector(selectSelectedWeekStart));
+  const today = useAppSelector(selectToday);
+  const weekStart = useAppSelector(selectSelectedWeekStart);
+  const weekLabel = useWeekLabel(weekStart);
   return (
-    <TabHeader title={title} caption={weekLabel}>
-      <WeekArrows onShift={weekCount => dispatch(shiftSelectedWeek(weekCount))} />
-      {children}
-    </TabHeader>
+    <>
+      <TabHeader title={title} caption={weekLabel}>
+        <WeekArrows onShift={weekCount => dispatch(shiftSelectedWeek(weekCount))} />
+        {children}
+      </TabHeader>
+      {weekStart !== getWeekStart(today) && (
+        <View style={[layoutStyles.column, styles.currentWeekButton]}>
+          <TextButton
+            icon="today-outline"
+            label={t('week.showCurrent')}
+            onPress={() => dispatch(setSelectedDate(today))}
+          />
+        </View>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  currentWeekButton: { alignItems: 'flex-start', marginTop: -spacing.sm },
+});

@@ -50,7 +50,7 @@ function createSwapSlot({ entry, goal }: SwapRequest, target: Target): OpenSlot 
 
 /** Five other meals for the slot of `request.entry`, best first; fewer when the limits leave fewer. */
 export function suggestSwaps(request: SwapRequest, catalogue: Catalogue): RecipeMeal[] {
-  const { entry, goal, options, seed } = request;
+  const { entry, goal, options, seed, skippedRecipeIds = [] } = request;
   const weekEntries = request.weekEntries.filter(({ id }) => id !== entry.id);
   const target = createSwapTarget(
     goal,
@@ -59,12 +59,9 @@ export function suggestSwaps(request: SwapRequest, catalogue: Catalogue): Recipe
   );
   const openSlot = createSwapSlot(request, target);
   const { meals } = createDayDraft(entry.date, target, [openSlot], options);
-  const candidates = listCandidates(
-    entry.slot,
-    request,
-    catalogue,
-    createSeededRandom(seed),
-  ).filter(({ recipe }) => entry.kind === 'quick' || recipe.id !== entry.recipeId);
+  const candidates = listCandidates(entry.slot, request, catalogue, createSeededRandom(seed))
+    .filter(({ recipe }) => entry.kind === 'quick' || recipe.id !== entry.recipeId)
+    .filter(({ recipe }) => !skippedRecipeIds.includes(recipe.id));
   const context = createSearchContext({ ...request, weekEntries }, catalogue);
 
   return rankChoices({ meals, candidates, choice: null }, SWAP_COUNT, context)

@@ -27,6 +27,8 @@ export interface PlanRequest extends PlannerRequest {
 export interface SwapRequest extends PlannerRequest {
   /** The entry to replace. */
   entry: PlanEntry;
+  /** Recipes that the user has already been offered. */
+  skippedRecipeIds?: readonly string[];
   /** The goal of the entry's day. */
   goal: Intake;
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Button, ButtonRow } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { Footnote } from '../../components/Notice';
+import { Footnote } from '../../components/Footnote';
 import { Dialog } from '../../components/overlay/Dialog';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -14,7 +14,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCookedMark } from '../../hooks/useCookedMark';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
-import { useToast } from '../../hooks/useToast';
 import { IngredientChecklist } from './IngredientChecklist';
 import { StepCard } from './StepCard';
 import { TimerRow } from './TimerRow';
@@ -31,27 +30,27 @@ interface CookingGuideProps {
 export function CookingGuide({ recipe, amounts, entry }: CookingGuideProps): ReactElement {
   const { t, getRecipeSteps, formatDuration } = useFormatter();
   const navigation = useAppNavigation();
-  const showToast = useToast();
-  const { isCooked, setCooked } = useCookedMark(recipe.id, entry);
+  const { isCooked, isReadOnly, setCooked } = useCookedMark(recipe.id, entry);
   const { timers, isAnyRunning, startTimer, stopTimer } = useCookTimers();
   const [view, setView] = useState<(typeof VIEWS)[number]>('steps');
   const [stepIndex, setStepIndex] = useState(0);
   const [tickedIds, setTickedIds] = useState<string[]>([]);
 
+  const canMarkCooked = !isCooked && !isReadOnly;
   const stepCount = getRecipeSteps(recipe).length;
   const timerMinutes = recipe.stepTimerMinutes[stepIndex] ?? null;
   const canStartTimer =
     timerMinutes !== null && !timers.some(timer => timer.stepIndex === stepIndex);
 
-  useLeaveConfirmation(isAnyRunning, ({ leave, stay }) => (
+  useLeaveConfirmation(isAnyRunning, ({ confirmLeave, cancelLeave }) => (
     <Dialog
       icon="timer-outline"
       tone="warning"
       title={t('cook.leaveTitle')}
       message={t('cook.leaveMessage')}
     >
-      <Button label={t('cook.leave')} variant="danger" onPress={leave} />
-      <Button label={t('cook.stay')} onPress={stay} />
+      <Button label={t('cook.leave')} variant="danger" onPress={confirmLeave} />
+      <Button label={t('cook.stay')} onPress={cancelLeave} />
     </Dialog>
   ));
 
@@ -60,10 +59,7 @@ export function CookingGuide({ recipe, amounts, entry }: CookingGuideProps): Rea
     setView('steps');
   };
   const finishCooking = (): void => {
-    if (!isCooked) {
-      setCooked(true);
-      showToast({ message: t('cook.cookedToast'), tone: 'success' });
-    }
+    if (canMarkCooked) setCooked(true);
     if (navigation.isFocused()) navigation.goBack();
   };
 
@@ -116,7 +112,7 @@ export function CookingGuide({ recipe, amounts, entry }: CookingGuideProps): Rea
             <Button label={t('cook.next')} onPress={() => showStep(stepIndex + 1)} />
           ) : (
             <Button
-              label={isCooked ? t('common.done') : t('meal.markCooked')}
+              label={canMarkCooked ? t('meal.markCooked') : t('common.done')}
               icon="checkmark-circle-outline"
               onPress={finishCooking}
             />

@@ -3,13 +3,14 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { RecipePhoto } from '../../components/meals/RecipePhoto';
-import { Column, Row } from '../../components/Stack';
+import { Column, Row } from '../../components/Flex';
 import { radius, spacing } from '../../constants/spacing';
 import type { Recipe } from '../../domain/catalogue';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLayout } from '../../hooks/useLayout';
 
-/** One step in large type, readable from across a kitchen counter. */
+/** One step in large type. */
 export function StepCard({
   recipe,
   stepIndex,
@@ -19,6 +20,8 @@ export function StepCard({
 }): ReactElement {
   const { t, getRecipeTitle, getRecipeSteps } = useFormatter();
   const { height, isLargeText, isNarrow } = useLayout();
+  const instruction = getRecipeSteps(recipe)[stepIndex];
+  useAnnouncement(instruction);
   return (
     <Card style={[styles.card, { minHeight: height * 0.4 }]}>
       <Row gap="md">
@@ -32,12 +35,8 @@ export function StepCard({
           </AppText>
         </Column>
       </Row>
-      <AppText
-        variant="instruction"
-        aria-live="polite"
-        maxFontSizeMultiplier={isNarrow ? 1.1 : 1.3}
-      >
-        {getRecipeSteps(recipe)[stepIndex]}
+      <AppText variant="instruction" maxFontSizeMultiplier={isNarrow ? 1.1 : 1.3}>
+        {instruction}
       </AppText>
     </Card>
   );

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { SummaryCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/Stack';
+import { Row } from '../../components/Flex';
 import { spacing } from '../../constants/spacing';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { CookTimer } from './useCookTimers';

@@ -26,7 +26,7 @@ export function useCookTimers(): CookTimers {
   const [timers, setTimers] = useState<CookTimer[]>([]);
   const isAnyRunning = timers.some(timer => timer.remainingSeconds > 0);
 
-  const ringTimers = (endedTimers: CookTimer[]): void => {
+  const notifyTimersEnded = (endedTimers: CookTimer[]): void => {
     device.vibrate();
     const message = endedTimers
       .map(timer => t('cook.timerDoneSpoken', { number: timer.stepIndex + 1 }))
@@ -48,7 +48,7 @@ export function useCookTimers(): CookTimers {
       current.map(timer => ({ ...timer, remainingSeconds: getRemainingSeconds(timer) })),
     );
     const endedTimers = changedTimers.filter(timer => getRemainingSeconds(timer) === 0);
-    if (endedTimers.length > 0) ringTimers(endedTimers);
+    if (endedTimers.length > 0) notifyTimersEnded(endedTimers);
   });
 
   useEffect(() => {

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { useCardStyles } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { RecipePhoto } from '../../components/meals/RecipePhoto';
-import { Column } from '../../components/Stack';
+import { Column } from '../../components/Flex';
 import { Touchable } from '../../components/Touchable';
 import { radius, spacing } from '../../constants/spacing';
 import { catalogue } from '../../data/catalogue';

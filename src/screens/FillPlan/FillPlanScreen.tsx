@@ -59,7 +59,7 @@ export function FillPlanScreen({ route, navigation }: ScreenProps<'FillPlan'>): 
       <FlatList
         data={preview.days}
         keyExtractor={day => day.date}
-        renderItem={({ item }) => <PreviewDay day={item} newEntries={newEntries} />}
+        renderItem={({ item }) => <PreviewDay day={item} preview={preview} />}
         initialNumToRender={2}
         ListHeaderComponent={<PreviewSummary preview={preview} />}
         contentContainerStyle={contentStyle}

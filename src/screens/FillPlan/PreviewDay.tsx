@@ -8,20 +8,38 @@ import { Section } from '../../components/Section';
 import { spacing } from '../../constants/spacing';
 import type { DaySummary } from '../../domain/daySummary';
 import type { PlanEntry } from '../../domain/planEntry';
+import { useEntryCaption } from '../../hooks/useEntryCaption';
 import { useFormatter } from '../../hooks/useFormatter';
+import type { PlanPreview } from '../../store/plannerRequests';
+
+function PreviewEntry({
+  entry,
+  preview,
+}: {
+  entry: PlanEntry;
+  preview: PlanPreview;
+}): ReactElement {
+  const { t } = useFormatter();
+  const caption = useEntryCaption(entry, preview.weekEntries);
+  const isNew = preview.newEntries.includes(entry);
+  return (
+    <View accessible style={[listRowStyles.row, styles.entry]}>
+      <MealSummary
+        meal={entry}
+        caption={isNew ? caption : `${caption} · ${t('fill.alreadyPlanned')}`}
+      />
+    </View>
+  );
+}
 
 export function PreviewDay({
   day,
-  newEntries,
+  preview,
 }: {
   day: DaySummary;
-  newEntries: PlanEntry[];
+  preview: PlanPreview;
 }): ReactElement {
-  const { t, formatWeekday, formatIntake } = useFormatter();
-  const getCaption = (entry: PlanEntry): string => {
-    const slotName = t(`slots.${entry.slot}`);
-    return newEntries.includes(entry) ? slotName : `${slotName} · ${t('fill.alreadyPlanned')}`;
-  };
+  const { formatWeekday, formatIntake } = useFormatter();
   return (
     <View style={styles.day}>
       <Section
@@ -34,9 +52,7 @@ export function PreviewDay({
       >
         <ListGroup>
           {day.entries.map(entry => (
-            <View key={entry.id} accessible style={[listRowStyles.row, styles.entry]}>
-              <MealSummary meal={entry} caption={getCaption(entry)} />
-            </View>
+            <PreviewEntry key={entry.id} entry={entry} preview={preview} />
           ))}
         </ListGroup>
       </Section>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { SummaryCard } from '../../components/Card';
 import { Notice } from '../../components/Notice';
-import { Column, Row } from '../../components/Stack';
+import { Column, Row } from '../../components/Flex';
 import type { Shortfall } from '../../domain/planner/types';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { PlanPreview } from '../../store/plannerRequests';

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { layoutStyles } from '../../components/Screen';
+import { layoutStyles } from '../../components/layoutStyles';
 import { Touchable } from '../../components/Touchable';
 import { MIN_TOUCH_SIZE, spacing } from '../../constants/spacing';
 import type { GroceryRow } from '../../domain/grocery';

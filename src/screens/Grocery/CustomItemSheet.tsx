@@ -13,10 +13,12 @@ import { ANIMATION_DURATION_MS } from '../../hooks/useAnimatedNumber';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNameInput } from '../../hooks/useNameInput';
 import { useOverlay, useUnsavedInputGuard } from '../../hooks/useOverlay';
+import { usePlanFeedback } from '../../hooks/usePlanFeedback';
 import { useServices } from '../../hooks/useServices';
 import { useSingleCall } from '../../hooks/useSingleCall';
 import { useToast } from '../../hooks/useToast';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsPro } from '../../store/selectors/sessionSelectors';
 import { deleteCustomItem, saveCustomItem } from '../../store/slices/planSlice';
 
 interface CustomItemSheetProps {
@@ -31,6 +33,8 @@ export function CustomItemSheet({ weekStart, item }: CustomItemSheetProps): Reac
   const { getRandomNumber } = useServices();
   const { closeOverlay } = useOverlay();
   const showToast = useToast();
+  const { reportRefusal } = usePlanFeedback();
+  const isPro = useAppSelector(selectIsPro);
   const nameInput = useNameInput(item?.name);
   const [aisle, setAisle] = useState(item?.aisle ?? null);
   const nameFieldRef = useRef<TextInput>(null);
@@ -49,19 +53,21 @@ export function CustomItemSheet({ weekStart, item }: CustomItemSheetProps): Reac
       saveCustomItem({ weekStart, item: { id, name, aisle, ticked: item?.ticked ?? false } }),
     );
     closeOverlay();
-    if (!item)
+    if (!isPro) reportRefusal('readOnly');
+    else if (!item)
       showToast({
         message: t('grocery.itemAdded', { aisle: t(`aisles.${aisle ?? 'other'}`) }),
         tone: 'success',
       });
   });
   const submitForm = (): void => {
-    const name = nameInput.validate();
+    const name = nameInput.validateInput();
     if (name !== null) saveItem(name);
   };
   const deleteItem = (deletedItem: CustomGroceryItem): void => {
     dispatch(deleteCustomItem({ weekStart, id: deletedItem.id }));
     closeOverlay();
+    if (!isPro) return reportRefusal('readOnly');
     showToast({
       message: t('grocery.itemDeleted'),
       tone: 'success',

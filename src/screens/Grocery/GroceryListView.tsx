@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useMemo, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { GroupItem } from '../../components/ListGroup';
@@ -40,6 +41,8 @@ interface GroceryListViewProps {
 
 export function GroceryListView({ list, isEditable, header }: GroceryListViewProps): ReactElement {
   const contentStyle = useContentStyle();
+  const listRef = useRef<FlatList<ListItem>>(null);
+  useScrollToTop(listRef);
   const items = useMemo(() => list.sections.flatMap(flattenSection), [list]);
 
   const renderItem = ({ item }: { item: ListItem }): ReactElement => {
@@ -57,6 +60,7 @@ export function GroceryListView({ list, isEditable, header }: GroceryListViewPro
 
   return (
     <FlatList
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       initialNumToRender={INITIAL_ITEM_COUNT}

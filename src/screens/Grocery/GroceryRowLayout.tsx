@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { listRowStyles } from '../../components/ListRow';
 import { RoundTick } from '../../components/RoundTick';
-import { Column, Row } from '../../components/Stack';
+import { Column, Row } from '../../components/Flex';
 import { Touchable } from '../../components/Touchable';
 import { spacing } from '../../constants/spacing';
 import { useFormatter } from '../../hooks/useFormatter';

@@ -7,7 +7,7 @@ import { ProOffer } from '../../components/plan/ProOffer';
 import { ReadOnlyNotice } from '../../components/plan/ReadOnlyNotice';
 import { WeekHeader } from '../../components/plan/WeekHeader';
 import { Screen } from '../../components/Screen';
-import { Column } from '../../components/Stack';
+import { Column } from '../../components/Flex';
 import { MAX_CUSTOM_ITEMS_PER_WEEK } from '../../domain/userData';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -15,8 +15,8 @@ import { useOverlay } from '../../hooks/useOverlay';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { useAppSelector } from '../../store/hooks';
-import { selectGroceryList } from '../../store/selectors/grocerySelectors';
-import { selectPlanAccess, selectSelectedWeek } from '../../store/selectors/planSelectors';
+import { selectGroceryAccess, selectGroceryList } from '../../store/selectors/grocerySelectors';
+import { selectSelectedWeek } from '../../store/selectors/planSelectors';
 import { selectSelectedWeekStart } from '../../store/selectors/sessionSelectors';
 import type { RootState } from '../../store/types';
 import { CustomItemSheet } from './CustomItemSheet';
@@ -93,7 +93,7 @@ function WeekGroceries({ isEditable }: { isEditable: boolean }): ReactElement {
 
 export function GroceryScreen(): ReactElement {
   const { t } = useFormatter();
-  const access = useAppSelector(selectPlanAccess);
+  const access = useAppSelector(selectGroceryAccess);
   if (access !== 'locked') return <WeekGroceries isEditable={access === 'editable'} />;
   return (
     <ProOffer

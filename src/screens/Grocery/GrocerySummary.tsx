@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { SummaryCard } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
-import { Column, Row } from '../../components/Stack';
+import { Column, Row } from '../../components/Flex';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppSelector } from '../../store/hooks';
@@ -43,7 +43,7 @@ export function GrocerySummary({ list }: { list: GroceryList }): ReactElement {
       </Row>
       <ProgressBar
         fraction={tickedCount / Math.max(1, itemCount)}
-        color="protein"
+        color="onSummaryAccent"
         trackColor="summaryTrack"
         height={8}
       />

@@ -2,7 +2,6 @@ import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { IngredientAmountText } from '../../components/meals/IngredientAmountText';
-import { getMissingGrams } from '../../domain/grocery';
 import type { GroceryRow } from '../../domain/grocery';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useOverlay } from '../../hooks/useOverlay';
@@ -10,7 +9,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectTickedGrams } from '../../store/selectors/grocerySelectors';
 import { selectSelectedWeekStart } from '../../store/selectors/sessionSelectors';
 import { toggleGroceryTick } from '../../store/slices/planSlice';
-import { formatRowAmount } from './groceryText';
+import { formatMissingAmount, formatRowAmount } from './groceryText';
 import { GroceryRowLayout } from './GroceryRowLayout';
 import { IngredientSheet } from './IngredientSheet';
 
@@ -25,16 +24,14 @@ export const IngredientRow = memo(function IngredientRow({
 }: IngredientRowProps): ReactElement {
   const { ingredientId, grams } = row;
   const formatter = useFormatter();
-  const { t, getIngredientName, formatGroceryAmount, formatPrice } = formatter;
+  const { getIngredientName, formatGroceryAmount, formatPrice } = formatter;
   const dispatch = useAppDispatch();
   const { openOverlay } = useOverlay();
   const weekStart = useAppSelector(selectSelectedWeekStart);
   const tickedGrams = useAppSelector(state => selectTickedGrams(state, ingredientId));
 
   const name = getIngredientName(ingredientId);
-  const missingGrams = getMissingGrams(grams, tickedGrams);
-  const note =
-    missingGrams > 0 ? t('grocery.more', { amount: formatGroceryAmount(missingGrams) }) : undefined;
+  const note = formatMissingAmount(row, tickedGrams, formatter);
 
   return (
     <GroceryRowLayout

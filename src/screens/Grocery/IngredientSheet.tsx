@@ -6,7 +6,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { listRowStyles } from '../../components/ListRow';
 import { MealThumbnail } from '../../components/meals/MealThumbnail';
 import { Sheet } from '../../components/overlay/Sheet';
-import { Column } from '../../components/Stack';
+import { Column } from '../../components/Flex';
 import { catalogue } from '../../data/catalogue';
 import { listIngredientUses } from '../../domain/grocery';
 import type { GroceryRow } from '../../domain/grocery';

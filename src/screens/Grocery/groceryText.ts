@@ -13,27 +13,35 @@ export function formatRowAmount({ grams, ingredient }: GroceryRow, formatter: Fo
   return pieces === null ? weight : `${weight} ${pieces}`;
 }
 
+/** "200 g more" for a row that has grown since it was ticked. */
+export function formatMissingAmount(
+  { grams }: GroceryRow,
+  tickedGrams: number | undefined,
+  { t, formatGroceryAmount }: Formatter,
+): string | undefined {
+  const missingGrams = getMissingGrams(grams, tickedGrams);
+  return missingGrams > 0
+    ? t('grocery.more', { amount: formatGroceryAmount(missingGrams) })
+    : undefined;
+}
+
 function formatTickedLine(isTicked: boolean, text: string): string {
   return `${isTicked ? '[x]' : '[ ]'} ${text}`;
 }
 
 /** The selected week's list as plain text: the week, the aisles, amounts, ticks and the total. */
 export function buildShareText(state: RootState, formatter: Formatter): string {
-  const { t, getIngredientName, formatGroceryAmount, formatPrice, formatWeekRange } = formatter;
+  const { t, getIngredientName, formatPrice, formatWeekRange } = formatter;
   const { sections, totalEur } = selectGroceryList(state);
   const { tickedGrams, customItems } = selectSelectedWeek(state);
 
   const formatRow = (row: GroceryRow): string => {
-    const missingGrams = getMissingGrams(row.grams, tickedGrams[row.ingredientId]);
     const line = t('common.labelledValue', {
       label: getIngredientName(row.ingredientId),
       value: formatRowAmount(row, formatter),
     });
-    const note =
-      missingGrams > 0
-        ? `, ${t('grocery.more', { amount: formatGroceryAmount(missingGrams) })}`
-        : '';
-    return formatTickedLine(row.ingredientId in tickedGrams, line + note);
+    const note = formatMissingAmount(row, tickedGrams[row.ingredientId], formatter);
+    return formatTickedLine(row.ingredientId in tickedGrams, note ? `${line}, ${note}` : line);
   };
   const sectionTexts = sections.map(({ aisle, rows, customItemIds }) => {
     const items = customItems.filter(item => customItemIds.includes(item.id));

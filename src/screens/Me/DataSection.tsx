@@ -4,7 +4,7 @@ import { useBackupImport } from '../../components/backup/useBackupImport';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { Footnote } from '../../components/Notice';
+import { Footnote } from '../../components/Footnote';
 import { Dialog } from '../../components/overlay/Dialog';
 import { Section } from '../../components/Section';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -17,9 +17,14 @@ function DeleteAllDialog(): ReactElement {
   const { t } = useFormatter();
   const dispatch = useAppDispatch();
   const { closeOverlay } = useOverlay();
+  const showToast = useToast();
   const confirmDeletion = (): void => {
     closeOverlay();
-    void dispatch(deleteAllData());
+    // Also replaces an earlier toast, whose Undo would bring deleted data back.
+    showToast({ message: t('backup.deleted'), tone: 'success' });
+    dispatch(deleteAllData()).catch(() =>
+      showToast({ message: t('backup.deleteFailed'), tone: 'error' }),
+    );
   };
   return (
     <Dialog

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { GoalsForm } from '../../components/GoalsForm';
-import { Footnote } from '../../components/Notice';
+import { Footnote } from '../../components/Footnote';
 import { Sheet } from '../../components/overlay/Sheet';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useGoalsInput } from '../../hooks/useGoalsInput';
@@ -20,7 +20,7 @@ export function GoalsSheet(): ReactElement {
   useUnsavedInputGuard(input.isChanged);
 
   const submitForm = (): void => {
-    const goals = input.validate();
+    const goals = input.validateInput();
     if (!goals) return;
     dispatch(saveGoals({ goals, today }));
     closeOverlay();

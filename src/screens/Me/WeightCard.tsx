@@ -3,10 +3,11 @@ import { Keyboard } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button, TextButton } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Footnote } from '../../components/Notice';
+import { Footnote } from '../../components/Footnote';
+import { layoutStyles } from '../../components/layoutStyles';
 import { NumberField } from '../../components/NumberField';
 import { Pill } from '../../components/Pill';
-import { Column, Row } from '../../components/Stack';
+import { Column, Row } from '../../components/Flex';
 import { WEIGHT_RULE } from '../../domain/numberInput';
 import { roundNumber } from '../../domain/rounding';
 import type { WeightTrend } from '../../domain/weightTrend';
@@ -16,7 +17,11 @@ import { useLayout } from '../../hooks/useLayout';
 import { useNumberInput } from '../../hooks/useNumberInput';
 import { useToast } from '../../hooks/useToast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectChartWeights, selectWeightTrend } from '../../store/selectors/progressSelectors';
+import {
+  selectChartWeights,
+  selectWeightOnDate,
+  selectWeightTrend,
+} from '../../store/selectors/progressSelectors';
 import { selectToday } from '../../store/selectors/sessionSelectors';
 import { saveWeight } from '../../store/slices/weightsSlice';
 import { WeightChart } from './WeightChart';
@@ -40,15 +45,20 @@ function TodayWeightField(): ReactElement {
   const showToast = useToast();
   const { isLargeText } = useLayout();
   const today = useAppSelector(selectToday);
+  const previousEntry = useAppSelector(state => selectWeightOnDate(state, today));
   const input = useNumberInput(WEIGHT_RULE);
 
   const submitWeight = (): void => {
-    const kg = input.validate();
+    const kg = input.validateInput();
     if (kg === null) return;
     dispatch(saveWeight({ date: today, kg }));
     input.setText('');
     Keyboard.dismiss();
-    showToast({ message: t('weight.saved'), tone: 'success' });
+    showToast({
+      message: t('weight.saved'),
+      tone: 'success',
+      onUndo: previousEntry && (() => dispatch(saveWeight(previousEntry))),
+    });
   };
   const saveButton = <Button label={t('common.save')} onPress={submitWeight} />;
 
@@ -66,7 +76,7 @@ function TodayWeightField(): ReactElement {
 }
 
 export function WeightCard(): ReactElement {
-  const { t, formatBodyWeight } = useFormatter();
+  const { t, formatBodyWeight, formatDayMonth } = useFormatter();
   const navigation = useAppNavigation();
   const today = useAppSelector(selectToday);
   const entries = useAppSelector(selectChartWeights);
@@ -77,13 +87,15 @@ export function WeightCard(): ReactElement {
   return (
     <Card>
       <Row wrap spread>
-        <Column>
+        <Column style={layoutStyles.shrink}>
           <AppText
             variant={latest ? 'caption' : 'subheading'}
             color={latest ? 'textMuted' : 'text'}
             role="heading"
           >
-            {t('weight.title')}
+            {latest && latest.date !== today
+              ? `${t('weight.title')} · ${formatDayMonth(latest.date)}`
+              : t('weight.title')}
           </AppText>
           {latest && <AppText variant="heading">{formatBodyWeight(latest.kg)}</AppText>}
         </Column>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
-import { Column, Row } from '../../components/Stack';
+import { Column, Row } from '../../components/Flex';
 import { addCalendarDays } from '../../domain/dates';
 import type { DateKey } from '../../domain/dates';
 import type { WeightEntry } from '../../domain/userData';

@@ -1,12 +1,12 @@
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../store/hooks';
-import { selectIsPro } from '../../store/selectors/sessionSelectors';
+import { selectHasSubscribed, selectIsPro } from '../../store/selectors/sessionSelectors';
 
 /** Names no date: on Android, `expiresAt` is a lease and not the renewal date. */
 export function useSubscriptionStatus(): string {
   const { t } = useFormatter();
   const isPro = useAppSelector(selectIsPro);
-  const hasSubscribed = useAppSelector(state => state.entitlement !== null);
+  const hasSubscribed = useAppSelector(selectHasSubscribed);
   if (isPro) return t('pro.name');
   return hasSubscribed ? t('me.statusExpired') : t('me.statusFree');
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
-import { Footnote } from '../../components/Notice';
+import { Footnote } from '../../components/Footnote';
 import { Pill } from '../../components/Pill';
 import { Section } from '../../components/Section';
-import { Row } from '../../components/Stack';
+import { Row } from '../../components/Flex';
 import { catalogue } from '../../data/catalogue';
 import type { IngredientAmount } from '../../domain/catalogue';
 import { listAllergens } from '../../domain/diet';

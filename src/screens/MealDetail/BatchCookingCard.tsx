@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { LabelledSwitch } from '../../components/LabelledSwitch';
-import { Footnote } from '../../components/Notice';
+import { Footnote } from '../../components/Footnote';
 import { spacing } from '../../constants/spacing';
 import { catalogue } from '../../data/catalogue';
 import type { IngredientAmount } from '../../domain/catalogue';

@@ -4,11 +4,12 @@ import { AppText } from '../../components/AppText';
 import { useCardStyles } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Section } from '../../components/Section';
-import { Column, Row } from '../../components/Stack';
+import { Column, Row } from '../../components/Flex';
 import { Touchable } from '../../components/Touchable';
 import { spacing } from '../../constants/spacing';
 import { catalogue } from '../../data/catalogue';
 import type { Booster, Recipe } from '../../domain/catalogue';
+import { listAllergens } from '../../domain/diet';
 import { calculateMacros } from '../../domain/nutrition';
 import type { Serving } from '../../domain/scaling';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -44,13 +45,16 @@ export function BoosterSection({
     const { kcal } = calculateMacros([amount], catalogue.ingredientsById);
     const name = getIngredientName(ingredientId);
     const details = `${formatIngredientGrams(amount.grams)} · ${formatSignedKcal(kcal)}`;
+    const allergens = listAllergens([amount], catalogue.ingredientsById).map(allergen =>
+      t(`allergens.${allergen}`),
+    );
     const isSelected = serving.boosterIds.includes(id);
     const unselectedIcon = isLocked ? 'lock-closed-outline' : 'add-circle-outline';
     return (
       <Touchable
         key={id}
         role="checkbox"
-        label={`${name}, ${details}`}
+        label={[name, details, ...allergens].join(', ')}
         aria-checked={isSelected}
         onPress={() => onToggle(id)}
         style={[
@@ -65,6 +69,11 @@ export function BoosterSection({
           <AppText variant="caption" color="textMuted">
             {details}
           </AppText>
+          {allergens.length > 0 && (
+            <AppText variant="caption" color="textMuted">
+              {t('meal.contains', { allergens: allergens.join(', ') })}
+            </AppText>
+          )}
         </Column>
         <Icon
           name={isSelected ? 'checkmark-circle' : unselectedIcon}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { SummaryCard } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
-import { Row } from '../../components/Stack';
+import { Row } from '../../components/Flex';
 import { radius, spacing } from '../../constants/spacing';
 import { calculateEnergyShares } from '../../domain/nutrition';
 import type { Macros } from '../../domain/nutrition';

@@ -11,7 +11,7 @@ import { useCookedMark } from '../../hooks/useCookedMark';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import { useOverlay } from '../../hooks/useOverlay';
-import { useToast } from '../../hooks/useToast';
+import { usePlanFeedback } from '../../hooks/usePlanFeedback';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsPro } from '../../store/selectors/sessionSelectors';
 import { updatePlanEntry } from '../../store/thunks/planThunks';
@@ -26,16 +26,18 @@ function SaveEntryButton({
 }): ReactElement {
   const { t } = useFormatter();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const { reportChange } = usePlanFeedback();
   const isChanged = !isSameServing(entry, editor.serving);
-  useLeaveConfirmation(isChanged, ({ leave, stay }) => (
-    <DiscardDialog onDiscard={leave} onKeepEditing={stay} />
+  useLeaveConfirmation(isChanged, ({ confirmLeave, cancelLeave }) => (
+    <DiscardDialog onDiscard={confirmLeave} onKeepEditing={cancelLeave} />
   ));
 
   const saveEntry = (): void => {
-    dispatch(updatePlanEntry(entry, { ...entry, ...editor.serving }));
     editor.commitTarget();
-    showToast({ message: t('plan.saved'), tone: 'success' });
+    reportChange(
+      dispatch(updatePlanEntry(entry, { ...entry, ...editor.serving })),
+      t('plan.saved'),
+    );
   };
   return (
     <Button
@@ -58,7 +60,7 @@ export function MealActions({ recipe, entry, planDate, editor }: MealActionsProp
   const navigation = useAppNavigation();
   const { openOverlay } = useOverlay();
   const isPro = useAppSelector(selectIsPro);
-  const { isCooked, setCooked } = useCookedMark(recipe.id, entry);
+  const { isCooked, isReadOnly, setCooked } = useCookedMark(recipe.id, entry);
 
   const addToPlan = (): void => {
     if (!isPro) return navigation.navigate('Paywall');
@@ -75,6 +77,7 @@ export function MealActions({ recipe, entry, planDate, editor }: MealActionsProp
         variant="secondary"
         label={isCooked ? t('meal.cooked') : t('meal.markCooked')}
         icon={isCooked ? 'checkmark-circle' : 'checkmark-circle-outline'}
+        isDisabled={isReadOnly}
         onPress={() => setCooked(!isCooked)}
       />
       {entry && isPro ? (

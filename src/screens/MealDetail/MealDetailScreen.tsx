@@ -9,7 +9,7 @@ import { LockedMeal } from '../../components/meals/LockedMeal';
 import { UnknownMeal } from '../../components/meals/UnknownMeal';
 import { UnlockedMeal } from './UnlockedMeal';
 
-/** Every route to a recipe ends here, so this one check guards locked recipes. */
+/** Checks the lock itself, whichever screen or link opened it. */
 export function MealDetailScreen({ route }: ScreenProps<'MealDetail'>): ReactElement {
   const { recipeId, entry: reference, planDate } = route.params;
   const isPro = useAppSelector(selectIsPro);

@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Row } from '../../components/Stack';
+import { Row } from '../../components/Flex';
 import { MIN_TOUCH_SIZE } from '../../constants/spacing';
 import { PORTION_RANGE } from '../../domain/scaling';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -25,7 +25,9 @@ export function PortionSlider({ portions, onChange }: PortionSliderProps): React
   return (
     <View>
       <Slider
-        aria-label={t('meal.portions')}
+        // React Native converts the `aria-` props only for its own components.
+        accessibilityLabel={t('meal.portions')}
+        accessibilityValue={{ text: formatPortions(portions) }}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={portions}

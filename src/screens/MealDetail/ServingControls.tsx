@@ -1,22 +1,35 @@
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
-import { Footnote } from '../../components/Notice';
+import { Footnote } from '../../components/Footnote';
 import { NumberField } from '../../components/NumberField';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { Column } from '../../components/Stack';
+import { Column } from '../../components/Flex';
 import { spacing } from '../../constants/spacing';
 import { KCAL_TARGET_RULE } from '../../domain/numberInput';
 import { useFormatter } from '../../hooks/useFormatter';
-import { formatRangeError } from '../../hooks/useNumberInput';
 import { PortionSlider } from './PortionSlider';
 import { SERVING_MODES } from './useServingEditor';
 import type { ServingEditor } from './useServingEditor';
 
 export function ServingControls({ editor }: { editor: ServingEditor }): ReactElement {
-  const formatter = useFormatter();
-  const { t } = formatter;
-  const error = editor.isTargetInvalid ? formatRangeError(KCAL_TARGET_RULE, formatter) : null;
+  const { t, formatRangeError } = useFormatter();
+  const [isTyping, setIsTyping] = useState(false);
+  const rangeMessage = formatRangeError(KCAL_TARGET_RULE);
+  // Every valid target starts with one or two digits, so these show the range as a hint.
+  const isIncomplete = isTyping && /^\d{0,2}$/.test(editor.targetText);
+  const error = editor.isTargetInvalid && !isIncomplete ? rangeMessage : null;
+
+  const changeText = (text: string): void => {
+    setIsTyping(true);
+    editor.setTargetText(text);
+  };
+  const finishTyping = (): void => {
+    setIsTyping(false);
+    editor.commitTarget();
+  };
+
   return (
     <Card style={styles.card}>
       <SegmentedControl
@@ -35,12 +48,14 @@ export function ServingControls({ editor }: { editor: ServingEditor }): ReactEle
             input={{
               rule: KCAL_TARGET_RULE,
               text: editor.targetText,
-              setText: editor.setTargetText,
+              setText: changeText,
               error,
             }}
-            onBlur={editor.commitTarget}
+            onBlur={finishTyping}
           />
-          {error === null && <Footnote message={t('meal.kcalTargetHint')} />}
+          {error === null && (
+            <Footnote message={isIncomplete ? rangeMessage : t('meal.kcalTargetHint')} />
+          )}
         </Column>
       )}
     </Card>

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { TextButton } from '../../components/Button';
-import { layoutStyles } from '../../components/Screen';
+import { layoutStyles } from '../../components/layoutStyles';
 import { Section } from '../../components/Section';
 import { radius } from '../../constants/spacing';
 import type { Recipe } from '../../domain/catalogue';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 
 export function StepSection({
@@ -18,19 +19,20 @@ export function StepSection({
 }): ReactElement {
   const styles = useStyles();
   const { t, getRecipeSteps } = useFormatter();
+  const { isLargeText } = useLayout();
   return (
     <Section
       title={t('meal.steps')}
       accessory={<TextButton label={t('cook.title')} icon="play-circle" onPress={onStartCooking} />}
     >
       {getRecipeSteps(recipe).map((step, index) => (
-        <View key={step} accessible style={styles.step}>
+        <View key={step} accessible style={isLargeText ? styles.stackedStep : styles.step}>
           <View style={styles.number}>
             <AppText variant="label" color="primary" maxFontSizeMultiplier={1.3}>
               {index + 1}
             </AppText>
           </View>
-          <AppText style={layoutStyles.fill}>{step}</AppText>
+          <AppText style={!isLargeText && layoutStyles.fill}>{step}</AppText>
         </View>
       ))}
     </Section>
@@ -39,6 +41,7 @@ export function StepSection({
 
 const useStyles = createStylesHook(colors => ({
   step: { flexDirection: 'row', gap: 12, marginBottom: 2 },
+  stackedStep: { gap: 4 },
   number: {
     width: 27,
     height: 27,

@@ -42,22 +42,24 @@ export function useServingEditor(
   const [typedText, setTypedText] = useState<string | null>(null);
 
   const typedTarget = typedText === null ? null : parseNumberInput(typedText, KCAL_TARGET_RULE);
-  const scale = typedTarget === null ? committedScale : getScaleForKcalTarget(recipe, typedTarget);
+  const exactScale =
+    typedTarget === null ? committedScale : getScaleForKcalTarget(recipe, typedTarget);
+  // The exact scale survives a visit to the slider, unless the user moves the slider.
+  const scale = mode === 'portions' ? getNearestPortionStep(exactScale) : exactScale;
 
   return {
     serving: { scale, boosterIds },
     mode,
     setMode: newMode => {
-      if (newMode === mode) return;
       setMode(newMode);
       setTypedText(null);
-      setCommittedScale(newMode === 'portions' ? getNearestPortionStep(scale) : scale);
+      setCommittedScale(exactScale);
     },
     setPortions: setCommittedScale,
     targetText: typedText ?? String(getKcalTargetForScale(recipe, committedScale)),
     setTargetText: setTypedText,
     isTargetInvalid: typedText !== null && typedTarget === null,
-    commitTarget: () => setCommittedScale(scale),
+    commitTarget: () => setCommittedScale(exactScale),
     toggleBooster: boosterId => setBoosterIds(toggleItem(boosterIds, boosterId)),
   };
 }

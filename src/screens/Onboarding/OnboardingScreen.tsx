@@ -34,7 +34,7 @@ export function OnboardingScreen(): ReactElement {
 
   const submitStep = (): void => {
     if (step === 'language') return setStepIndex(stepIndex + 1);
-    const goals = goalsInput.validate();
+    const goals = goalsInput.validateInput();
     if (!goals) return;
     if (step === 'goals') return setStepIndex(stepIndex + 1);
 
@@ -42,7 +42,7 @@ export function OnboardingScreen(): ReactElement {
       dispatch(completeOnboarding({ goals, startWeight: null }));
       return;
     }
-    const kg = weightInput.validate();
+    const kg = weightInput.validateInput();
     if (kg !== null) dispatch(completeOnboarding({ goals, startWeight: { date: today, kg } }));
   };
 

@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BenefitList } from '../../components/BenefitList';
 import { TextButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
+import { LoadingIndicator } from '../../components/LoadingIndicator';
 import { PhotoStrip } from '../../components/meals/PhotoStrip';
 import { Notice } from '../../components/Notice';
 import { PhotoPage } from '../../components/PhotoPage';
-import { layoutStyles } from '../../components/Screen';
-import { Column, Row } from '../../components/Stack';
+import { layoutStyles } from '../../components/layoutStyles';
+import { Column, Row } from '../../components/Flex';
 import { spacing } from '../../constants/spacing';
 import { catalogue } from '../../data/catalogue';
 import { useBillingFeedback } from '../../hooks/useBillingFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLayout } from '../../hooks/useLayout';
-import { useColors } from '../../hooks/useTheme';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsPro } from '../../store/selectors/sessionSelectors';
@@ -30,7 +30,6 @@ const CANCELLATION_KEY =
   Platform.OS === 'android' ? 'paywall.cancelGooglePlay' : 'paywall.cancelAppStore';
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElement {
-  const colors = useColors();
   const { t } = useFormatter();
   const dispatch = useAppDispatch();
   const { height } = useLayout();
@@ -83,7 +82,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
       />
       {productsState.status === 'loading' && (
         <Card style={styles.loading}>
-          <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />
+          <LoadingIndicator />
         </Card>
       )}
       {productsState.status === 'failed' && (
@@ -120,6 +119,6 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
 }
 
 const styles = StyleSheet.create({
-  loading: { height: 200, justifyContent: 'center' },
+  loading: { height: 200 },
   links: { justifyContent: 'center', columnGap: spacing.md, rowGap: 0, marginTop: -spacing.sm },
 });

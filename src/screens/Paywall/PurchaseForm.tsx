@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Column } from '../../components/Stack';
+import { Column } from '../../components/Flex';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Formatter } from '../../i18n/getFormatter';
 import type { Product } from '../../services/billing';

@@ -78,7 +78,7 @@ export function DayColumn({
         >
           {parseDateKey(date).getDate()}
         </AppText>
-        {day.isHighDay && <Icon name="flash" size={11} color="proteinUnder" />}
+        {day.isHighDay && <Icon name="flash" size={11} color="highDay" />}
       </View>
       <View style={styles.thumbnails}>
         {entries.slice(0, shownCount).map(entry => (
@@ -91,7 +91,7 @@ export function DayColumn({
             <AppText variant="tab">{`+${entries.length - shownCount}`}</AppText>
           </View>
         )}
-        {entries.length === 0 && <View style={styles.emptyPlate} />}
+        {entries.length === 0 && <View style={styles.emptyThumbnail} />}
       </View>
       <AppText variant="captionStrong">{formatInteger(planned.kcal)}</AppText>
       <AppText variant="caption" color="textMuted" style={styles.goal}>
@@ -133,7 +133,12 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.surface,
     backgroundColor: colors.track,
   },
-  emptyPlate: { ...circle, borderStyle: 'dashed', borderColor: colors.controlBorder, opacity: 0.5 },
+  emptyThumbnail: {
+    ...circle,
+    borderStyle: 'dashed',
+    borderColor: colors.controlBorder,
+    opacity: 0.5,
+  },
   goal: { marginTop: -2 },
   bar: { alignSelf: 'stretch', marginHorizontal: 5, marginVertical: 2 },
 }));

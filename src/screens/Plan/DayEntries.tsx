@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button, ButtonRow } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { Column } from '../../components/Stack';
+import { Column } from '../../components/Flex';
 import type { DaySummary } from '../../domain/daySummary';
 import { useFormatter } from '../../hooks/useFormatter';
 import { EntryCard } from './EntryCard';

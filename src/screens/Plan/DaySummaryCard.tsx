@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { SummaryCard } from '../../components/Card';
 import { LabelledSwitch } from '../../components/LabelledSwitch';
 import { ProgressBar } from '../../components/ProgressBar';
-import { Row } from '../../components/Stack';
+import { Row } from '../../components/Flex';
 import type { ColorRole } from '../../constants/colors';
 import { spacing } from '../../constants/spacing';
 import type { DaySummary } from '../../domain/daySummary';

@@ -14,10 +14,12 @@ import { hasExcludedIngredient } from '../../domain/diet';
 import { getMealAmounts } from '../../domain/planEntry';
 import type { PlanEntry } from '../../domain/planEntry';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useEntryCaption } from '../../hooks/useEntryCaption';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLayout } from '../../hooks/useLayout';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSelectedWeekEntries } from '../../store/selectors/planSelectors';
 import { selectExcludedIngredientIds } from '../../store/selectors/recipeSelectors';
 import { setEntryCooked } from '../../store/thunks/cookingThunks';
 import { EntryMenuSheet } from './EntryMenuSheet';
@@ -41,7 +43,7 @@ export const EntryCard = memo(function EntryCard({
   const excludedIds = useAppSelector(selectExcludedIngredientIds);
 
   const name = formatter.getMealName(entry);
-  const slotName = t(`slots.${entry.slot}`);
+  const caption = useEntryCaption(entry, useAppSelector(selectSelectedWeekEntries));
   const hasDietConflict = hasExcludedIngredient(getMealAmounts(entry, catalogue), excludedIds);
 
   const openEntry = (): void => {
@@ -56,14 +58,14 @@ export const EntryCard = memo(function EntryCard({
   return (
     <View style={[cardStyles.surface, !isLargeText && styles.row]}>
       <Touchable
-        label={[slotName, describeMeal(entry, formatter), hasDietConflict && t('meal.dietConflict')]
+        label={[caption, describeMeal(entry, formatter), hasDietConflict && t('meal.dietConflict')]
           .filter(Boolean)
           .join(', ')}
         disabled={entry.kind === 'quick' && !isEditable}
         onPress={openEntry}
         style={[styles.row, styles.summary]}
       >
-        <MealSummary meal={entry} caption={slotName}>
+        <MealSummary meal={entry} caption={caption}>
           {hasDietConflict && <DietConflictLabel />}
         </MealSummary>
       </Touchable>

@@ -42,7 +42,7 @@ export function EntryMenuSheet({ entry }: { entry: PlanEntry }): ReactElement {
         caption={name}
         confirmLabel={t('plan.move')}
         initialDate={entry.date}
-        initialSlot={entry.slot}
+        getDefaultSlot={() => entry.slot}
         movedEntryId={entry.id}
         onConfirm={moveEntry}
       />,
@@ -53,7 +53,7 @@ export function EntryMenuSheet({ entry }: { entry: PlanEntry }): ReactElement {
         title={t('plan.copy')}
         caption={name}
         confirmLabel={t('plan.copy')}
-        initialSlot={entry.slot}
+        getDefaultSlot={() => entry.slot}
         onConfirm={copyEntry}
       />,
     );
@@ -61,11 +61,13 @@ export function EntryMenuSheet({ entry }: { entry: PlanEntry }): ReactElement {
   return (
     <Sheet title={name} caption={`${formatLongDate(entry.date)} · ${t(`slots.${entry.slot}`)}`}>
       <ListGroup>
-        <ListRow
-          icon="swap-horizontal"
-          label={t('plan.swap')}
-          onPress={() => openOverlay(<SwapSheet entry={entry} />)}
-        />
+        {!entry.cooked && (
+          <ListRow
+            icon="swap-horizontal"
+            label={t('plan.swap')}
+            onPress={() => openOverlay(<SwapSheet entry={entry} />)}
+          />
+        )}
         <ListRow icon="arrow-redo-outline" label={t('plan.move')} onPress={openMoveSheet} />
         <ListRow icon="copy-outline" label={t('plan.copy')} onPress={openCopySheet} />
         <ListRow

@@ -4,14 +4,10 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
 import { TodayAnswerSheet } from '../../components/plan/TodayAnswerSheet';
-import { getWeekStart } from '../../domain/dates';
 import type { DaySummary } from '../../domain/daySummary';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useSingleCall } from '../../hooks/useSingleCall';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectToday } from '../../store/selectors/sessionSelectors';
-import { setSelectedDate } from '../../store/slices/sessionSlice';
 import type { PlanActions } from './usePlanActions';
 
 interface PlanMenuSheetProps {
@@ -22,10 +18,7 @@ interface PlanMenuSheetProps {
 
 export function PlanMenuSheet({ day, actions }: PlanMenuSheetProps): ReactElement {
   const { t, formatLongDate } = useFormatter();
-  const dispatch = useAppDispatch();
   const { openOverlay, closeOverlay } = useOverlay();
-  const today = useAppSelector(selectToday);
-  const isCurrentWeek = getWeekStart(day.date) === getWeekStart(today);
 
   const runAction = useSingleCall((action: () => void) => {
     closeOverlay();
@@ -48,10 +41,6 @@ export function PlanMenuSheet({ day, actions }: PlanMenuSheetProps): ReactElemen
         {renderRow('volume-high-outline', t('voice.question'), () =>
           openOverlay(<TodayAnswerSheet />),
         )}
-        {!isCurrentWeek &&
-          renderRow('calendar-outline', t('week.showCurrent'), () =>
-            dispatch(setSelectedDate(today)),
-          )}
       </ListGroup>
     </Sheet>
   );

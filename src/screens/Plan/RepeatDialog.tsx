@@ -3,27 +3,9 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/overlay/Dialog';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useOverlay } from '../../hooks/useOverlay';
-import { usePlanFeedback } from '../../hooks/usePlanFeedback';
 import { useSingleCall } from '../../hooks/useSingleCall';
-import { useAppDispatch } from '../../store/hooks';
-import { repeatLastWeek } from '../../store/thunks/planThunks';
-
-type RepeatMode = 'add' | 'replace';
-
-/** Returns a function that copies last week and reports how many entries it copied and skipped. */
-export function useRepeatLastWeek(): (mode: RepeatMode) => void {
-  const { t } = useFormatter();
-  const dispatch = useAppDispatch();
-  const { reportChange } = usePlanFeedback();
-  return mode => {
-    const { result, addedCount, skippedCount } = dispatch(repeatLastWeek(mode));
-    const copied = t('plan.repeated', { count: addedCount });
-    reportChange(
-      result,
-      skippedCount === 0 ? copied : `${copied} ${t('plan.skipped', { count: skippedCount })}`,
-    );
-  };
-}
+import type { RepeatMode } from '../../store/thunks/planThunks';
+import { useRepeatLastWeek } from './useRepeatLastWeek';
 
 export function RepeatDialog(): ReactElement {
   const { t } = useFormatter();

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -26,8 +26,17 @@ export function SwapSheet({ entry }: { entry: PlanEntry }): ReactElement {
   const { closeOverlay } = useOverlay();
   const { reportChange } = usePlanFeedback();
   const snapshot = useStateSnapshot();
-  const [seed, changeSeed] = useSeed();
-  const meals = useMemo(() => findSwapMeals(snapshot, entry, seed), [entry, seed, snapshot]);
+  const [seed] = useSeed();
+  const [meals, setMeals] = useState(() => findSwapMeals(snapshot, entry, seed, []));
+  const [skippedIds, setSkippedIds] = useState<string[]>([]);
+
+  // After the last suggestions, the first ones show again.
+  const showOtherMeals = (): void => {
+    const shownIds = [...skippedIds, ...meals.map(meal => meal.recipeId)];
+    const otherMeals = findSwapMeals(snapshot, entry, seed, shownIds);
+    setSkippedIds(otherMeals.length > 0 ? shownIds : []);
+    setMeals(otherMeals.length > 0 ? otherMeals : findSwapMeals(snapshot, entry, seed, []));
+  };
 
   const swapMeal = useSingleCall((meal: RecipeMeal) => {
     closeOverlay();
@@ -47,7 +56,7 @@ export function SwapSheet({ entry }: { entry: PlanEntry }): ReactElement {
             variant="secondary"
             icon="refresh"
             label={t('plan.swapMore')}
-            onPress={changeSeed}
+            onPress={showOtherMeals}
           />
         )
       }

@@ -10,7 +10,8 @@ import { useAppSelector } from '../../store/hooks';
 import { getFillableDates } from '../../store/plannerRequests';
 import { selectSelectedWeekEntries, selectWeekAround } from '../../store/selectors/planSelectors';
 import { selectToday } from '../../store/selectors/sessionSelectors';
-import { RepeatDialog, useRepeatLastWeek } from './RepeatDialog';
+import { RepeatDialog } from './RepeatDialog';
+import { useRepeatLastWeek } from './useRepeatLastWeek';
 
 export interface PlanActions {
   addMeal: () => void;

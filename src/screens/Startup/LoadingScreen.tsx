@@ -1,20 +1,11 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
-import { layoutStyles, Screen } from '../../components/Screen';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useColors } from '../../hooks/useTheme';
+import { LoadingIndicator } from '../../components/LoadingIndicator';
+import { Screen } from '../../components/Screen';
 
 export function LoadingScreen(): ReactElement {
-  const colors = useColors();
-  const { t } = useFormatter();
   return (
     <Screen isFullBleed>
-      <ActivityIndicator
-        size="large"
-        color={colors.primary}
-        aria-label={t('common.loading')}
-        style={layoutStyles.fill}
-      />
+      <LoadingIndicator />
     </Screen>
   );
 }

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
-import { layoutStyles } from '../../components/Screen';
-import { Row } from '../../components/Stack';
+import { layoutStyles } from '../../components/layoutStyles';
+import { Row } from '../../components/Flex';
 import { Touchable } from '../../components/Touchable';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../constants/spacing';
 import {

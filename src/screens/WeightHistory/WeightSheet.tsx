@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Button, ButtonRow } from '../../components/Button';
-import { Footnote } from '../../components/Notice';
+import { Footnote } from '../../components/Footnote';
 import { NumberField } from '../../components/NumberField';
 import { Sheet } from '../../components/overlay/Sheet';
 import { WEIGHT_RULE } from '../../domain/numberInput';
@@ -29,7 +29,7 @@ export function WeightSheet({ entry }: { entry?: WeightEntry }): ReactElement {
   useUnsavedInputGuard(input.isChanged);
 
   const submitForm = (): void => {
-    const kg = input.validate();
+    const kg = input.validateInput();
     if (kg === null) return;
     dispatch(saveWeight({ date, kg }));
     closeOverlay();

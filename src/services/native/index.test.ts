@@ -16,7 +16,9 @@ function mockPlatformModule(platform: string, module: object): object | null {
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
+  exists: jest.fn(),
   mkdir: jest.fn(),
+  unlink: jest.fn(),
   readFile: jest.fn(),
   writeFile: jest.fn(),
 }));
@@ -111,6 +113,12 @@ describe('sharing', () => {
       type: 'application/json',
       failOnCancel: false,
     });
+  });
+
+  test('deletes the copies of shared files', async () => {
+    jest.mocked(fileSystem.exists).mockResolvedValueOnce(true);
+    await createServices().sharing.deleteSharedFiles();
+    expect(fileSystem.unlink).toHaveBeenCalledWith('/cache/exports');
   });
 
   test('opens no sheet when the file cannot be written', async () => {

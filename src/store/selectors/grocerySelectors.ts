@@ -8,8 +8,9 @@ import type { GroceryRow } from '../../domain/grocery';
 import type { CustomGroceryItem } from '../../domain/userData';
 import { sortIngredientsByName } from '../../i18n/sortIngredientsByName';
 import type { RootState } from '../types';
-import { selectSelectedWeek, selectSelectedWeekEntries } from './planSelectors';
-import { selectLanguage } from './sessionSelectors';
+import { selectPlanAccess, selectSelectedWeek, selectSelectedWeekEntries } from './planSelectors';
+import type { PlanAccess } from './planSelectors';
+import { selectHasSubscribed, selectLanguage } from './sessionSelectors';
 
 export interface GrocerySection {
   /** `other` holds custom items without an aisle. */
@@ -25,6 +26,10 @@ export interface GroceryList {
   /** Without `atHomeRows`. */
   totalEur: number;
 }
+
+/** The list shows the ingredients of locked recipes, so an imported plan alone does not open it. */
+export const selectGroceryAccess = (state: RootState): PlanAccess =>
+  selectHasSubscribed(state) ? selectPlanAccess(state) : 'locked';
 
 const selectSortedRows = createSelector(
   [selectSelectedWeekEntries, selectLanguage],

@@ -41,7 +41,7 @@ export const selectFavouriteRecipes = createSelector(
     favourites.flatMap(({ recipeId }) => catalogue.recipesById.get(recipeId) ?? []).reverse(),
 );
 
-export const selectSearchIndex = createSelector([selectLanguage], language =>
+const selectSearchIndex = createSelector([selectLanguage], language =>
   createSearchIndex(catalogue, language),
 );
 

@@ -12,6 +12,9 @@ export const selectLanguage = (state: RootState): Language => state.settings.lan
 export const selectCurrentWeekStart = createSelector([selectToday], getWeekStart);
 export const selectSelectedWeekStart = createSelector([selectSelectedDate], getWeekStart);
 
+/** True also after the subscription has ended. */
+export const selectHasSubscribed = (state: RootState): boolean => state.entitlement !== null;
+
 export const selectIsPro = createSelector(
   [(state: RootState) => state.entitlement, (state: RootState) => state.session.nowMs],
   isEntitlementActive,

@@ -4,6 +4,7 @@ import { catalogue } from '../../data/catalogue';
 import type { CookLog } from '../../domain/cookLog';
 import { getWeekStart } from '../../domain/dates';
 import type { DateKey } from '../../domain/dates';
+import { getMissingGrams } from '../../domain/grocery';
 import { deletePeriod, getPeriod, setPeriod } from '../../domain/periodMap';
 import type { PeriodMap } from '../../domain/periodMap';
 import { applyChangeToWeek, listChangedWeeks } from '../../domain/planChange';
@@ -67,8 +68,12 @@ export const planSlice = createSlice({
     },
     toggleGroceryTick(plan, { payload }: WeekAction<{ ingredientId: string; grams: number }>) {
       updateWeek(plan, payload.weekStart, ({ tickedGrams }) => {
-        if (payload.ingredientId in tickedGrams) delete tickedGrams[payload.ingredientId];
-        else tickedGrams[payload.ingredientId] = payload.grams;
+        const { ingredientId, grams } = payload;
+        // A tap on a row that has grown since its tick marks the rest as bought.
+        const isComplete =
+          ingredientId in tickedGrams && getMissingGrams(grams, tickedGrams[ingredientId]) === 0;
+        if (isComplete) delete tickedGrams[ingredientId];
+        else tickedGrams[ingredientId] = grams;
       });
     },
     saveCustomItem(plan, { payload }: WeekAction<{ item: CustomGroceryItem }>) {

@@ -13,11 +13,13 @@ export type BillingOutcome = 'active' | 'inactive' | 'nothingOwned' | 'busy' | B
 
 /** A null answer or an error leaves the cached entitlement untouched. */
 const requestEntitlement =
-  (request: (billing: Billing) => Promise<Entitlement | null>): AppThunk<Promise<BillingOutcome>> =>
+  (
+    callBilling: (billing: Billing) => Promise<Entitlement | null>,
+  ): AppThunk<Promise<BillingOutcome>> =>
   async (dispatch, getState, { billing, clock }) => {
     let entitlement: Entitlement | null;
     try {
-      entitlement = await request(billing);
+      entitlement = await callBilling(billing);
     } catch (error) {
       return error instanceof BillingError ? error.code : 'failed';
     }

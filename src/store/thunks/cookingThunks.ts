@@ -1,5 +1,4 @@
 import type { CookLog } from '../../domain/cookLog';
-import { listPeriods } from '../../domain/periodMap';
 import type { EntryReference } from '../../domain/planEntry';
 import { selectEditableTodayEntries, selectEntry } from '../selectors/planSelectors';
 import { selectToday } from '../selectors/sessionSelectors';
@@ -9,15 +8,17 @@ import type { AppThunk, RootState } from '../types';
 
 /** Searches every week, because an entry can be cooked ahead of its date or moved afterwards. */
 function isLogShared(state: RootState, log: CookLog, exceptEntryId?: string): boolean {
-  return listPeriods(state.plan).some(([, week]) =>
-    week.entries.some(
-      entry =>
-        entry.cookLogDate === log.date &&
-        entry.kind === 'recipe' &&
-        entry.recipeId === log.recipeId &&
-        entry.id !== exceptEntryId,
-    ),
-  );
+  for (const year of Object.values(state.plan)) {
+    for (const { entries } of Object.values(year)) {
+      // An index loop, because this reads up to ten years of entries during a tap.
+      for (let index = 0; index < entries.length; index += 1) {
+        const entry = entries[index];
+        if (entry?.cookLogDate !== log.date || entry.id === exceptEntryId) continue;
+        if (entry.kind === 'recipe' && entry.recipeId === log.recipeId) return true;
+      }
+    }
+  }
+  return false;
 }
 
 /** Marks a plan entry cooked or takes the mark back, together with its cook log. */
@@ -41,14 +42,17 @@ export const setEntryCooked =
 
 /** Mark cooked outside the plan: logs today, and marks today's first uncooked entry of the recipe. */
 export const setRecipeCooked =
-  (recipeId: string, isCooked: boolean): AppThunk =>
+  (recipeId: string, isCooked: boolean): AppThunk<'changed' | 'logShared'> =>
   (dispatch, getState) => {
     const state = getState();
-    const entry = selectEditableTodayEntries(state, recipeId).find(
-      ({ cooked }) => cooked !== isCooked,
-    );
     const log = { date: selectToday(state), recipeId };
+    // An entry that was cooked on an earlier day keeps its mark and that day's log.
+    const entry = selectEditableTodayEntries(state, recipeId).find(({ cooked, cookLogDate }) =>
+      isCooked ? !cooked : cookLogDate === log.date,
+    );
     if (entry) dispatch(setEntryCooked(entry, isCooked));
     else if (isCooked) dispatch(addCookLog(log));
-    else if (!isLogShared(state, log)) dispatch(removeCookLog(log));
+    else if (isLogShared(state, log)) return 'logShared';
+    else dispatch(removeCookLog(log));
+    return 'changed';
   };

@@ -30,7 +30,7 @@ export const importBackup =
 /** Keeps the language, and the cached entitlement, which belongs to the store account. */
 export const deleteAllData =
   (): AppThunk<Promise<void>> =>
-  (dispatch, getState, { dataWriter }) => {
+  async (dispatch, getState, { dataWriter, sharing }) => {
     dispatch(replaceUserData(createEmptyUserData(selectLanguage(getState()))));
-    return dataWriter.deleteInvalidValues();
+    await Promise.all([dataWriter.deleteInvalidValues(), sharing.deleteSharedFiles()]);
   };

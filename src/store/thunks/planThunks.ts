@@ -1,10 +1,11 @@
 import { addCalendarDays, DAYS_PER_WEEK } from '../../domain/dates';
 import { findDroppedTicks, listChangedWeeks } from '../../domain/planChange';
 import type { PlanChange } from '../../domain/planChange';
-import { createPlanEntry, takeEntriesWithinLimit } from '../../domain/planEntry';
+import { copyCookedMark, createPlanEntry, takeEntriesWithinLimit } from '../../domain/planEntry';
 import type { Meal, PlanEntry, PlanPosition } from '../../domain/planEntry';
 import { createUuid } from '../../domain/random';
 import {
+  selectEntry,
   selectSelectedWeekEntries,
   selectWeek,
   selectWeekAround,
@@ -47,6 +48,18 @@ export const changePlan =
     };
   };
 
+/** Applies an `undoChange`. An entry keeps a cooked mark that was set or taken back since. */
+export const undoPlanChange =
+  (undoChange: PlanChange): AppThunk<PlanChangeResult> =>
+  (dispatch, getState) => {
+    const currentEntries = undoChange.removed.map(entry => selectEntry(getState(), entry));
+    const added = undoChange.added.map(entry => {
+      const current = currentEntries.find(candidate => candidate?.id === entry.id);
+      return current ? copyCookedMark(current, entry) : entry;
+    });
+    return dispatch(changePlan({ ...undoChange, added }));
+  };
+
 export const addPlanEntries =
   (meals: readonly PositionedMeal[]): AppThunk<PlanChangeResult> =>
   (dispatch, _getState, { getRandomNumber }) => {
@@ -63,6 +76,8 @@ export const updatePlanEntry = (
   updatedEntry: PlanEntry,
 ): AppThunk<PlanChangeResult> => changePlan({ added: [updatedEntry], removed: [entry] });
 
+export type RepeatMode = 'add' | 'replace';
+
 export interface RepeatResult {
   result: PlanChangeResult;
   addedCount: number;
@@ -71,7 +86,7 @@ export interface RepeatResult {
 
 /** Copies the week before the selected week into it. `add` skips copies past the daily limit. */
 export const repeatLastWeek =
-  (mode: 'add' | 'replace'): AppThunk<RepeatResult> =>
+  (mode: RepeatMode): AppThunk<RepeatResult> =>
   (dispatch, getState, { getRandomNumber }) => {
     const state = getState();
     const copies = selectWeekAround(state, selectSelectedDate(state), -1).entries.map(entry =>

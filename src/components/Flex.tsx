@@ -3,27 +3,27 @@ import { StyleSheet, View } from 'react-native';
 import type { ViewProps } from 'react-native';
 import { spacing } from '../constants/spacing';
 
-interface StackProps extends ViewProps {
+interface ColumnProps extends ViewProps {
   gap?: keyof typeof gapStyles;
   /** Takes the space that its siblings leave. */
   fill?: boolean;
 }
 
-interface RowProps extends StackProps {
+interface RowProps extends ColumnProps {
   /** Moves children that do not fit to the next line. */
   wrap?: boolean;
   /** Pushes the first and the last child to the edges. */
   spread?: boolean;
 }
 
-export function Column({ gap, fill, style, ...viewProps }: StackProps): ReactElement {
+export function Column({ gap, fill, style, ...viewProps }: ColumnProps): ReactElement {
   return <View {...viewProps} style={[gap && gapStyles[gap], fill && styles.fill, style]} />;
 }
 
-export function Row({ gap = 'sm', wrap, spread, style, ...stackProps }: RowProps): ReactElement {
+export function Row({ gap = 'sm', wrap, spread, style, ...columnProps }: RowProps): ReactElement {
   return (
     <Column
-      {...stackProps}
+      {...columnProps}
       gap={gap}
       style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
     />

@@ -1,0 +1,7 @@
+import { createContext, useContext } from 'react';
+
+export const ReduceMotionContext = createContext(false);
+
+export function useIsMotionReduced(): boolean {
+  return useContext(ReduceMotionContext);
+}
