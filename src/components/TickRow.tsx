@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useLayout } from '../hooks/useLayout';
 import { AppText } from './AppText';
 import { listRowStyles } from './ListRow';
 import { RoundTick } from './RoundTick';
@@ -12,6 +13,7 @@ interface TickRowProps {
 }
 
 export function TickRow({ label, role, isTicked, onPress }: TickRowProps): ReactElement {
+  const { maxNameScale } = useLayout();
   return (
     <Touchable
       label={label}
@@ -21,7 +23,7 @@ export function TickRow({ label, role, isTicked, onPress }: TickRowProps): React
       style={listRowStyles.row}
     >
       <RoundTick isTicked={isTicked} />
-      <AppText maxFontSizeMultiplier={1.6} style={listRowStyles.label}>
+      <AppText maxFontSizeMultiplier={maxNameScale} style={listRowStyles.label}>
         {label}
       </AppText>
     </Touchable>

@@ -11,7 +11,7 @@ export const typography = {
   title: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 36, maxScale: 1.2 },
   heading: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 29, maxScale: 1.35 },
   subheading: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24, maxScale: 1.5 },
-  instruction: { fontFamily: fonts.medium, fontSize: 24, lineHeight: 35, maxScale: 1.3 },
+  instruction: { fontFamily: fonts.medium, fontSize: 24, lineHeight: 35, maxScale: 1.1 },
   button: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22, maxScale: 1.5 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22, maxScale: 2 },
   bodyStrong: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 20, maxScale: 2 },

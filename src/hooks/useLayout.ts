@@ -8,9 +8,19 @@ export interface Layout {
   isNarrow: boolean;
   /** The system text size is large enough that side-by-side content must stack. */
   isLargeText: boolean;
+  /** The largest text scale at which the longest ingredient name fits a list row unsplit. */
+  maxNameScale: number;
 }
 
 export function useLayout(): Layout {
   const { width, height, fontScale } = useWindowDimensions();
-  return { width, height, fontScale, isNarrow: width < 360, isLargeText: fontScale >= 1.25 };
+  const isNarrow = width < 360;
+  return {
+    width,
+    height,
+    fontScale,
+    isNarrow,
+    isLargeText: fontScale >= 1.25,
+    maxNameScale: isNarrow ? 1.35 : 1.6,
+  };
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { IngredientAmount } from '../../domain/catalogue';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../AppText';
 import { listRowStyles } from '../ListRow';
 import { Row } from '../Flex';
@@ -9,9 +10,10 @@ import { IngredientAmountText } from './IngredientAmountText';
 /** An ingredient's name opposite its grams, for use inside a row. */
 export function IngredientLine({ amount }: { amount: IngredientAmount }): ReactElement {
   const { getIngredientName, formatIngredientGrams } = useFormatter();
+  const { maxNameScale } = useLayout();
   return (
     <Row fill wrap spread style={listRowStyles.texts}>
-      <AppText maxFontSizeMultiplier={1.6} style={listRowStyles.label}>
+      <AppText maxFontSizeMultiplier={maxNameScale} style={listRowStyles.label}>
         {getIngredientName(amount.ingredientId)}
       </AppText>
       <IngredientAmountText amount={amount} formatWeight={formatIngredientGrams} />

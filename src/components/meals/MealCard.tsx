@@ -71,7 +71,9 @@ export const MealCard = memo(function MealCard({
       >
         <RecipePhoto recipe={recipe} style={styles.photo} />
         <View style={[styles.texts, isSmall && styles.smallTexts]}>
-          <AppText variant={isSmall ? 'label' : 'bodyStrong'}>{title}</AppText>
+          <AppText variant={isSmall ? 'label' : 'bodyStrong'} maxFontSizeMultiplier={1.8}>
+            {title}
+          </AppText>
           {hasDietConflict && <DietConflictLabel />}
           <Row wrap spread style={styles.figures}>
             <AppText variant="captionStrong" color="primary">

@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { RecipePhoto } from '../../components/meals/RecipePhoto';
 import { Column, Row } from '../../components/Flex';
 import { radius, spacing } from '../../constants/spacing';
+import { typography } from '../../constants/typography';
 import type { Recipe } from '../../domain/catalogue';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -35,7 +36,11 @@ export function StepCard({
           </AppText>
         </Column>
       </Row>
-      <AppText variant="instruction" maxFontSizeMultiplier={isNarrow ? 1.1 : 1.3}>
+      <AppText
+        variant="instruction"
+        maxFontSizeMultiplier={isNarrow ? 1 : typography.instruction.maxScale}
+        style={isNarrow && styles.narrowInstruction}
+      >
         {instruction}
       </AppText>
     </Card>
@@ -44,5 +49,6 @@ export function StepCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
+  narrowInstruction: { fontSize: 21, lineHeight: 31 },
   photo: { width: 64, height: 64, borderRadius: radius.tile },
 });

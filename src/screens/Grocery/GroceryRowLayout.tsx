@@ -34,7 +34,8 @@ export function GroceryRowLayout({
   onOpenOptions,
 }: GroceryRowLayoutProps): ReactElement {
   const { t } = useFormatter();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow, maxNameScale } = useLayout();
+  const isStacked = isLargeText || isNarrow;
   const isComplete = isTicked && note === undefined;
   const optionsButton = isEditable && (
     <IconButton
@@ -55,11 +56,11 @@ export function GroceryRowLayout({
         style={[listRowStyles.row, styles.row, isEditable && styles.besideButton]}
       >
         <RoundTick isTicked={isTicked} />
-        <Row fill style={isLargeText && styles.stacked}>
-          <Column fill={!isLargeText}>
+        <Row fill style={isStacked && styles.stacked}>
+          <Column fill={!isStacked}>
             <AppText
               color={isComplete ? 'textMuted' : 'text'}
-              maxFontSizeMultiplier={1.6}
+              maxFontSizeMultiplier={maxNameScale}
               style={isComplete && styles.complete}
             >
               {name}
@@ -70,7 +71,7 @@ export function GroceryRowLayout({
               </AppText>
             )}
           </Column>
-          <Column style={!isLargeText && styles.amounts}>{children}</Column>
+          <Column style={isStacked ? styles.inlineAmounts : styles.amounts}>{children}</Column>
         </Row>
       </Touchable>
       {optionsButton}
@@ -84,5 +85,11 @@ const styles = StyleSheet.create({
   besideButton: { paddingRight: 0 },
   stacked: { flexDirection: 'column', alignItems: 'stretch', rowGap: 0 },
   amounts: { alignItems: 'flex-end' },
+  inlineAmounts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   complete: { textDecorationLine: 'line-through' },
 });

@@ -19,7 +19,7 @@ export function StepSection({
 }): ReactElement {
   const styles = useStyles();
   const { t, getRecipeSteps } = useFormatter();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
   return (
     <Section
       title={t('meal.steps')}
@@ -32,7 +32,12 @@ export function StepSection({
               {index + 1}
             </AppText>
           </View>
-          <AppText style={!isLargeText && layoutStyles.fill}>{step}</AppText>
+          <AppText
+            maxFontSizeMultiplier={isNarrow ? 1.6 : 1.8}
+            style={!isLargeText && layoutStyles.fill}
+          >
+            {step}
+          </AppText>
         </View>
       ))}
     </Section>
