@@ -1,5 +1,9 @@
 import type { IngredientAmount, IngredientsById } from './catalogue';
 
+export const KCAL_PER_PROTEIN_GRAM = 4;
+const KCAL_PER_CARB_GRAM = 4;
+const KCAL_PER_FAT_GRAM = 9;
+
 export interface Macros {
   kcal: number;
   protein: number;
@@ -38,10 +42,11 @@ export function calculateCostEur(
 
 /** Each macronutrient's share of the energy that the three supply together, from 0 to 1. */
 export function calculateEnergyShares({ protein, carbs, fat }: Macros): Omit<Macros, 'kcal'> {
-  const totalKcal = protein * 4 + carbs * 4 + fat * 9;
+  const totalKcal =
+    protein * KCAL_PER_PROTEIN_GRAM + carbs * KCAL_PER_CARB_GRAM + fat * KCAL_PER_FAT_GRAM;
   return {
-    protein: (protein * 4) / totalKcal,
-    carbs: (carbs * 4) / totalKcal,
-    fat: (fat * 9) / totalKcal,
+    protein: (protein * KCAL_PER_PROTEIN_GRAM) / totalKcal,
+    carbs: (carbs * KCAL_PER_CARB_GRAM) / totalKcal,
+    fat: (fat * KCAL_PER_FAT_GRAM) / totalKcal,
   };
 }

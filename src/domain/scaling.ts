@@ -1,4 +1,4 @@
-import type { IngredientAmount, Recipe } from './catalogue';
+import type { Booster, IngredientAmount, Recipe } from './catalogue';
 import { clampNumber, removeFloatError, roundNumber } from './rounding';
 
 export const PORTION_RANGE = { min: 0.5, max: 4, step: 0.5 } as const;
@@ -44,9 +44,13 @@ export function sumAmounts(amounts: readonly IngredientAmount[]): IngredientAmou
   return Array.from(gramsById, ([ingredientId, grams]) => ({ ingredientId, grams }));
 }
 
+export function getChosenBoosters(recipe: Recipe, boosterIds: readonly string[]): Booster[] {
+  return recipe.boosters.filter(({ id }) => boosterIds.includes(id));
+}
+
 /** The amounts at scale 1. A booster can repeat an ingredient of `recipe`. */
 export function listServingAmounts(recipe: Recipe, boosterIds: string[]): IngredientAmount[] {
-  return recipe.ingredients.concat(recipe.boosters.filter(({ id }) => boosterIds.includes(id)));
+  return recipe.ingredients.concat(getChosenBoosters(recipe, boosterIds));
 }
 
 /** The unrounded grams of `recipe` and its chosen boosters, one amount per ingredient. */

@@ -133,9 +133,12 @@ function groupCookLog(list: unknown, reportInvalid: ReportInvalid): [string, unk
 }
 
 /** The inverse of `flattenUserData`, with the same validation as stored data. */
-export function parseUserData(members: BackupMembers, report: ReportInvalidInSection): UserData {
+export function parseUserData(
+  members: BackupMembers,
+  reportInvalid: ReportInvalidInSection,
+): UserData {
   function createReporter(section: keyof UserData, periodKey?: string): ReportInvalid {
-    return value => report(section, findDate(value) ?? findDate(periodKey));
+    return value => reportInvalid(section, findDate(value) ?? findDate(periodKey));
   }
 
   function parsePeriods<Value>(
@@ -153,7 +156,7 @@ export function parseUserData(members: BackupMembers, report: ReportInvalidInSec
 
   return {
     settings: parseSettings(members.settings, createDefaultSettings('en'), () =>
-      report('settings', null),
+      reportInvalid('settings', null),
     ),
     favourites: parseFavourites(members.favourites, createReporter('favourites')),
     recentQuickMeals: parseRecentQuickMeals(

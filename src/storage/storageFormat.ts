@@ -15,14 +15,9 @@ export const INVALID_KEY_PREFIX = 'invalid/';
 export const TOMBSTONE = '"deleted"';
 
 /** Each is stored under its own name. */
-export const SINGLE_SECTIONS = [
-  'settings',
-  'favourites',
-  'recentQuickMeals',
-  'entitlement',
-] as const;
+const SINGLE_SECTIONS = ['settings', 'favourites', 'recentQuickMeals', 'entitlement'] as const;
 /** Each is stored under one `<section>/<period>` key per week or month. */
-export const PERIOD_SECTIONS = ['plan', 'weights', 'cookLog'] as const;
+const PERIOD_SECTIONS = ['plan', 'weights', 'cookLog'] as const;
 
 export type StorageEntries = Record<string, string>;
 

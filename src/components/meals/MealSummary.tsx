@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { catalogue } from '../../data/catalogue';
 import { calculateIntake } from '../../domain/planEntry';
 import type { Meal } from '../../domain/planEntry';
+import { getChosenBoosters } from '../../domain/scaling';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLayout } from '../../hooks/useLayout';
 import type { Formatter } from '../../i18n/getFormatter';
@@ -9,24 +10,39 @@ import { AppText } from '../AppText';
 import { Column } from '../Flex';
 import { MealThumbnail } from './MealThumbnail';
 
-function formatServing(meal: Meal, { formatPortions, getIngredientName }: Formatter): string[] {
-  if (meal.kind === 'quick') return [];
-  const boosters = catalogue.recipesById.get(meal.recipeId)?.boosters ?? [];
-  const boosterNames = boosters
-    .filter(booster => meal.boosterIds.includes(booster.id))
-    .map(booster => `+\u00a0${getIngredientName(booster.ingredientId)}`);
-  return meal.scale === 1 ? boosterNames : [formatPortions(meal.scale), ...boosterNames];
+/** Undefined at exactly one portion. */
+function formatScale(meal: Meal, { formatPortions }: Formatter): string | undefined {
+  return meal.kind === 'recipe' && meal.scale !== 1 ? formatPortions(meal.scale) : undefined;
+}
+
+/** "+ Basmati rice, Avocados", or undefined without boosters. */
+function formatBoosters(meal: Meal, { getIngredientName }: Formatter): string | undefined {
+  if (meal.kind === 'quick') return undefined;
+  const recipe = catalogue.recipesById.get(meal.recipeId);
+  const names = recipe
+    ? getChosenBoosters(recipe, meal.boosterIds).map(booster =>
+        getIngredientName(booster.ingredientId),
+      )
+    : [];
+  return names.length > 0 ? `+\u00a0${names.join(', ')}` : undefined;
 }
 
 /** The spoken form of `MealSummary`. */
 export function describeMeal(meal: Meal, formatter: Formatter): string {
   const intake = formatter.formatIntake(calculateIntake([meal], catalogue));
-  return [formatter.getMealName(meal), ...formatServing(meal, formatter), intake].join(', ');
+  return [
+    formatScale(meal, formatter),
+    formatter.getMealName(meal),
+    formatBoosters(meal, formatter),
+    intake,
+  ]
+    .filter(Boolean)
+    .join(', ');
 }
 
 interface MealSummaryProps {
   meal: Meal;
-  /** Precedes the portions and boosters, such as the slot's name. */
+  /** Precedes the portions, such as the slot's name. */
   caption?: string;
   /** Shown under the figures. */
   children?: ReactNode;
@@ -36,7 +52,8 @@ interface MealSummaryProps {
 export function MealSummary({ meal, caption, children }: MealSummaryProps): ReactElement {
   const formatter = useFormatter();
   const { isLargeText, isNarrow } = useLayout();
-  const captions = [...(caption === undefined ? [] : [caption]), ...formatServing(meal, formatter)];
+  const captions = [caption, formatScale(meal, formatter)].filter(Boolean);
+  const boosters = formatBoosters(meal, formatter);
   return (
     <>
       {!isLargeText && <MealThumbnail meal={meal} size={isNarrow ? 44 : 58} />}
@@ -47,6 +64,11 @@ export function MealSummary({ meal, caption, children }: MealSummaryProps): Reac
           </AppText>
         )}
         <AppText variant={isNarrow ? 'label' : 'bodyStrong'}>{formatter.getMealName(meal)}</AppText>
+        {boosters !== undefined && (
+          <AppText variant="caption" color="primary">
+            {boosters}
+          </AppText>
+        )}
         <AppText variant="caption" color="textMuted">
           {formatter.formatIntake(calculateIntake([meal], catalogue))}
         </AppText>

@@ -1,6 +1,7 @@
+import { KCAL_PER_PROTEIN_GRAM } from '../nutrition';
 import type { Intake } from '../planEntry';
 import type { Portion } from './portion';
-import { getDistanceToRange, KCAL_PER_PROTEIN_GRAM } from './target';
+import { getDistanceToRange } from './target';
 import type { Target } from './target';
 
 // Points per percent of the day's kcal goal. Protein is counted by its energy.
@@ -33,10 +34,10 @@ export function scoreImbalance({ kcal, protein }: Intake, target: Target): numbe
   return (points * 100) / target.goal.kcal;
 }
 
-/** Adds `spareKcal` to the portions in the given order, and returns the protein that it brings. */
-function calculateAddedProtein(portions: readonly Portion[], spareKcal: number): number {
+/** Adds `additionalKcal` to the portions in the given order, and returns the protein that it brings. */
+function calculateAddedProtein(portions: readonly Portion[], additionalKcal: number): number {
   let protein = 0;
-  let remainingKcal = spareKcal;
+  let remainingKcal = additionalKcal;
   for (const portion of portions) {
     if (remainingKcal <= 0) break;
     const addedKcal = Math.min(remainingKcal, portion.maxKcal - portion.minKcal);
@@ -58,7 +59,9 @@ export function scoreMiss(portions: readonly Portion[], target: Target): number 
   });
   const kcalGap = Math.max(0, minKcal - target.maxKcal, target.minKcal - maxKcal);
 
-  const byDensity = portions.slice().sort((a, b) => b.proteinPerKcal - a.proteinPerKcal);
+  const byDensity = portions
+    .slice()
+    .sort((first, second) => second.proteinPerKcal - first.proteinPerKcal);
   const maxProtein = baseProtein + calculateAddedProtein(byDensity, target.maxKcal - minKcal);
   const proteinGap =
     maxProtein < target.minProtein

@@ -18,11 +18,11 @@ function scoreMissWith({ meals }: Batch, { variant }: Choice): number {
   }, 0);
 }
 
-function canExchange(batch: Batch, partner: Batch): boolean {
+function canExchange(batch: Batch, otherBatch: Batch): boolean {
   return (
-    partner.candidates === batch.candidates &&
-    partner.meals.length === batch.meals.length &&
-    partner.meals.every(({ day }) => batch.meals.every(meal => meal.day !== day))
+    otherBatch.candidates === batch.candidates &&
+    otherBatch.meals.length === batch.meals.length &&
+    otherBatch.meals.every(({ day }) => batch.meals.every(meal => meal.day !== day))
   );
 }
 
@@ -57,23 +57,23 @@ function tryExchange(
 
 /**
  * Exchanges the recipe of `batch`, whose day misses its target, with that of the first of
- * `partners` for which this improves the week. It moves scarce recipes to where they are needed.
+ * `otherBatches` for which this improves the week. It moves scarce recipes to where they are needed.
  */
 export function exchangeChoice(
   batch: Batch,
-  partners: readonly Batch[],
+  otherBatches: readonly Batch[],
   context: SearchContext,
 ): void {
   const { choice } = batch;
   if (!choice) return;
   const miss = scoreMissWith(batch, choice);
-  for (const partner of partners) {
-    if (!partner.choice || !canExchange(batch, partner)) continue;
-    const ownGain = miss - scoreMissWith(batch, partner.choice);
+  for (const otherBatch of otherBatches) {
+    if (!otherBatch.choice || !canExchange(batch, otherBatch)) continue;
+    const ownGain = miss - scoreMissWith(batch, otherBatch.choice);
     if (ownGain <= 0) continue;
     const missGain =
-      ownGain + scoreMissWith(partner, partner.choice) - scoreMissWith(partner, choice);
-    const partnerAssignment = { batch: partner, choice: partner.choice };
+      ownGain + scoreMissWith(otherBatch, otherBatch.choice) - scoreMissWith(otherBatch, choice);
+    const partnerAssignment = { batch: otherBatch, choice: otherBatch.choice };
     if (missGain > 0 && tryExchange({ batch, choice }, partnerAssignment, missGain, context))
       return;
   }

@@ -38,7 +38,7 @@ function sumSlotValues(slots: readonly Slot[], values: Record<Slot, number>): nu
   return slots.reduce((sum, slot) => sum + values[slot], 0);
 }
 
-function selectSlots(
+function chooseSlots(
   target: Target,
   usedSlots: readonly Slot[],
   mealsPerDay: number | null,
@@ -71,7 +71,7 @@ export function listOpenSlots(
   usedSlots: readonly Slot[],
   mealsPerDay: number | null,
 ): OpenSlot[] {
-  const slots = selectSlots(target, usedSlots, mealsPerDay);
+  const slots = chooseSlots(target, usedSlots, mealsPerDay);
   const kcalPerShare = target.kcal / sumSlotValues(slots, SLOT_SHARES);
   return slots
     .sort((first, second) => SLOTS.indexOf(first) - SLOTS.indexOf(second))

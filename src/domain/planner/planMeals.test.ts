@@ -249,7 +249,7 @@ describe('shortfall', () => {
     expect(measureWeek(request, listMeals(request)).kcalOnTargetShare).toBe(1);
   });
 
-  it('blames the goals when no catalogue meal could meet them, whatever else is set', () => {
+  it('reports the goals when no catalogue meal could meet them, whatever else is set', () => {
     const request = createWeekRequest(
       { kcal: 1200, protein: 400 },
       { maxWeekdayMinutes: 30 },
@@ -262,12 +262,12 @@ describe('shortfall', () => {
     });
   });
 
-  it('blames the exclusions rather than a harmless option', () => {
+  it('reports the exclusions rather than a harmless option', () => {
     const request = createWeekRequest(createGoal(2000, 0.46), { maxWeekdayMinutes: 45 }, 'vegan');
     expect(findShortfall(request)).toMatchObject({ kind: 'proteinLow', cause: 'exclusions' });
   });
 
-  it('blames an option rather than harmless exclusions', () => {
+  it('reports an option rather than harmless exclusions', () => {
     const request = createWeekRequest(createGoal(3600, 0.4), { mealsPerDay: 3 }, 'noPork');
     expect(findShortfall(request)?.cause).toBe('options');
   });
@@ -281,7 +281,7 @@ describe('shortfall', () => {
     });
   });
 
-  it('blames existing entries that use the kcal without the protein', () => {
+  it('reports existing entries that use the kcal without the protein', () => {
     expect(
       findShortfall(createMondayRequest([createQuickEntry('dinner', 1700, 20)])),
     ).toMatchObject({

@@ -60,13 +60,16 @@ function getExtremeKcal(
   direction: 1 | -1,
 ): number {
   let kcal = totalKcal;
-  let winsTie = false;
+  let precedesOther = false;
   for (const other of portions) {
     if (other === portion) {
-      winsTie = true;
+      precedesOther = true;
     } else {
-      const lead = (other.proteinPerKcal - portion.proteinPerKcal) * direction;
-      kcal -= lead > 0 || (lead === 0 && !winsTie) ? other.maxKcal : other.minKcal;
+      const densityDifference = (other.proteinPerKcal - portion.proteinPerKcal) * direction;
+      kcal -=
+        densityDifference > 0 || (densityDifference === 0 && !precedesOther)
+          ? other.maxKcal
+          : other.minKcal;
     }
   }
   return clampNumber(kcal, portion.minKcal, portion.maxKcal);

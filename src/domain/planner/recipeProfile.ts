@@ -19,7 +19,7 @@ export interface RecipeProfile {
   plain: Variant;
 }
 
-/** Ingredients that count as the same food on a plate. Any other ingredient is its own family. */
+/** Ingredients that count as the same food for variety. Any other ingredient is its own family. */
 const FOOD_FAMILIES: Record<string, string> = {
   'chicken-breast': 'chicken',
   'chicken-thigh': 'chicken',
@@ -63,8 +63,8 @@ function findKeyFoods(recipe: Recipe, ingredientsById: IngredientsById): [string
   recipe.ingredients.forEach(({ ingredientId: id, grams }) => {
     const ingredient = ingredientsById.get(id);
     if (!ingredient) return;
-    const protein = grams * ingredient.proteinPer100g;
-    const carbs = grams * ingredient.carbsPer100g;
+    const protein = (grams * ingredient.proteinPer100g) / 100;
+    const carbs = (grams * ingredient.carbsPer100g) / 100;
     if (protein > proteinSource.grams) proteinSource = { id, grams: protein };
     if (carbs > carbSource.grams) carbSource = { id, grams: carbs };
   });

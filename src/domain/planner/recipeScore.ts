@@ -18,7 +18,7 @@ const IGNORED_LEFTOVER_POINTS = 80;
 const SECOND_DESSERT_POINTS = 6;
 const SLOW_MEAL_POINTS = 2;
 
-/** A week of few meals has less variety to spare, so a repeat costs more in it. */
+/** A week of few meals has fewer distinct recipes, so a repeat costs more in it. */
 const REPEAT_POINTS = { fewMeals: 8, manyMeals: 5 };
 const MAX_FEW_MEALS_PER_DAY = 4;
 

@@ -24,10 +24,10 @@ function hasMissedDay(batch: Batch): boolean {
 
 /** Revisits only the batches of days that miss their target. */
 function repairMissedDays(batches: readonly Batch[], context: SearchContext): void {
-  const partners = batches.filter(batch => !hasMissedDay(batch));
+  const otherBatches = batches.filter(batch => !hasMissedDay(batch));
   for (const batch of batches) {
     if (hasMissedDay(batch)) chooseBest(batch, context);
-    if (hasMissedDay(batch)) exchangeChoice(batch, partners, context);
+    if (hasMissedDay(batch)) exchangeChoice(batch, otherBatches, context);
   }
 }
 
@@ -41,7 +41,7 @@ export function searchChoices(
     batches.forEach(batch => chooseBest(batch, context));
   }
 
-  // When every day misses, the goals are out of reach and no day has a recipe to spare.
+  // When every day misses, the goals are out of reach and an exchange cannot help.
   for (let roundIndex = 0; roundIndex < MAX_REPAIR_ROUND_COUNT; roundIndex++) {
     const missedDayCount = days.filter(isDayMissed).length;
     if (missedDayCount === 0 || (missedDayCount === days.length && days.length > 1)) return;

@@ -26,7 +26,7 @@ function getPortionKcal(variant: Variant, kcalTarget: number): number {
   return getScaleForKcalTarget(variant.recipe, kcalTarget) * variant.kcal;
 }
 
-/** Whole calorie targets near `portion` and inside its range, the plainest first. */
+/** Whole calorie targets near `portion` and inside its range, the roundest first. */
 function listRoundKcalTargets(variant: Variant, portion: Portion): number[] {
   const exact = getKcalTarget(variant, portion.kcal);
   const min = Math.max(getKcalTarget(variant, portion.minKcal), exact * (1 - MAX_ROUNDING_CHANGE));
@@ -69,15 +69,15 @@ function fixPortion(
 }
 
 /**
- * Scales the meals of one day to `target`. Each in turn takes the plainest calorie target with
+ * Scales the meals of one day to `target`. Each in turn takes the roundest calorie target with
  * which the day is no further from `target`.
  */
 export function createMeals(
-  dishes: readonly SizedVariant[],
+  sizedVariants: readonly SizedVariant[],
   target: Target,
 ): (RecipeMeal & { slot: Slot })[] {
   let portions = solvePortions(
-    dishes.map(dish => dish.portion),
+    sizedVariants.map(dish => dish.portion),
     target,
   );
 
@@ -95,7 +95,7 @@ export function createMeals(
     return kcalTarget;
   };
 
-  return dishes.map(({ slot, variant, portion }, index) => ({
+  return sizedVariants.map(({ slot, variant, portion }, index) => ({
     kind: 'recipe',
     slot,
     recipeId: variant.recipe.id,

@@ -24,7 +24,7 @@ const NO_OPTIONS: PlannerOptions = {
 interface Constraint {
   cause: ShortfallCause;
   isSet: (request: PlanRequest) => boolean;
-  remove: (request: PlanRequest) => PlanRequest;
+  removeFromRequest: (request: PlanRequest) => PlanRequest;
 }
 
 /** From the easiest for the user to change to the hardest. */
@@ -35,17 +35,17 @@ const CONSTRAINTS: readonly Constraint[] = [
       options.mealsPerDay !== null ||
       options.maxWeekdayMinutes !== null ||
       options.cookOnceEatTwice,
-    remove: request => ({ ...request, options: NO_OPTIONS }),
+    removeFromRequest: request => ({ ...request, options: NO_OPTIONS }),
   },
   {
     cause: 'existingEntries',
     isSet: request => request.weekEntries.length > 0,
-    remove: request => ({ ...request, weekEntries: [] }),
+    removeFromRequest: request => ({ ...request, weekEntries: [] }),
   },
   {
     cause: 'exclusions',
     isSet: request => request.excludedIngredientIds.size > 0,
-    remove: request => ({ ...request, excludedIngredientIds: new Set() }),
+    removeFromRequest: request => ({ ...request, excludedIngredientIds: new Set() }),
   },
 ];
 
@@ -73,7 +73,7 @@ function listMisses(
 }
 
 /**
- * Removes the request's constraints one after another, and blames the first whose removal ends
+ * Removes the request's constraints one after another, and reports the first whose removal ends
  * every miss of `kind`. When a plan without any constraint still misses, the goals are the cause.
  */
 function findCause(
@@ -82,7 +82,10 @@ function findCause(
   catalogue: Catalogue,
 ): ShortfallCause {
   const isResolvedWithout = (removed: readonly Constraint[]) => {
-    const relaxed = removed.reduce((result, constraint) => constraint.remove(result), request);
+    const relaxed = removed.reduce(
+      (result, constraint) => constraint.removeFromRequest(result),
+      request,
+    );
     const misses = listMisses(relaxed, findMeals(relaxed, catalogue), catalogue);
     return misses.every(miss => miss.kind !== kind);
   };

@@ -1,3 +1,4 @@
+import { KCAL_PER_PROTEIN_GRAM } from '../nutrition';
 import type { Intake } from '../planEntry';
 import { KCAL_TOLERANCE, MAX_PROTEIN_RATIO } from './limits';
 
@@ -14,8 +15,6 @@ export interface Target {
   /** The search prefers to stay below this, also where `maxProtein` is Infinity. */
   preferredMaxProtein: number;
 }
-
-export const KCAL_PER_PROTEIN_GRAM = 4;
 
 // These margins absorb the rounding of each portion to whole kcal.
 const KCAL_MARGIN = 6;

@@ -65,7 +65,7 @@ export function createWeekUsage(entries: readonly PlanEntry[], catalogue: Catalo
       dayIndex: getDayIndex(entry.date),
       slot: entry.slot,
       recipe,
-      boosters: recipe.boosters.filter(booster => entry.boosterIds.includes(booster.id)),
+      boosters: getChosenBoosters(recipe, entry.boosterIds),
       cooked: entry.cooked,
     });
   }
