@@ -200,6 +200,17 @@ describe('Delete all data', () => {
     expect([...readEntries(services), ...readWeights(services)]).toEqual([]);
   });
 
+  test('the copy of an exported backup is deleted too', async () => {
+    const { sharing } = await launchOnMe();
+    await pressButton('Export a backup');
+    await pressButton('Delete all data');
+
+    await pressButton('Delete');
+
+    expect(sharing.sharedFiles).toEqual([]);
+    expect(screen.getByText('All data deleted')).toBeOnTheScreen();
+  });
+
   test('the subscription stays', async () => {
     await launchOnMe();
     await pressButton('Delete all data');

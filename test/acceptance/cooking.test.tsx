@@ -50,6 +50,7 @@ describe('Mark cooked', () => {
     await pressButton('Mark cooked');
 
     expect(readCookLogs(services)).toEqual([TODAY_LOG]);
+    expect(screen.getByText('Marked as cooked. Enjoy!')).toBeOnTheScreen();
     expect(readEntries(services)).toMatchObject([{ cooked: false }, { cooked: true }]);
   });
 
@@ -60,6 +61,17 @@ describe('Mark cooked', () => {
     await pressButton('Cooked');
 
     expect(readCookLogs(services)).toEqual([]);
+  });
+
+  test('a log that an entry of another day holds stays, with the reason', async () => {
+    const entries = [buildEntry(RICE_BOWL, { date: FRIDAY, cooked: true, cookLogDate: TUESDAY })];
+    const services = await launchApp(buildSubscriber({ entries, cookLogs: [TODAY_LOG] }));
+    await openMeal(services, RICE_BOWL);
+
+    await pressButton('Cooked');
+
+    expect(screen.getByText(/^A cooked meal in your plan counts for today/)).toBeOnTheScreen();
+    expect(readCookLogs(services)).toEqual([TODAY_LOG]);
   });
 
   test('two cooked entries share one log, which goes with the last mark', async () => {

@@ -13,6 +13,7 @@ import {
   listEntryAmounts,
   listIngredients,
   listSpokenNames,
+  listTexts,
   openEntry,
   openMeal,
   pressButton,
@@ -164,5 +165,28 @@ describe('a conflict is marked and never removed', () => {
     await openEntry('Lunch');
 
     expect(screen.getByText(`${CONFLICT_LABEL} settings: Roasted peanuts.`)).toBeOnTheScreen();
+  });
+});
+
+describe('allergens in Meal detail', () => {
+  test('those of the ingredients are listed, with a reminder to check labels', async () => {
+    await openMeal(await launchApp(buildSubscriber()), RICE_BOWL);
+
+    expect(listTexts(/^(Gluten|Soya|Sesame|Peanuts|Milk)$/)).toEqual(['Gluten', 'Soya', 'Sesame']);
+    expect(screen.getByText('Products differ, so always check their labels.')).toBeOnTheScreen();
+  });
+
+  test('a booster names its own before it is chosen', async () => {
+    await openMeal(await launchApp(buildSubscriber()), RICE_BOWL);
+
+    expect(screen.getByText('Contains: Peanuts')).toBeOnTheScreen();
+  });
+
+  test('a chosen booster adds its own', async () => {
+    await openMeal(await launchApp(buildSubscriber()), RICE_BOWL);
+
+    await pressCheckbox(/^Roasted peanuts/);
+
+    expect(screen.getByText('Peanuts')).toBeOnTheScreen();
   });
 });

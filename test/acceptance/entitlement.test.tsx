@@ -139,6 +139,15 @@ test.each([
   expect(getHeading('Your week, to the gram')).toBeOnTheScreen();
 });
 
+test.each([
+  ['Plan', /^Changing your plan needs Gramwise Pro/],
+  ['Grocery', /^Shop from one list/],
+])('with an imported plan and no subscription ever, %s shows %s', async (tab, expectedText) => {
+  await launchOnTab(tab, buildFreeUser({ entries: [ENTRY] }));
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 describe('after the subscription has ended', () => {
   const launchExpired = (tab: string): Promise<FakeServices> =>
     launchOnTab(tab, buildExpiredSubscriber({ entries: [ENTRY] }));
@@ -161,9 +170,17 @@ describe('after the subscription has ended', () => {
     expect(queryControl('button', 'Add an item')).not.toBeOnTheScreen();
   });
 
-  test('Mark cooked logs the day and leaves the plan unchanged', async () => {
-    const services = await launchExpired('Plan');
+  test('an opened entry cannot be marked cooked', async () => {
+    await launchExpired('Plan');
+
     await openEntry('Lunch');
+
+    expect(getControl('button', 'Mark cooked')).toBeDisabled();
+  });
+
+  test('Mark cooked outside the plan logs the day and leaves the plan unchanged', async () => {
+    const services = await launchExpired('Explore');
+    await openMeal(services, RICE_BOWL);
 
     await pressButton('Mark cooked');
 

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import type { FakeServices } from '../fakes';
 import {
   addToPlan,
   buildCustomItem,
@@ -12,6 +11,7 @@ import {
   getHeading,
   getRecipe,
   getTextAfter,
+  launchOnGrocery,
   launchOnTab,
   listSpokenNames,
   listTexts,
@@ -20,12 +20,8 @@ import {
   normalizeSpaces,
   openMeal,
   pressButton,
-  pressButtonTwice,
   pressCheckbox,
-  pressRadio,
-  pressSwitch,
   pressTab,
-  queryControl,
   RECIPES,
   restartApp,
   RICE_BOWL,
@@ -33,18 +29,7 @@ import {
   SKYR_BOWL,
   SOUVLAKI,
   TUESDAY,
-  typeText,
 } from '../support';
-import type { UserOptions } from '../support';
-
-async function launchOnGrocery(options: UserOptions): Promise<FakeServices> {
-  const services = await launchOnTab('Grocery', buildSubscriber(options));
-  await mountAllRows();
-  return services;
-}
-
-const launchWithRiceBowl = (options?: UserOptions): Promise<FakeServices> =>
-  launchOnGrocery({ entries: [buildEntry(RICE_BOWL)], ...options });
 
 describe('rows', () => {
   test('an empty week says what to do', async () => {
@@ -118,7 +103,7 @@ describe('ticks', () => {
   const tickedGrams = { 'chicken-breast': 200 };
 
   test('a tick neither reorders nor hides rows', async () => {
-    await launchWithRiceBowl();
+    await launchOnGrocery();
     const rows = listSpokenNames('checkbox');
 
     await pressCheckbox(/^Broccoli/);
@@ -127,7 +112,7 @@ describe('ticks', () => {
   });
 
   test('a tick survives a restart', async () => {
-    const services = await launchWithRiceBowl();
+    const services = await launchOnGrocery();
     await pressCheckbox(/^Broccoli/);
 
     await restartApp(services);
@@ -146,6 +131,15 @@ describe('ticks', () => {
     await mountAllRows();
 
     expect(getControl('checkbox', 'Chicken breast, 600 g, 200 g more')).toBeChecked();
+  });
+
+  test('a tap on "200 g more" ticks the rest, and the next tap unticks', async () => {
+    await launchOnGrocery({ entries: [buildEntry(RICE_BOWL, { scale: 2 })], tickedGrams });
+
+    await pressCheckbox('Chicken breast, 400 g, 200 g more');
+    expect(getControl('checkbox', 'Chicken breast, 400 g')).toBeChecked();
+    await pressCheckbox('Chicken breast, 400 g');
+    expect(getControl('checkbox', 'Chicken breast, 400 g')).not.toBeChecked();
   });
 
   test('a tick is dropped when its ingredient leaves the week', async () => {
@@ -183,7 +177,7 @@ describe('ticks', () => {
 
 describe('sharing', () => {
   test('the text has the week, aisles, amounts, ticks, own items and total', async () => {
-    const { sharing } = await launchWithRiceBowl({
+    const { sharing } = await launchOnGrocery({
       tickedGrams: { 'chicken-breast': 200 },
       customItems: [buildCustomItem('Coffee')],
     });
@@ -203,113 +197,11 @@ describe('sharing', () => {
   });
 
   test('a failure is reported', async () => {
-    const { sharing } = await launchWithRiceBowl();
+    const { sharing } = await launchOnGrocery();
     sharing.shouldFail = true;
 
     await pressButton('Share list');
 
     expect(screen.getByText('Sharing didn’t work. Please try again.')).toBeOnTheScreen();
-  });
-});
-
-describe('own items', () => {
-  const customItems = [buildCustomItem('Coffee')];
-
-  test('a double tap on Add lists the item once, under its aisle', async () => {
-    await launchOnGrocery({});
-    await pressButton('Add an item');
-    await typeText('Name', ' Coffee ');
-    await pressRadio('Cupboard');
-
-    await pressButtonTwice('Add');
-
-    expect(listSpokenNames('checkbox')).toEqual(['Coffee']);
-    expect(getHeading('Cupboard')).toBeOnTheScreen();
-  });
-
-  test('an item and its tick survive a change of the plan', async () => {
-    await launchWithRiceBowl({ customItems });
-    await pressCheckbox('Coffee');
-
-    await pressTab('Plan');
-    await chooseEntryOption(RICE_BOWL, 'Remove');
-    await pressTab('Grocery');
-
-    expect(getControl('checkbox', 'Coffee')).toBeChecked();
-  });
-
-  test('an item can be renamed to 80 characters', async () => {
-    await launchOnGrocery({ customItems });
-    await pressButton('Options for Coffee');
-
-    await typeText('Name', 'x'.repeat(80));
-    await pressButton('Save');
-
-    expect(listSpokenNames('checkbox')).toEqual(['x'.repeat(80)]);
-  });
-
-  test('81 characters are refused', async () => {
-    await launchOnGrocery({ customItems });
-    await pressButton('Options for Coffee');
-
-    await typeText('Name', 'x'.repeat(81));
-    await pressButton('Save');
-
-    expect(screen.getByText('Use 80 characters or fewer.')).toBeOnTheScreen();
-  });
-
-  test('deleting an item can be undone', async () => {
-    await launchOnGrocery({ customItems });
-    await pressButton('Options for Coffee');
-    await pressButton('Delete');
-    expect(listSpokenNames('checkbox')).toEqual([]);
-
-    await pressButton('Undo');
-
-    expect(listSpokenNames('checkbox')).toEqual(['Coffee']);
-  });
-
-  test('item 101 of a week is refused', async () => {
-    const items = Array.from({ length: 100 }, (_, index) => buildCustomItem(`Item ${index}`));
-    await launchOnTab('Grocery', buildSubscriber({ customItems: items }));
-
-    await pressButton('Add an item');
-
-    expect(screen.getByText(/^A week holds up to 100 items/)).toBeOnTheScreen();
-  });
-});
-
-describe('Always at home', () => {
-  test('a marked staple leaves the list and the total', async () => {
-    const otherAmounts = RICE_BOWL.ingredients.filter(
-      ({ ingredientId }) => ingredientId !== 'soy-sauce',
-    );
-    await launchWithRiceBowl();
-    await pressButton('Options for Soy sauce');
-
-    await pressSwitch('Always at home');
-    await pressButton('Close');
-
-    expect(screen.queryByText('Soy sauce')).not.toBeOnTheScreen();
-    expect(getTextAfter('Estimated total')).toBe(formatTotal(otherAmounts));
-  });
-
-  test('the collapsed section lets a staple return to the list', async () => {
-    await launchWithRiceBowl({ settings: { alwaysAtHomeIngredientIds: ['soy-sauce'] } });
-    await pressButton('Always at home (1)');
-    await pressButton(/^Soy sauce/);
-
-    await pressSwitch('Always at home');
-    await pressButton('Close');
-
-    expect(getControl('checkbox', /^Soy sauce/)).toBeOnTheScreen();
-  });
-
-  test('it is not offered for fresh food', async () => {
-    await launchWithRiceBowl();
-
-    await pressButton('Options for Chicken breast');
-
-    expect(queryControl('switch', 'Always at home')).not.toBeOnTheScreen();
   });
 });

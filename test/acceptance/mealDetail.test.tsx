@@ -1,4 +1,5 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import type { RecipeRecord } from '../../src/domain/catalogue';
 import type { RecipeEntry } from '../../src/domain/planEntry';
 import type { FakeServices } from '../fakes';
@@ -44,7 +45,7 @@ import {
   WEDNESDAY,
 } from '../support';
 
-const TARGET_ERROR = 'Enter a whole number from 100 to 3,000.';
+const TARGET_RANGE = 'Enter a whole number from 100 to 3,000.';
 
 async function launchOnMeal(recipe: RecipeRecord, data = buildSubscriber()): Promise<FakeServices> {
   const services = await launchApp(data);
@@ -127,10 +128,30 @@ describe('scaling', () => {
 
     await typeKcalTarget(text);
 
-    expect(screen.getByText(TARGET_ERROR)).toBeOnTheScreen();
+    expect(screen.getByText(TARGET_RANGE)).toBeOnTheScreen();
     expect(getField('Calorie target')).toHaveDisplayValue(text);
     expect(getTextAfter('Chicken breast')).toBe('180 g');
     expect(getControl('button', 'Add to plan')).toBeDisabled();
+  });
+
+  test('two digits are announced as an error only when the field loses focus', async () => {
+    await launchOnMeal(CAESAR_SALAD);
+    await typeKcalTarget('67');
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+
+    fireEvent(getField('Calorie target'), 'blur');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(TARGET_RANGE);
+  });
+
+  test('a look at Portions keeps the exact target', async () => {
+    await launchOnMeal(CAESAR_SALAD);
+    await typeKcalTarget('1000');
+
+    await pressTab('Portions');
+    await pressTab('Calorie target');
+
+    expect(getField('Calorie target')).toHaveDisplayValue('1000');
   });
 
   test('a refused target does not keep the scale of its first digits', async () => {
@@ -171,6 +192,7 @@ describe('scaling', () => {
     await openEntry('Lunch');
 
     expect(getField('Calorie target')).toHaveDisplayValue('1000');
+    expect(screen.getByText('2.2 portions')).toBeOnTheScreen();
     expect(getTextAfter('Chicken breast')).toBe('400 g');
   });
 });
@@ -192,6 +214,18 @@ describe('a plan entry', () => {
     await pressButton('Save');
 
     expect(readEntries(services)).toEqual([{ ...entry, scale: 2, boosterIds: ['basmati-rice'] }]);
+  });
+
+  test('Undo after Save shows the earlier serving again', async () => {
+    const entry = buildEntry(RICE_BOWL);
+    const services = await launchOnEntry(entry);
+    await slidePortions(2);
+    await pressButton('Save');
+
+    await pressButton('Undo');
+
+    expect(readEntries(services)).toEqual([entry]);
+    expect(getTextAfter('Chicken breast')).toBe('200 g');
   });
 
   test('leaving with a change asks, and Discard keeps the entry as it was', async () => {
@@ -244,22 +278,5 @@ describe('batch cooking', () => {
     await launchOnEntry(buildEntry(recipe), buildEntry(recipe, { date }));
 
     expect(queryControl('switch', /^Cook once/)).not.toBeOnTheScreen();
-  });
-});
-
-describe('allergens', () => {
-  test('those of the ingredients are listed, with a reminder to check labels', async () => {
-    await launchOnMeal(RICE_BOWL);
-
-    expect(listTexts(/^(Gluten|Soya|Sesame|Peanuts|Milk)$/)).toEqual(['Gluten', 'Soya', 'Sesame']);
-    expect(screen.getByText('Products differ, so always check their labels.')).toBeOnTheScreen();
-  });
-
-  test('a chosen booster adds its own', async () => {
-    await launchOnMeal(RICE_BOWL);
-
-    await pressCheckbox(/^Roasted peanuts/);
-
-    expect(screen.getByText('Peanuts')).toBeOnTheScreen();
   });
 });

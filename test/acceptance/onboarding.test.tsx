@@ -76,6 +76,15 @@ describe('onboarding', () => {
     expect(getField(label)).toHaveDisplayValue(text);
   });
 
+  test('a step from a number above the range leads to the upper limit', async () => {
+    await launchAtGoalsStep();
+    await typeText('Calories', '9000');
+
+    await pressButton('Decrease Calories');
+
+    expect(getField('Calories')).toHaveDisplayValue('5,000');
+  });
+
   test('Back keeps the typed goals', async () => {
     await launchAtGoalsStep();
     await typeText('Calories', '2600');

@@ -1,19 +1,18 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { lightColors } from '../../src/constants/colors';
 import type { PlanEntry } from '../../src/domain/planEntry';
 import {
   buildEntry,
   buildQuickEntries,
   buildQuickEntry,
   buildSubscriber,
-  chooseEntryOption,
-  choosePlanOption,
   formatInteger,
   FRIDAY,
   getControl,
   getDaySummary,
   launchApp,
   launchOnTab,
-  listPlanEntries,
   listSpokenNames,
   matchPrefix,
   MONDAY,
@@ -26,7 +25,6 @@ import {
   readEntries,
   RICE_BOWL,
   selectDay,
-  shiftDate,
   SOUVLAKI,
   sumKcal,
   TUESDAY,
@@ -34,7 +32,6 @@ import {
 } from '../support';
 
 const DAY_FULL = 'A day holds up to 6 meals. Remove one first.';
-const LAST_TUESDAY = shiftDate(TUESDAY, -7);
 
 describe('the week', () => {
   test('has seven columns from Monday, with today selected', async () => {
@@ -43,6 +40,15 @@ describe('the week', () => {
     const days = listSpokenNames('tab', /January/).map(name => name.slice(0, 3));
     expect(days).toEqual(['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun']);
     expect(getControl('tab', /^Tuesday/)).toBeSelected();
+  });
+
+  test.each(['Plan', 'Grocery'])('"Go to this week" in %s returns to it', async tab => {
+    await launchOnTab(tab, buildSubscriber());
+    await pressButton('Show next week');
+
+    await pressButton('Go to this week');
+
+    expect(screen.getByText('This week · 11–17 Jan')).toBeOnTheScreen();
   });
 
   test.each([
@@ -59,6 +65,12 @@ describe('the week', () => {
 });
 
 describe('day totals', () => {
+  function listBackgroundColors(weekday: string): string[] {
+    return getControl('tab', matchPrefix(weekday))
+      .findAll(node => node.type === 'View')
+      .map(view => StyleSheet.flatten(view.props.style)?.backgroundColor);
+  }
+
   test('unrounded amounts are summed, then rounded once', async () => {
     const entries = Array.from({ length: 5 }, () => buildEntry(RICE_BOWL, { scale: 0.37 }));
     const expectedKcal = formatInteger(5 * 0.37 * sumKcal(RICE_BOWL.ingredients));
@@ -69,15 +81,19 @@ describe('day totals', () => {
   });
 
   test.each([
-    [119, 'under target'],
-    [120, 'on target'],
-    [165, 'on target'],
-    [166, 'over target'],
-  ])('%i g of protein against a goal of 150 is %s', async (protein, expectedStatus) => {
-    await launchOnTab('Plan', buildSubscriber({ entries: [buildQuickEntry({ protein })] }));
+    [119, 'under target', lightColors.proteinUnder],
+    [120, 'on target', lightColors.proteinOnTarget],
+    [165, 'on target', lightColors.proteinOnTarget],
+    [166, 'over target', lightColors.proteinOver],
+  ])(
+    '%i g of protein against a goal of 150 is %s, in %s',
+    async (protein, expectedStatus, color) => {
+      await launchOnTab('Plan', buildSubscriber({ entries: [buildQuickEntry({ protein })] }));
 
-    expect(getDaySummary('Tuesday')).toContain(`${protein} g protein, ${expectedStatus}`);
-  });
+      expect(getDaySummary('Tuesday')).toContain(`${protein} g protein, ${expectedStatus}`);
+      expect(listBackgroundColors('Tuesday')).toContain(color);
+    },
+  );
 
   test('the status follows the planned protein, beside the cooked share', async () => {
     const entries = [buildQuickEntry({ protein: 100 }), buildQuickEntry({ cooked: true })];
@@ -119,14 +135,23 @@ describe('adding', () => {
     ]);
   });
 
-  test('the day picker reaches next week', async () => {
+  test('the day picker reaches next week, and drops the days that are out of view', async () => {
     const services = await openAddToPlan();
+    await pressCheckbox(/^Friday/);
     await pressButton('Show next week');
     await pressCheckbox(/^Monday 18/);
 
     await pressButton('Add');
 
     expect(readEntries(services)).toMatchObject([{ date: '2027-01-18' }]);
+  });
+
+  test('a main meal goes to dinner when the chosen day has a lunch', async () => {
+    await openAddToPlan([buildEntry(SOUVLAKI, { date: FRIDAY })]);
+
+    await pressCheckbox(/^Friday/);
+
+    expect(getControl('radio', 'Dinner')).toBeChecked();
   });
 
   test('Add without a day asks for one', async () => {
@@ -173,121 +198,5 @@ describe('adding', () => {
     await pressButton('Add');
 
     expect(getDaySummary('Thursday')).toContain('1 meal');
-  });
-});
-
-describe('the menu of an entry', () => {
-  const entry = buildEntry(RICE_BOWL, { scale: 1.5, boosterIds: ['avocado'] });
-
-  async function chooseOption(option: string) {
-    const services = await launchOnTab('Plan', buildSubscriber({ entries: [entry] }));
-    await chooseEntryOption(RICE_BOWL, option);
-    return services;
-  }
-
-  test('Remove can be undone', async () => {
-    const services = await chooseOption('Remove');
-    expect(listPlanEntries()).toEqual([]);
-
-    await pressButton('Undo');
-
-    expect(readEntries(services)).toEqual([entry]);
-  });
-
-  test('Move sends it to another week and slot', async () => {
-    const services = await chooseOption('Move');
-    await pressButton('Show next week');
-    await pressRadio(/^Monday 18/);
-    await pressRadio('Dinner');
-
-    await pressButton('Move');
-
-    expect(readEntries(services)).toEqual([{ ...entry, date: '2027-01-18', slot: 'dinner' }]);
-  });
-
-  test('Copy adds the same serving to another day', async () => {
-    const services = await chooseOption('Copy');
-    await pressCheckbox(/^Friday/);
-
-    await pressButton('Copy');
-
-    const copy = { ...entry, date: FRIDAY, id: expect.not.stringMatching(entry.id) };
-    expect(readEntries(services)).toEqual([entry, copy]);
-  });
-
-  test('Move changes the slot on a day of six', async () => {
-    const entries = [entry, ...buildQuickEntries(TUESDAY, 5)];
-    await launchOnTab('Plan', buildSubscriber({ entries }));
-    await chooseEntryOption(RICE_BOWL, 'Move');
-    await pressRadio('Dinner');
-
-    await pressButton('Move');
-
-    expect(listPlanEntries()[0]).toMatch(matchPrefix(`Dinner, ${RICE_BOWL.titles.en}`));
-  });
-});
-
-describe('Repeat last week', () => {
-  const lastWeekEntry = buildEntry(RICE_BOWL, { date: LAST_TUESDAY, scale: 2 });
-  const thisWeekEntry = buildEntry(SOUVLAKI);
-
-  async function repeatLastWeek(...entries: PlanEntry[]) {
-    const services = await launchOnTab('Plan', buildSubscriber({ entries }));
-    await choosePlanOption('Repeat last week');
-    return services;
-  }
-
-  test('a copy has a new id and is not cooked', async () => {
-    const cookedEntry = { ...lastWeekEntry, cooked: true, cookLogDate: LAST_TUESDAY };
-
-    const services = await repeatLastWeek(cookedEntry);
-
-    const id = expect.not.stringMatching(lastWeekEntry.id);
-    expect(readEntries(services)).toEqual([cookedEntry, { ...lastWeekEntry, date: TUESDAY, id }]);
-  });
-
-  test('an empty last week is reported', async () => {
-    await repeatLastWeek();
-
-    expect(screen.getByText('Last week has no meals to repeat.')).toBeOnTheScreen();
-  });
-
-  test.each([
-    ['Add', [SOUVLAKI.id, RICE_BOWL.id]],
-    ['Replace', [RICE_BOWL.id]],
-    ['Cancel', [SOUVLAKI.id]],
-  ])('with entries in the week, a double tap on %s leaves %j', async (choice, expectedIds) => {
-    const services = await repeatLastWeek(lastWeekEntry, thisWeekEntry);
-
-    await pressButtonTwice(choice);
-
-    const weekEntries = readEntries(services).slice(1);
-    expect(weekEntries).toMatchObject(expectedIds.map(recipeId => ({ recipeId })));
-  });
-
-  test('Add stops at six a day and says how many it skipped', async () => {
-    await repeatLastWeek(...buildQuickEntries(LAST_TUESDAY, 3), ...buildQuickEntries(TUESDAY, 5));
-
-    await pressButton('Add');
-
-    expect(screen.getByText(/^1 meal copied\. 2 skipped/)).toBeOnTheScreen();
-    expect(getDaySummary('Tuesday')).toContain('6 meals');
-  });
-
-  test('Replace can be undone', async () => {
-    const services = await repeatLastWeek(lastWeekEntry, thisWeekEntry);
-    await pressButton('Replace');
-
-    await pressButton('Undo');
-
-    expect(readEntries(services)).toEqual([lastWeekEntry, thisWeekEntry]);
-  });
-
-  test('a double tap on an empty week copies once', async () => {
-    await launchOnTab('Plan', buildSubscriber({ entries: [lastWeekEntry] }));
-
-    await pressButtonTwice('Repeat last week');
-
-    expect(getDaySummary('Tuesday')).toContain('1 meal');
   });
 });

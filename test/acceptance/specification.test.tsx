@@ -17,7 +17,6 @@ import {
   getIngredient,
   getTextAfter,
   launchApp,
-  listAllMealCards,
   listMealCards,
   listMealTitles,
   listSpokenNames,
@@ -54,9 +53,9 @@ test('1. a fresh install shows 20 unlocked meals first, and a lock on every othe
   await pressButton('Continue');
   await pressButton('Explore meals');
 
-  const cards = await listAllMealCards();
+  await mountAllRows();
 
-  const lockStates = cards.map(card => card.endsWith(', Locked'));
+  const lockStates = listMealCards().map(card => card.endsWith(', Locked'));
   expect(lockStates).toEqual([...Array(20).fill(false), ...Array(194).fill(true)]);
 });
 

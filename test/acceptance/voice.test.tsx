@@ -85,6 +85,17 @@ test('a link does not discard typed text without a question', async () => {
   expect(getField('Name')).toHaveDisplayValue('Pizza');
 });
 
+test('after Discard, the answer to that link opens', async () => {
+  const services = await launchOnTab('Plan', buildSubscriber({ entries: ENTRIES }));
+  await choosePlanOption('Quick entry');
+  await typeText('Name', 'Pizza');
+  await openUrl(services, TODAY_URL);
+
+  await pressButton('Discard');
+
+  expect(services.speaker.utterances).toEqual([UTTERANCE]);
+});
+
 test.each([
   ['en', 'Nothing planned today', 'Dinner:'],
   ['fr', 'Rien de prévu aujourd’hui', 'Dîner\u00a0:'],

@@ -76,6 +76,15 @@ describe('entry', () => {
     expect(readWeights(services)).toEqual([]);
   });
 
+  test('replacing a weight can be undone', async () => {
+    const services = await launchOnMe({ 0: 80 });
+    await saveTodayWeight('81');
+
+    await pressButton('Undo');
+
+    expect(readWeights(services)).toEqual([{ date: TUESDAY, kg: 80 }]);
+  });
+
   test('a second weight for a date replaces the first', async () => {
     const services = await launchOnMe({ 0: 80 });
 

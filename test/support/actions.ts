@@ -4,7 +4,10 @@ import type { RecipeRecord } from '../../src/domain/catalogue';
 import type { StoredData } from '../../src/domain/userData';
 import type { FakeServices } from '../fakes';
 import { launchApp, runAndSettle, settleApp } from './app';
-import { getControl, getField, listMealCards, matchPrefix } from './queries';
+import { buildEntry, buildSubscriber } from './builders';
+import type { UserOptions } from './builders';
+import { RICE_BOWL } from './catalogue';
+import { getControl, getField, matchPrefix } from './queries';
 import type { Name } from './queries';
 
 export async function pressControl(role: string, name: Name): Promise<void> {
@@ -51,11 +54,6 @@ export async function mountAllRows(): Promise<void> {
     previousCount = countCells();
     await settleApp();
   }
-}
-
-export async function listAllMealCards(): Promise<string[]> {
-  await mountAllRows();
-  return listMealCards();
 }
 
 export function openUrl(services: FakeServices, url: string): Promise<void> {
@@ -108,5 +106,13 @@ export async function chooseEntryOption(recipe: RecipeRecord, option: string): P
 export async function launchOnTab(tab: string, data: StoredData): Promise<FakeServices> {
   const services = await launchApp(data);
   await pressTab(tab);
+  return services;
+}
+
+/** Mounts every row. Unless `options` has entries, the week holds one rice bowl. */
+export async function launchOnGrocery(options: UserOptions = {}): Promise<FakeServices> {
+  const data = buildSubscriber({ entries: [buildEntry(RICE_BOWL)], ...options });
+  const services = await launchOnTab('Grocery', data);
+  await mountAllRows();
   return services;
 }

@@ -27,6 +27,8 @@ afterEach(() => {
   const messages = takeConsoleErrors();
   jest.clearAllTimers();
   consoleError.mockRestore();
+  // The recorded calls of React Native's mocks would keep every rendered tree in memory.
+  jest.clearAllMocks();
   expect(messages).toEqual([]);
 });
 
