@@ -2,6 +2,7 @@ import type { Catalogue, IngredientAmount, Recipe } from '../catalogue';
 import type { DateKey } from '../dates';
 import { countDaysBetween, getWeekStart } from '../dates';
 import type { PlanEntry, Slot } from '../planEntry';
+import { getChosenBoosters } from '../scaling';
 
 /** A recipe in the week, either an existing entry or a planned meal. */
 export interface Dish {
