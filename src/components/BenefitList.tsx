@@ -16,7 +16,9 @@ export function BenefitList({ benefits }: { benefits: Benefit[] }): ReactElement
       {benefits.map(({ icon, text }) => (
         <Row key={text}>
           <IconTile name={icon} size={30} />
-          <AppText style={layoutStyles.fill}>{text}</AppText>
+          <AppText maxFontSizeMultiplier={1.6} style={layoutStyles.fill}>
+            {text}
+          </AppText>
         </Row>
       ))}
     </Column>

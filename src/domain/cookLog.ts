@@ -19,11 +19,20 @@ function countLoggedDays(months: CookLogMonth[]): number {
   return months.reduce((sum, month) => sum + Object.keys(month).length, 0);
 }
 
+// The log is immutable, so a year that keeps its identity keeps its count.
+const dayCountsByYear = new WeakMap<object, number>();
+
+function countLoggedDaysOfYear(year: Record<string, CookLogMonth>): number {
+  const dayCount = dayCountsByYear.get(year) ?? countLoggedDays(Object.values(year));
+  dayCountsByYear.set(year, dayCount);
+  return dayCount;
+}
+
 /** The logged days that end on `date` and can be counted at once: its year, its month, or itself. */
 function countStepDays(cookLog: PeriodMap<CookLogMonth>, date: DateKey): number {
   const day = parseDateKey(date);
   if (date.endsWith('-12-31')) {
-    const dayCount = countLoggedDays(Object.values(cookLog[date.slice(0, 4)] ?? {}));
+    const dayCount = countLoggedDaysOfYear(cookLog[date.slice(0, 4)] ?? {});
     if (dayCount === (isLeapYear(day) ? 366 : 365)) return dayCount;
   }
   const month = getPeriod(cookLog, getMonthKey(date)) ?? {};

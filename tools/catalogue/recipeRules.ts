@@ -1,12 +1,15 @@
 import type { Catalogue, Category, IngredientsById, Recipe } from '../../src/domain/catalogue';
 import { BULK_KCAL_RANGE, FILTER_IDS, matchesFilters } from '../../src/domain/filters';
 import { LANGUAGES } from '../../src/domain/language';
-import { calculateCostEur, calculateMacros } from '../../src/domain/nutrition';
+import {
+  calculateCostEur,
+  calculateMacros,
+  KCAL_PER_PROTEIN_GRAM,
+} from '../../src/domain/nutrition';
 import { removeFloatError, roundNumber } from '../../src/domain/rounding';
 import { attachSubject, checkUniqueness } from './problem';
 import type { FieldProblem, Problem } from './problem';
 
-const KCAL_PER_PROTEIN_GRAM = 4;
 const MIN_PROTEIN_PERCENT = 22;
 const MIN_PROTEIN_GRAMS: Record<Category, number> = {
   main: 35,

@@ -63,7 +63,9 @@ export function MealSummary({ meal, caption, children }: MealSummaryProps): Reac
             {captions.join(' · ')}
           </AppText>
         )}
-        <AppText variant={isNarrow ? 'label' : 'bodyStrong'}>{formatter.getMealName(meal)}</AppText>
+        <AppText variant={isNarrow ? 'label' : 'bodyStrong'} maxFontSizeMultiplier={1.6}>
+          {formatter.getMealName(meal)}
+        </AppText>
         {boosters !== undefined && (
           <AppText variant="caption" color="primary">
             {boosters}

@@ -5,6 +5,7 @@ import type { DateKey } from '../../domain/dates';
 import { QUICK_KCAL_RULE, QUICK_PROTEIN_RULE } from '../../domain/numberInput';
 import type { QuickEntry, QuickMeal, Slot } from '../../domain/planEntry';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
 import { useNameInput } from '../../hooks/useNameInput';
 import { useNumberInput } from '../../hooks/useNumberInput';
 import { useOverlay, useUnsavedInputGuard } from '../../hooks/useOverlay';
@@ -15,6 +16,7 @@ import { addPlanEntries, updatePlanEntry } from '../../store/thunks/planThunks';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
+import { layoutStyles } from '../layoutStyles';
 import { NumberField } from '../NumberField';
 import { Sheet } from '../overlay/Sheet';
 import { Column, Row } from '../Flex';
@@ -39,6 +41,9 @@ export function QuickEntrySheet({ date, entry, onSaved }: QuickEntrySheetProps):
   const proteinInput = useNumberInput(QUICK_PROTEIN_RULE, entry?.protein);
   const [slot, setSlot] = useState<Slot>(entry?.slot ?? 'snack');
   useUnsavedInputGuard(nameInput.isChanged || kcalInput.isChanged || proteinInput.isChanged);
+
+  const { isLargeText } = useLayout();
+  const numberFieldStyle = isLargeText ? styles.fullWidth : layoutStyles.fill;
 
   const fillFields = (meal: QuickMeal): void => {
     nameInput.setText(meal.name);
@@ -96,11 +101,11 @@ export function QuickEntrySheet({ date, entry, onSaved }: QuickEntrySheetProps):
         onChangeText={nameInput.setText}
         error={nameInput.error}
       />
-      <Row style={styles.numberFields}>
-        <Column fill>
+      <Row wrap style={styles.numberFields}>
+        <Column style={numberFieldStyle}>
           <NumberField label={t('common.calories')} input={kcalInput} />
         </Column>
-        <Column fill>
+        <Column style={numberFieldStyle}>
           <NumberField label={t('common.protein')} input={proteinInput} />
         </Column>
       </Row>
@@ -109,4 +114,7 @@ export function QuickEntrySheet({ date, entry, onSaved }: QuickEntrySheetProps):
   );
 }
 
-const styles = StyleSheet.create({ numberFields: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  numberFields: { alignItems: 'flex-start' },
+  fullWidth: { width: '100%' },
+});

@@ -5,16 +5,16 @@ import { MealGrid } from '../../components/meals/MealGrid';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useOpenRecipe } from '../../hooks/useOpenRecipe';
-import { useAppSelector } from '../../store/hooks';
 import { selectFavouriteRecipes } from '../../store/selectors/recipeSelectors';
 
 export function FavouritesScreen(): ReactElement {
   const { t } = useFormatter();
   const navigation = useAppNavigation();
   const openRecipe = useOpenRecipe();
-  const recipes = useAppSelector(selectFavouriteRecipes);
+  const recipes = useFocusedSelector(selectFavouriteRecipes);
   return (
     <Screen>
       <TabHeader

@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Flex';
 import { MAX_CUSTOM_ITEMS_PER_WEEK } from '../../domain/userData';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useServices } from '../../hooks/useServices';
@@ -32,9 +33,9 @@ function WeekGroceries({ isEditable }: { isEditable: boolean }): ReactElement {
   const { sharing } = useServices();
   const { openOverlay } = useOverlay();
   const showToast = useToast();
-  const weekStart = useAppSelector(selectSelectedWeekStart);
-  const list = useAppSelector(selectGroceryList);
-  const customItemCount = useAppSelector(state => selectSelectedWeek(state).customItems.length);
+  const weekStart = useFocusedSelector(selectSelectedWeekStart);
+  const list = useFocusedSelector(selectGroceryList);
+  const customItemCount = useFocusedSelector(state => selectSelectedWeek(state).customItems.length);
   const isEmpty = list.sections.length === 0 && list.atHomeRows.length === 0;
 
   const shareList = (): void => {

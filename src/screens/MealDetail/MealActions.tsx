@@ -33,7 +33,6 @@ function SaveEntryButton({
   ));
 
   const saveEntry = (): void => {
-    editor.commitTarget();
     reportChange(
       dispatch(updatePlanEntry(entry, { ...entry, ...editor.serving })),
       t('plan.saved'),

@@ -6,6 +6,7 @@ import {
   getNearestPortionStep,
   getScaleForKcalTarget,
   isPortionStep,
+  isSameServing,
 } from '../../domain/scaling';
 import type { Serving } from '../../domain/scaling';
 import { toggleItem } from '../../domain/toggleItem';
@@ -40,6 +41,16 @@ export function useServingEditor(
   const [committedScale, setCommittedScale] = useState(storedServing?.scale ?? 1);
   const [boosterIds, setBoosterIds] = useState(storedServing?.boosterIds ?? []);
   const [typedText, setTypedText] = useState<string | null>(null);
+
+  // Undo changes the stored serving while the screen is open.
+  const [knownServing, setKnownServing] = useState(storedServing);
+  if (storedServing && knownServing && !isSameServing(storedServing, knownServing)) {
+    setKnownServing(storedServing);
+    setCommittedScale(storedServing.scale);
+    setBoosterIds(storedServing.boosterIds);
+    setTypedText(null);
+    if (!isPortionStep(storedServing.scale)) setMode('kcalTarget');
+  }
 
   const typedTarget = typedText === null ? null : parseNumberInput(typedText, KCAL_TARGET_RULE);
   const exactScale =

@@ -1,24 +1,38 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { CookLog } from '../../domain/cookLog';
 import type { EntryReference } from '../../domain/planEntry';
+import type { Week } from '../../domain/userData';
 import { selectEditableTodayEntries, selectEntry } from '../selectors/planSelectors';
 import { selectToday } from '../selectors/sessionSelectors';
 import { addCookLog, removeCookLog } from '../slices/cookLogSlice';
 import { markEntryCooked, unmarkEntryCooked } from '../slices/planSlice';
 import type { AppThunk, RootState } from '../types';
 
-/** Searches every week, because an entry can be cooked ahead of its date or moved afterwards. */
-function isLogShared(state: RootState, log: CookLog, exceptEntryId?: string): boolean {
-  for (const year of Object.values(state.plan)) {
-    for (const { entries } of Object.values(year)) {
-      // An index loop, because this reads up to ten years of entries during a tap.
-      for (let index = 0; index < entries.length; index += 1) {
-        const entry = entries[index];
-        if (entry?.cookLogDate !== log.date || entry.id === exceptEntryId) continue;
-        if (entry.kind === 'recipe' && entry.recipeId === log.recipeId) return true;
-      }
+/** Cached by the year's identity, so that an unchanged year is read once. Empty without a log. */
+const getLatestLogDate = weakMapMemoize((year: Record<string, Week>): string => {
+  let latestDate = '';
+  for (const { entries } of Object.values(year)) {
+    for (const { cookLogDate } of entries) {
+      if (cookLogDate && cookLogDate > latestDate) latestDate = cookLogDate;
     }
   }
-  return false;
+  return latestDate;
+});
+
+/** Considers every year, because an entry can be cooked ahead of its date or moved afterwards. */
+function isLogShared(state: RootState, log: CookLog, exceptEntryId?: string): boolean {
+  return Object.values(state.plan)
+    .filter(year => getLatestLogDate(year) >= log.date)
+    .flatMap(year => Object.values(year))
+    .some(week =>
+      week.entries.some(
+        entry =>
+          entry.cookLogDate === log.date &&
+          entry.kind === 'recipe' &&
+          entry.recipeId === log.recipeId &&
+          entry.id !== exceptEntryId,
+      ),
+    );
 }
 
 /** Marks a plan entry cooked or takes the mark back, together with its cook log. */

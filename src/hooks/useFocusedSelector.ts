@@ -1,0 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useAppSelector } from '../store/hooks';
+import type { RootState } from '../store/types';
+
+/** Keeps its last value while the screen is hidden, so that a hidden list does not render again. */
+export function useFocusedSelector<Value>(selector: (state: RootState) => Value): Value {
+  const isFocused = useIsFocused();
+  return useAppSelector(selector, (previous, next) => !isFocused || previous === next);
+}
