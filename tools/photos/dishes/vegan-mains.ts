@@ -24,7 +24,7 @@ export const DISHES: DishTable = {
     mix: [{ noodles: 'spaghetti', color: SPAGHETTI }],
     top: {
       mix: [
-        { food: 'soy-mince', scale: 1.15 },
+        { food: 'soy-mince', scale: 1.15, share: 2 },
         { food: 'carrot:diced', scale: 0.7, share: 0.12 },
         'chopped-tomatoes',
       ],
@@ -54,7 +54,7 @@ export const DISHES: DishTable = {
     style: 'tossed',
     mix: [
       { food: 'seitan:strips', coating: '#94541c', scale: 0.85, share: 1.6 },
-      { food: 'broccoli', scale: 0.8 },
+      { food: 'broccoli', scale: 0.85, share: 1.3 },
       'red-pepper:strips',
       { food: 'onion', coating: '#c48c44', share: 0.6 },
     ],
@@ -104,7 +104,7 @@ export const DISHES: DishTable = {
       { noodles: 'spaghetti', color: SPAGHETTI, coating: '#cc8c40' },
       { food: 'pak-choi', share: 0.5, scale: 0.75 },
     ],
-    top: { food: 'soy-mince', coating: '#84481c' },
+    top: { food: 'soy-mince', coating: '#84481c', share: 2.5 },
     garnish: ['spring-onion', 'chilli-flakes'],
   },
   'west-african-peanut-stew': {

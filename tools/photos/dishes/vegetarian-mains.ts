@@ -1,7 +1,7 @@
 import { BATTERS } from '../assembled/surfaces/batters';
 import type { DishTable, Liquid } from '../dish';
 
-import { EGG_NOODLE, HERB_FLECK, YOGHURT } from './colors';
+import { EGG_NOODLE, HERB_FLECK, SOY_GLAZE, YOGHURT } from './colors';
 
 const HERB_YOGHURT: Liquid = { ...YOGHURT, flecks: ['#88ac50', HERB_FLECK] };
 
@@ -49,8 +49,8 @@ export const DISHES: DishTable = {
   },
   'halloumi-lentil-beetroot-salad': {
     style: 'tossed',
-    mix: ['green-lentils', { food: 'rocket', share: 1.5 }, 'beetroot'],
-    top: { food: 'halloumi:slices', share: 1.4 },
+    mix: ['green-lentils', { food: 'rocket', share: 3 }, 'beetroot'],
+    top: { food: 'halloumi:slices', share: 1.4, coating: '#e0b060' },
     garnish: ['mint'],
   },
   'egg-fried-rice': {
@@ -81,10 +81,16 @@ export const DISHES: DishTable = {
     side: 'tomato:slices',
   },
   'mushroom-seitan-paprikash': {
-    style: 'stew',
-    liquid: { color: '#cc6430', texture: 'creamy', flecks: ['#a03014'], swirl: '#f0dcc0' },
-    pieces: ['seitan:strips', { food: 'mushrooms', coating: '#c88c50' }],
-    side: { noodles: 'egg-noodles', color: EGG_NOODLE, width: 0.6, isFlat: true },
+    style: 'tossed',
+    mix: [{ noodles: 'egg-noodles', color: EGG_NOODLE, width: 0.6, isFlat: true }],
+    top: {
+      mix: [
+        { food: 'seitan:strips', scale: 0.8 },
+        { food: 'mushrooms', coating: '#c88848' },
+      ],
+      sauce: '#c8602c',
+      isSaucy: true,
+    },
     garnish: ['parsley'],
   },
   'broccoli-cheddar-macaroni-pan': {
@@ -102,17 +108,22 @@ export const DISHES: DishTable = {
     style: 'stew',
     vessel: 'shallowBowl',
     liquid: YOGHURT,
-    pieces: [
-      { food: 'cauliflower', coating: '#e4b068' },
-      { food: 'chickpeas:roasted', coating: '#cc7c30', share: 0.6 },
-    ],
-    garnish: ['lemon', 'feta', 'parsley'],
+    pieces: [{ food: 'chickpeas:roasted', coating: '#cc7c30' }],
+    top: [{ food: 'cauliflower', scale: 1.1 }],
+    drizzle: { color: '#e87830' },
+    garnish: ['lemon', 'parsley'],
   },
   'bibimbap-tofu-fried-egg': {
     style: 'sectors',
-    sectors: ['tofu:cubes', 'carrot:grated', 'short-grain-rice', 'spinach:wilted', 'mushrooms'],
-    garnish: ['egg:fried'],
+    sectors: [
+      { food: 'tofu:cubes', coating: SOY_GLAZE, share: 0.55 },
+      { food: 'spinach:wilted', share: 1.3 },
+      { food: 'carrot:grated', share: 0.7 },
+      'short-grain-rice',
+      'mushrooms',
+    ],
     drizzle: { color: '#c43414', isOpaque: true },
+    garnish: [{ food: 'egg:fried', scale: 0.85 }],
   },
   'greek-cottage-cheese-chickpea-salad': {
     style: 'tossed',
@@ -142,13 +153,10 @@ export const DISHES: DishTable = {
   },
   'chilled-beetroot-soup': {
     style: 'stew',
-    liquid: { color: '#cc6078', texture: 'creamy', flecks: ['#8c2438'], swirl: '#f0d4dc' },
-    pieces: [
-      { food: 'beetroot', scale: 0.45, share: 0.6 },
-      { food: 'cucumber:cubes', scale: 0.5, share: 0.5, coating: '#d4e0a8' },
-    ],
-    top: ['egg:halves'],
-    garnish: ['dill'],
+    liquid: { color: '#cc5c78', texture: 'creamy', flecks: ['#8c2438', '#a82c4c'] },
+    pieces: [],
+    top: [{ food: 'beetroot', scale: 0.55 }, 'egg:halves'],
+    garnish: [{ food: 'cucumber:cubes', scale: 0.6, share: 0.3 }, 'dill'],
   },
   'tandoori-tofu-tray-bake': {
     style: 'tossed',
@@ -162,8 +170,7 @@ export const DISHES: DishTable = {
     mix: [{ food: 'penne', share: 2.4 }],
     sauce: '#f2ead0',
     isSaucy: true,
-    top: { food: 'soy-mince', coating: '#9c441c' },
-    drizzle: { color: '#e87830' },
+    top: { food: 'soy-mince', coating: '#9c5020', share: 3 },
     garnish: ['mint', 'chilli-flakes'],
   },
 };
