@@ -12,6 +12,8 @@ export interface ToppedDish extends DishBase {
   toppings?: Portion[];
   /** A spoonful on the top of the body, beside the toppings. */
   spoonful?: Paste;
+  /** Strewn more densely than a garnish, as chocolate shavings are. */
+  sprinkles?: Portion;
   /** A few pieces next to the body, on the plate or the table. */
   loosePieces?: Portion[];
 }

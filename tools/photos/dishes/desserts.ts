@@ -10,7 +10,7 @@ export const DISHES: DishTable = {
     glass: 'tulip',
     layers: [[PASTES.chocolateMousse, 1]],
     toppings: ['raspberries'],
-    garnish: [CHOCOLATE_SHAVINGS],
+    sprinkles: CHOCOLATE_SHAVINGS,
     loosePieces: ['raspberries'],
   },
   'strawberry-cheesecake-pot': {
@@ -29,7 +29,7 @@ export const DISHES: DishTable = {
     pot: 'ramekin',
     filling: PASTES.chocolateCream,
     toppings: ['cherries'],
-    garnish: [CHOCOLATE_SHAVINGS],
+    sprinkles: CHOCOLATE_SHAVINGS,
     loosePieces: ['cherries'],
   },
   'tiramisu-cream-coffee-oats': {
@@ -141,7 +141,7 @@ export const DISHES: DishTable = {
     glass: 'tumbler',
     layers: [[PASTES.stracciatella, 1]],
     spoonful: PASTES.stracciatella,
-    garnish: [CHOCOLATE_SHAVINGS],
+    sprinkles: CHOCOLATE_SHAVINGS,
     loosePieces: ['dark-chocolate'],
   },
   'dark-chocolate-custard': {
@@ -163,7 +163,7 @@ export const DISHES: DishTable = {
     layers: [[PASTES.coffeeRipple, 1]],
     spoonful: PASTES.vanillaCream,
     drizzle: { color: '#8c4c20' },
-    garnish: [CHOCOLATE_SHAVINGS],
+    sprinkles: CHOCOLATE_SHAVINGS,
     loosePieces: ['dark-chocolate'],
   },
   'honey-quark-mango-almonds': {

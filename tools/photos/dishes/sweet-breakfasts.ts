@@ -68,7 +68,7 @@ export const DISHES: DishTable = {
       [PASTES.yoghurt, 2.6],
     ],
     toppings: ['cherries'],
-    garnish: [CHOCOLATE_SHAVINGS],
+    sprinkles: CHOCOLATE_SHAVINGS,
     loosePieces: ['cherries'],
   },
   'blueberry-cottage-cheese-pancakes': {
@@ -177,7 +177,7 @@ export const DISHES: DishTable = {
     glass: 'tumbler',
     layers: [[PASTES.chiaPudding, 1]],
     toppings: [{ food: 'mango', scale: 0.75 }],
-    garnish: ['desiccated-coconut'],
+    sprinkles: 'desiccated-coconut',
     loosePieces: ['lime'],
   },
   'cherry-almond-soya-yoghurt-bowl': {

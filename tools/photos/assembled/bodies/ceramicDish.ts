@@ -28,7 +28,6 @@ export const CERAMIC_DISHES = {
   mug: { radii: [4.3, 4.3], exponent: 2, height: 6.8, fluteCount: 0, handle: 'loop' },
   roundDish: { radii: [7, 7], exponent: 2, height: 3.6, fluteCount: 0, handle: 'lugs' },
   ovalDish: { radii: [9.2, 6.9], exponent: 2.3, height: 3.6, fluteCount: 0, handle: 'lugs' },
-  squareDish: { radii: [8.2, 6.8], exponent: 6, height: 3.6, fluteCount: 0, handle: 'lugs' },
 } satisfies Record<string, CeramicDish>;
 
 export type CeramicDishName = keyof typeof CERAMIC_DISHES;

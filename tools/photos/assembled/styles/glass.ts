@@ -1,5 +1,5 @@
 import { createEllipse } from '../../layouts/region';
-import { TAU, type Vector3, addVectors, parseColor } from '../../math';
+import { TAU, type Vector3, addVectors, parseColor, smoothStep } from '../../math';
 import { type Mesh, buildSweptMesh } from '../../mesh';
 import type { PlatingStyle } from '../../plating';
 import type { Scene } from '../../scene';
@@ -56,13 +56,19 @@ export const plateGlass: PlatingStyle<GlassDish> = (context, dish) => {
     mesh: buildContentsMesh(glass, dish, level - 0.1, seed),
     material: 'glassContents',
   });
+  const top = buildCreamTopMesh(
+    createSuperellipse(radius - 0.07),
+    layers[layers.length - 1][0],
+    isDrink ? 0.12 : 1,
+    seed,
+  );
+  // The underside narrows, so that it stays behind the wall of a tapered glass.
+  top.mapPositions(([x, y, z]) => {
+    const factor = 1 - 0.08 * smoothStep(FILLING_THICKNESS - 0.06, 0.2, z);
+    return [x * factor, y * factor, z];
+  });
   scene.addInstance({
-    mesh: buildCreamTopMesh(
-      createSuperellipse(radius - 0.07),
-      layers[layers.length - 1][0],
-      isDrink ? 0.12 : 1,
-      seed,
-    ),
+    mesh: top,
     material: 'dairy',
     translation: [0, 0, level - FILLING_THICKNESS],
   });
@@ -72,7 +78,7 @@ export const plateGlass: PlatingStyle<GlassDish> = (context, dish) => {
     radius * (isDrink ? 0.5 : 0.7),
     radius * 0.56,
   );
-  // Without a drizzle to bind them, fine garnish keeps to the cream in front of the toppings.
+  // Garnish goes on the cream in front of the toppings; a drizzle covers the whole top.
   const finishRegion =
     dish.toppings && !dish.drizzle
       ? createEllipse(0, -radius * 0.5, radius * 0.75, radius * 0.38)
@@ -91,6 +97,5 @@ export const plateGlass: PlatingStyle<GlassDish> = (context, dish) => {
     frameWidth: 3.2 + glass.radius * 1.05 + glass.height * 0.87,
     elevation: isDrink ? 31 : 36,
     focusOffset: 2.6,
-    exposure: 1,
   };
 };

@@ -98,6 +98,7 @@ export function addToppings(
     const center: Vector2 = hasBoth ? [x - radius * 0.3, y + radius * 0.25] : [x, y];
     addSpoonful(context, spoonful, center, clampValue(radius * 0.68, 2.3, 2.9));
   }
+  if (dish.sprinkles) spacePortions(context, [dish.sprinkles], finishRegion, 0.4, 0.15);
   const area = hasBoth
     ? createEllipse(x + radius * 0.32, y - radius * 0.42, radius * 0.9, radius * 0.52, 24)
     : region;

@@ -30,7 +30,7 @@ const FLECK = { frequency: 3.4, density: 0.2, irregularity: 1, height: 0.012, ro
 const BERRY = { frequency: 0.66, density: 0.42, irregularity: 0.25, height: 0.05, roughness: 0.18 };
 const SEED = { frequency: 5.6, density: 0.34, irregularity: 0.1, height: 0.02, roughness: 0.25 };
 
-export const INCLUSIONS = {
+const INCLUSIONS = {
   blueberry: { ...BERRY, colors: ['#4c2440', '#241428'], stainColor: '#845068' },
   chia: { ...SEED, colors: ['#a09480', '#40382c', '#5c5040'], stainColor: '#c8bca4' },
   chocolateFlake: { ...FLECK, frequency: 3, density: 0.22, colors: ['#6c442c', '#3c2014'] },
@@ -59,7 +59,6 @@ export const INCLUSIONS = {
     colors: ['#74882c', '#38501c'],
     stainColor: '#b4b848',
   },
-  zest: { ...FLECK, frequency: 4.4, colors: ['#f4d030', '#e4b01c'] },
 } satisfies Record<string, Inclusion>;
 
 export type InclusionName = keyof typeof INCLUSIONS;
