@@ -1,13 +1,6 @@
 import { BATTERS } from '../assembled/surfaces/batters';
 import type { DishTable } from '../dish';
-import {
-  EGG_NOODLE,
-  PAPRIKA_RUB,
-  SPAGHETTI,
-  TOMATO_SAUCE,
-  YOGHURT,
-  YOGHURT_DRIZZLE,
-} from './colors';
+import { EGG_NOODLE, PAPRIKA_RUB, SPAGHETTI, TOMATO_SAUCE, YOGHURT_DRIZZLE } from './colors';
 
 export const DISHES: DishTable = {
   'beef-tomato-penne': {
@@ -107,7 +100,7 @@ export const DISHES: DishTable = {
       { food: 'carrot:diced', share: 0.3 },
       'dates',
     ],
-    dollop: YOGHURT,
+    drizzle: YOGHURT_DRIZZLE,
   },
   'honey-soy-salmon': {
     style: 'sectors',

@@ -141,7 +141,7 @@ export const DISHES: DishTable = {
   },
   'steamed-fish-ginger-soy': {
     style: 'plate',
-    main: { food: 'pollock:fillet', scale: 0.9 },
+    main: { food: 'pollock:chunks', scale: 1.25 },
     sides: [
       { food: 'pak-choi', share: 0.5, scale: 0.75 },
       { food: 'basmati-rice', share: 1.5 },

@@ -87,7 +87,7 @@ function addInclusions(
     getArea(region) * 0.3,
     getArea(region) * maximumCoverage,
   );
-  embedPieces(context, selectPieces(servings, area), region, [0.08, 0.42]);
+  embedPieces(context, selectPieces(servings, area), region, [0.15, 0.48]);
 }
 
 /** `height` is that of the heap's body at its centre. */
@@ -119,14 +119,7 @@ export function addHeap(
     if (pieces.length + leaves.length > 0) addStrands(context, noodles, region, 0.07);
   } else if (grain) {
     addGrainMound(context, grain, region, height);
-    addInclusions(context, [...pieces, ...leaves], region, 0.6);
-    // Loose grains on top make the pieces look stirred in.
-    if (pieces.length > 0)
-      scatterPieces(context, grain, {
-        region,
-        count: Math.round(getArea(region) * 0.6),
-        candidateCount: 5,
-      });
+    addInclusions(context, [...pieces, ...leaves], growRegion(region, -0.6), 0.7);
   } else if (isSalad) {
     addLeafBed(context, leaves, region, height * 0.6);
     addInclusions(context, pieces, growRegion(region, -0.5), 0.85);
