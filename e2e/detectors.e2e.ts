@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import type { TestContext } from 'node:test';
 import type { Page } from 'playwright-core';
 import { collectConsoleErrors } from './support/browser';
 import { findAccessibilityFaults, findLayoutFaults, waitUntilSettled } from './support/inspection';
@@ -84,44 +83,48 @@ const SOUND_LAYOUTS = [
   },
 ];
 
+async function showHtml(page: Page, html: string): Promise<Page> {
+  const document = `<html lang="en"><title>Planted fault</title><main>${html}</main></html>`;
+  await page.goto(`data:text/html;charset=utf-8,${encodeURIComponent(document)}`);
+  return page;
+}
+
 void describe('detectors', () => {
   const openTestPage = setUpBrowser();
 
-  async function showHtml(context: TestContext, html: string): Promise<Page> {
-    const page = await openTestPage(context);
-    await page.setContent(
-      `<html lang="en"><title>Planted fault</title><main>${html}</main></html>`,
-    );
-    return page;
-  }
-
   for (const { fault, expected, html } of PLANTED_FAULTS) {
     void it(`report ${fault}`, async context => {
-      const faults = await findLayoutFaults(await showHtml(context, html));
+      const faults = await findLayoutFaults(await showHtml(await openTestPage(context), html));
       assert.match(faults.join('\n'), expected);
     });
   }
 
   for (const { layout, html } of SOUND_LAYOUTS) {
     void it(`accept ${layout}`, async context => {
-      assert.deepEqual(await findLayoutFaults(await showHtml(context, html)), []);
+      assert.deepEqual(
+        await findLayoutFaults(await showHtml(await openTestPage(context), html)),
+        [],
+      );
     });
   }
 
   void it('report low contrast', async context => {
-    const page = await showHtml(context, '<p style="color: silver">Chicken</p>');
+    const page = await showHtml(
+      await openTestPage(context),
+      '<p style="color: silver">Chicken</p>',
+    );
     assert.match((await findAccessibilityFaults(page)).join('\n'), /^axe color-contrast/);
   });
 
   void it('report a button without a name', async context => {
-    const page = await showHtml(context, '<button></button>');
+    const page = await showHtml(await openTestPage(context), '<button></button>');
     assert.match((await findAccessibilityFaults(page)).join('\n'), /^axe button-name/);
   });
 
   void it('report a console error and an uncaught exception', async context => {
     const page = await openTestPage(context);
     const errors = collectConsoleErrors(page);
-    await page.setContent('<script>console.error("logged"); throw new Error("thrown")</script>');
+    await showHtml(page, '<script>console.error("logged"); throw new Error("thrown")</script>');
     await waitUntilSettled(page);
     assert.match(errors.join('\n'), /^console error: logged.*\nconsole error: uncaught thrown$/);
   });

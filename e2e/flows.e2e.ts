@@ -92,7 +92,7 @@ void describe('flows', () => {
   void it('takes a new user from onboarding to a shared grocery list, and keeps it all', async context => {
     const { app, consoleErrors } = await launchApp(context, {});
     const scaledEntry = app.findControls(
-      `Lunch, ${app.getRecipeTitle(MEAL_ID)}, ${WILDCARD}, 500 kcal ${WILDCARD}`,
+      `Lunch${WILDCARD}${app.getRecipeTitle(MEAL_ID)}${WILDCARD}500 kcal ${WILDCARD}`,
     );
 
     await finishOnboarding(app);

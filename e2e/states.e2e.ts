@@ -29,10 +29,15 @@ async function findFaults(page: Page, state: AppState): Promise<string[]> {
   // Photos change no layout, and decoding them takes a third of the time. The flows load them.
   const offlineState = { ...state, parameters: { ...state.parameters, photos: 'offline' } };
 
-  for await (const { variant } of visitState(page, previewUrl, offlineState, variants)) {
+  for await (const { variant, scrollFraction } of visitState(
+    page,
+    previewUrl,
+    offlineState,
+    variants,
+  )) {
     const faults = await findLayoutFaults(page);
-    // axe-core is slow, and its findings depend on the texts and colours, not on sizes.
-    const auditKey = `${variant.language}-${variant.theme}`;
+    // axe-core is slow, and its findings depend on the texts and colours in view, not on sizes.
+    const auditKey = `${variant.language}-${variant.theme}-${scrollFraction}`;
     if (!auditedKeys.has(auditKey)) faults.push(...(await findAccessibilityFaults(page)));
     auditedKeys.add(auditKey);
     faults.push(...consoleErrors.filter(error => !state.expectedConsoleError?.test(error)));

@@ -14,7 +14,14 @@ export function injectServiceFault(
 
   switch (failingService) {
     case 'sharing':
-      return { ...services, sharing: { shareText: rejectCall, shareJsonFile: rejectCall } };
+      return {
+        ...services,
+        sharing: {
+          shareText: rejectCall,
+          shareJsonFile: rejectCall,
+          deleteSharedFiles: rejectCall,
+        },
+      };
     case 'speaker':
       return { ...services, speaker: { ...services.speaker, speak: rejectCall } };
     case 'links':

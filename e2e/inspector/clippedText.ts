@@ -60,13 +60,15 @@ function isInCollapsedScrollArea(element: Element): boolean {
 }
 
 export function findClippedText(textRuns: TextRun[]): string[] {
-  const clippedRuns = textRuns.filter(({ element, lineBoxes }) =>
-    lineBoxes.some(box => AXES.some(axis => isClipped(element, box, axis))),
-  );
+  const clippedLines = textRuns.flatMap(({ element, isIcon, label, lineBoxes }) => {
+    const line = lineBoxes.find(box => AXES.some(axis => isClipped(element, box, axis)));
+    if (!line) return [];
+    return isIcon ? label : `${quoteText(line.lastWord)} in ${label}`;
+  });
   const clippedInputs = listShownElements<HTMLInputElement>('input').filter(isInputClipped);
   const collapsedRun = textRuns.find(({ element }) => isInCollapsedScrollArea(element));
   return [
-    ...clippedRuns.map(({ label }) => `clipped text: ${label}`),
+    ...clippedLines.map(label => `clipped text: ${label}`),
     ...clippedInputs.map(input => `clipped text: ${quoteText(getFixedText(input))} in a field`),
     ...(collapsedRun
       ? [

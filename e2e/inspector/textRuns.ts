@@ -7,6 +7,10 @@ export interface Box {
   bottom: number;
 }
 
+export interface LineBox extends Box {
+  lastWord: string;
+}
+
 /** One shown text node. An icon is a text node too. */
 export interface TextRun {
   node: Text;
@@ -15,7 +19,7 @@ export interface TextRun {
   /** Names the run in a finding. */
   label: string;
   /** The approximate extent of the glyphs of each line. */
-  lineBoxes: Box[];
+  lineBoxes: LineBox[];
 }
 
 export const TOLERANCE_PX = 1;
@@ -31,14 +35,15 @@ export function getRangeRects(node: Text, start: number, end: number): DOMRect[]
 }
 
 /** Measures word by word, because the space at the end of a wrapped line may overhang its box. */
-function measureLines(node: Text, fontSize: number): Box[] {
-  const boxesByTop = new Map<number, Box>();
+function measureLines(node: Text, fontSize: number): LineBox[] {
+  const boxesByTop = new Map<number, LineBox>();
   const halfHeight = (fontSize * GLYPH_HEIGHT_EM) / 2;
   for (const { 0: word, index } of node.data.matchAll(/\S+/g)) {
     for (const { left, right, top, height } of getRangeRects(node, index, index + word.length)) {
       const centre = top + height / 2;
       const lineLeft = boxesByTop.get(top)?.left ?? left;
       boxesByTop.set(top, {
+        lastWord: word,
         left: lineLeft,
         right,
         top: centre - halfHeight,

@@ -2,7 +2,7 @@ import { buildScenario } from '../../dev/scenarios';
 import type { Language } from '../../src/domain/language';
 import { serializeBackup } from '../../src/storage/backup';
 import { START_TIME, WILDCARD } from '../support/AppDriver';
-import { expectText, tapButton } from './steps';
+import { expectText, tapButton, tapTab } from './steps';
 import type { AppState, Step } from './types';
 
 const exportedAt = new Date(START_TIME);
@@ -32,6 +32,13 @@ export const BACKUP_STATES: AppState[] = [
     tab: 'me',
     steps: [importBackup(), tapButton('backup.confirm')],
     getLandmark: expectText('backup.imported'),
+  },
+  {
+    name: 'import-without-pro-read-only-plan',
+    parameters: { scenario: 'free' },
+    tab: 'me',
+    steps: [importBackup(), tapButton('backup.confirm'), tapTab('tabs.plan')],
+    getLandmark: expectText('pro.required'),
   },
   {
     name: 'import-empty-dialog',
@@ -74,5 +81,19 @@ export const BACKUP_STATES: AppState[] = [
     tab: 'me',
     steps: [tapButton('backup.deleteAll')],
     getLandmark: expectText('backup.deleteAllTitle'),
+  },
+  {
+    name: 'delete-all-toast',
+    parameters: { scenario: 'pro-empty' },
+    tab: 'me',
+    steps: [tapButton('backup.deleteAll'), tapButton('common.delete')],
+    getLandmark: expectText('backup.deleted'),
+  },
+  {
+    name: 'delete-all-failed-toast',
+    parameters: { scenario: 'pro-empty', failing: 'sharing' },
+    tab: 'me',
+    steps: [tapButton('backup.deleteAll'), tapButton('common.delete')],
+    getLandmark: expectText('backup.deleteFailed'),
   },
 ];

@@ -1,7 +1,11 @@
 import { addCalendarDays } from '../../src/domain/dates';
 import { TODAY, WILDCARD } from '../support/AppDriver';
 import { expectText, tapButton } from './steps';
-import type { AppState } from './types';
+import type { AppState, Step } from './types';
+
+const selectTomorrow: Step = app =>
+  app.tapControl(`${app.formatter.formatLongDate(addCalendarDays(TODAY, 1))}${WILDCARD}`, 'tab');
+const toggleCookOnce: Step = app => app.tapControl(app.t('fill.cookOnce'), 'switch');
 
 export const FILL_STATES: AppState[] = [
   {
@@ -16,15 +20,7 @@ export const FILL_STATES: AppState[] = [
     name: 'fill-day-preview',
     parameters: { scenario: 'pro-edge-cases' },
     tab: 'plan',
-    steps: [
-      app =>
-        app.tapControl(
-          `${app.formatter.formatLongDate(addCalendarDays(TODAY, 1))}${WILDCARD}`,
-          'tab',
-        ),
-      tapButton('plan.menu'),
-      tapButton('fill.day'),
-    ],
+    steps: [selectTomorrow, tapButton('plan.menu'), tapButton('fill.day')],
     getLandmark: expectText('fill.alreadyPlanned'),
   },
   {
@@ -34,6 +30,20 @@ export const FILL_STATES: AppState[] = [
     steps: [tapButton('fill.week'), tapButton('fill.options')],
     getLandmark: expectText('fill.mealsPerDay'),
     scrollFractions: [1],
+  },
+  {
+    name: 'fill-leftovers',
+    parameters: { scenario: 'pro-empty' },
+    tab: 'plan',
+    steps: [
+      tapButton('fill.week'),
+      tapButton('fill.options'),
+      toggleCookOnce,
+      tapButton('common.done'),
+      tapButton('fill.usePlan'),
+      selectTomorrow,
+    ],
+    getLandmark: expectText('plan.leftovers', { days: WILDCARD }),
   },
   {
     name: 'fill-shortfall-goals',

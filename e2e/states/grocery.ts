@@ -6,6 +6,9 @@ import type { AppState, Step } from './types';
 
 const openLongItem: Step = app => openOptions(app, LONG_ITEM_NAME);
 const expandAtHomeSection: Step = app => app.tapControl(`${app.t('grocery.alwaysAtHome')} (1)`);
+const openFirstRow: Step = app => openOptions(app, WILDCARD);
+const openAtHomeRow: Step = app =>
+  app.tapControl(app.formatter.getIngredientName(AT_HOME_INGREDIENT_ID));
 
 export const GROCERY_STATES: AppState[] = [
   {
@@ -50,17 +53,14 @@ export const GROCERY_STATES: AppState[] = [
     name: 'grocery-ingredient-sheet',
     parameters: { scenario: 'pro-full-week' },
     tab: 'grocery',
-    steps: [app => openOptions(app, WILDCARD)],
+    steps: [openFirstRow],
     getLandmark: expectText('grocery.neededFor'),
   },
   {
     name: 'grocery-staple-sheet',
     parameters: { scenario: 'pro-edge-cases' },
     tab: 'grocery',
-    steps: [
-      expandAtHomeSection,
-      app => app.tapControl(app.formatter.getIngredientName(AT_HOME_INGREDIENT_ID)),
-    ],
+    steps: [expandAtHomeSection, openAtHomeRow],
     getLandmark: expectText('grocery.alwaysAtHomeHint'),
   },
   {

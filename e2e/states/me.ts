@@ -3,6 +3,7 @@ import { expectText, fillField, tapButton } from './steps';
 import type { AppState, Step } from './types';
 
 const openLatestWeight: Step = app => app.tapFirstControl(`${WILDCARD} kg`);
+const tickFirstIngredient: Step = app => app.tapFirstControl(WILDCARD, 'checkbox');
 
 export const ME_STATES: AppState[] = [
   {
@@ -137,11 +138,7 @@ export const ME_STATES: AppState[] = [
     name: 'disliked-ingredients',
     parameters: { scenario: 'pro-empty' },
     tab: 'me',
-    steps: [
-      tapButton('diet.title'),
-      tapButton('diet.chooseDislikes'),
-      app => app.tapFirstControl(WILDCARD, 'checkbox'),
-    ],
+    steps: [tapButton('diet.title'), tapButton('diet.chooseDislikes'), tickFirstIngredient],
     getLandmark: expectText('diet.dislikes'),
     scrollFractions: [1],
   },

@@ -9,7 +9,16 @@ import type { AppState, Step } from './types';
 const FREE_MEAL_LINK = createMealLink('sesame-chicken-rice-bowl');
 
 const openBatchEntry: Step = app =>
-  app.tapControl(`${app.t('slots.lunch')}, ${app.getRecipeTitle(BATCH_RECIPE_ID)}`);
+  app.tapControl(`${app.t('slots.lunch')}${WILDCARD}${app.getRecipeTitle(BATCH_RECIPE_ID)}`);
+const tickBatchEntry: Step = app =>
+  app.tapControl(
+    app.t('plan.cookedEntry', { name: app.getRecipeTitle(BATCH_RECIPE_ID) }),
+    'checkbox',
+  );
+const followBatchLink: Step = app =>
+  app.page.evaluate(url => window.gramwisePreview.emitUrl(url), createMealLink(BATCH_RECIPE_ID));
+const refundSubscription: Step = app =>
+  app.page.evaluate(() => window.gramwisePreview.billing.refundSubscription());
 const startTimer: Step = app => app.tapControl(app.t('cook.startTimer', { duration: WILDCARD }));
 const advanceOneHour: Step = app =>
   app.page.evaluate(
@@ -18,6 +27,9 @@ const advanceOneHour: Step = app =>
   );
 const selectToday: Step = app => app.tapControl(app.formatter.formatLongDate(TODAY), 'checkbox');
 const selectBooster: Step = app => app.tapFirstControl(`${WILDCARD} · +${WILDCARD}`, 'checkbox');
+const tickFirstIngredient: Step = app => app.tapFirstControl(WILDCARD, 'checkbox');
+const toggleBatchCooking: Step = app =>
+  app.tapControl(app.t('meal.batchTitle', { days: WILDCARD }), 'switch');
 
 export const MEAL_STATES: AppState[] = [
   {
@@ -59,16 +71,29 @@ export const MEAL_STATES: AppState[] = [
     getLandmark: expectText('meal.kcalTargetHint'),
   },
   {
-    name: 'meal-target-invalid',
+    name: 'meal-target-incomplete',
     parameters: { scenario: 'pro-empty', link: FREE_MEAL_LINK },
     steps: [tapTab('meal.kcalTarget'), fillField('meal.kcalTarget', '5')],
     getLandmark: expectText('validation.wholeNumberRange', { min: WILDCARD, max: WILDCARD }),
   },
   {
+    name: 'meal-target-invalid',
+    parameters: { scenario: 'pro-empty', link: FREE_MEAL_LINK },
+    steps: [tapTab('meal.kcalTarget'), fillField('meal.kcalTarget', '5000')],
+    getLandmark: expectText('validation.wholeNumberRange', { min: WILDCARD, max: WILDCARD }),
+  },
+  {
     name: 'meal-cooked-with-booster',
     parameters: { scenario: 'pro-empty', link: FREE_MEAL_LINK },
-    steps: [tapButton('meal.markCooked'), selectBooster],
+    steps: [selectBooster, tapButton('meal.markCooked')],
     getLandmark: expectText('meal.boosters'),
+  },
+  {
+    name: 'meal-cooked-in-plan-toast',
+    parameters: { scenario: 'pro-edge-cases' },
+    tab: 'plan',
+    steps: [tickBatchEntry, followBatchLink, tapButton('meal.cooked')],
+    getLandmark: expectText('meal.cookedInPlan'),
   },
   {
     name: 'meal-diet-conflict',
@@ -83,13 +108,17 @@ export const MEAL_STATES: AppState[] = [
     getLandmark: expectText('common.save'),
   },
   {
+    name: 'meal-entry-read-only',
+    parameters: { scenario: 'pro-edge-cases' },
+    tab: 'plan',
+    steps: [openBatchEntry, refundSubscription],
+    getLandmark: expectText('pro.readOnly'),
+  },
+  {
     name: 'meal-entry-batch-cooking',
     parameters: { scenario: 'pro-edge-cases' },
     tab: 'plan',
-    steps: [
-      openBatchEntry,
-      app => app.tapControl(app.t('meal.batchTitle', { days: WILDCARD }), 'switch'),
-    ],
+    steps: [openBatchEntry, toggleBatchCooking],
     getLandmark: expectText('meal.batchStorageNextDay'),
   },
   {
@@ -141,11 +170,7 @@ export const MEAL_STATES: AppState[] = [
   {
     name: 'cook-ingredients',
     parameters: { scenario: 'free', link: FREE_MEAL_LINK },
-    steps: [
-      tapButton('cook.title'),
-      tapTab('meal.ingredients'),
-      app => app.tapFirstControl(WILDCARD, 'checkbox'),
-    ],
+    steps: [tapButton('cook.title'), tapTab('meal.ingredients'), tickFirstIngredient],
     getLandmark: expectText('cook.next'),
   },
   {

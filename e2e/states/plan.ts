@@ -7,9 +7,11 @@ import type { AppState, Step } from './types';
 
 const openEntryMenu: Step = app => openOptions(app, WILDCARD);
 const openQuickEntry: Step = app =>
-  app.tapControl(`${app.t('slots.dinner')}, ${LONG_QUICK_MEAL.name}`);
+  app.tapControl(`${app.t('slots.dinner')}${WILDCARD}${LONG_QUICK_MEAL.name}`);
 const selectTomorrow: Step = app =>
   app.tapControl(app.formatter.formatLongDate(addCalendarDays(TODAY, 1)), 'radio');
+const openQuickEntryMenu: Step = app => openOptions(app, LONG_QUICK_MEAL.name);
+const selectLastSwap: Step = app => app.tapControl(`${WILDCARD} · ${WILDCARD}`);
 
 export const PLAN_STATES: AppState[] = [
   {
@@ -111,7 +113,7 @@ export const PLAN_STATES: AppState[] = [
     name: 'entry-menu-sheet-long-name',
     parameters: { scenario: 'pro-edge-cases' },
     tab: 'plan',
-    steps: [app => openOptions(app, LONG_QUICK_MEAL.name)],
+    steps: [openQuickEntryMenu],
     getLandmark: expectText('plan.swap'),
   },
   {
@@ -133,11 +135,7 @@ export const PLAN_STATES: AppState[] = [
     name: 'entry-swapped-toast',
     parameters: { scenario: 'pro-full-week' },
     tab: 'plan',
-    steps: [
-      openEntryMenu,
-      tapButton('plan.swap'),
-      app => app.tapControl(`${WILDCARD} · ${WILDCARD}`),
-    ],
+    steps: [openEntryMenu, tapButton('plan.swap'), selectLastSwap],
     getLandmark: expectText('plan.swapped'),
   },
   {
@@ -158,7 +156,7 @@ export const PLAN_STATES: AppState[] = [
     name: 'entry-copy-sheet-long-name',
     parameters: { scenario: 'pro-edge-cases' },
     tab: 'plan',
-    steps: [app => openOptions(app, LONG_QUICK_MEAL.name), tapButton('plan.copy')],
+    steps: [openQuickEntryMenu, tapButton('plan.copy')],
     getLandmark: expectText('plan.full'),
   },
   {
