@@ -22,9 +22,13 @@ export function AppText({
   const colors = useColors();
   const { fontFamily, fontSize, lineHeight, maxScale } = typography[variant];
   const textAlign = isCentered ? 'center' : undefined;
+  // Android breaks at a soft hyphen only while hyphenation is on.
+  const { children } = textProps;
+  const hasSoftHyphen = typeof children === 'string' && children.includes('\u00ad');
   return (
     <Text
       maxFontSizeMultiplier={maxScale}
+      android_hyphenationFrequency={hasSoftHyphen ? 'normal' : undefined}
       {...textProps}
       style={[{ fontFamily, fontSize, lineHeight, textAlign, color: colors[color] }, style]}
     />

@@ -312,7 +312,7 @@ export const de: Translation = {
     tickedCount_other: '{{done}} von {{count}} Artikeln abgehakt',
     more: 'Noch {{amount}}',
     emptyTitle: 'Plane Gerichte für deine Liste',
-    emptyMessage: 'Ihre Zutaten werden hier addiert und nach Abteilung sortiert.',
+    emptyMessage: 'Die Zutaten werden hier addiert und nach Abteilung sortiert.',
     openPlan: 'Zum Plan',
     addItem: 'Artikel hinzufügen',
     editItem: 'Artikel bearbeiten',
@@ -511,7 +511,7 @@ export const de: Translation = {
         },
         health: {
           heading: 'Kein medizinischer Rat',
-          body: 'Nährwerte, Preise und Zielvorschläge sind Schätzungen. Hol dir ärztlichen Rat oder geh zur Ernährungsberatung, bevor du deine Ernährung umstellst, vor allem wenn du schwanger oder unter 18 bist oder eine Erkrankung oder Essstörung hast.',
+          body: 'Nährwerte, Preise und Zielvorschläge sind Schätzungen. Hol dir ärztlichen Rat oder geh zur Ernährungs\u00adberatung, bevor du deine Ernährung umstellst, vor allem wenn du schwanger oder unter 18 bist oder eine Erkrankung oder Essstörung hast.',
         },
         safety: {
           heading: 'Allergene und Küchenhygiene',
@@ -544,7 +544,7 @@ export const de: Translation = {
         },
         speech: {
           heading: 'Gesprochene Antworten',
-          body: 'Den heutigen Plan und Timer-Hinweise liest die Sprachausgabe oder der Assistent deines Handys vor. Dafür gelten die Datenschutzbestimmungen des jeweiligen Dienstes.',
+          body: 'Den heutigen Plan und Timer-Hinweise liest die Sprachausgabe oder der Assistent deines Handys vor. Dafür gelten die Datenschutz\u00adbestimmungen des jeweiligen Dienstes.',
         },
         control: {
           heading: 'Exportieren und löschen',
@@ -569,7 +569,7 @@ export const de: Translation = {
         },
         bls: {
           heading: 'Nährwerte: BLS',
-          body: 'Eine Auswahl von Werten aus: Max Rubner-Institut, Bundeslebensmittelschlüssel 4.0, 2025. DOI 10.25826/Data20251217-134202-0. CC BY 4.0.',
+          body: 'Eine Auswahl von Werten aus: Max Rubner-Institut, Bundes\u00adlebensmittel\u00adschlüssel 4.0, 2025. DOI 10.25826/Data20251217-134202-0. CC BY 4.0.',
         },
         design: {
           heading: 'Schrift und Symbole',

@@ -558,7 +558,7 @@ export const en = {
         },
         bls: {
           heading: 'Nutrition: BLS',
-          body: 'A selection of values from: Max Rubner-Institut, Bundeslebensmittelschlüssel 4.0, 2025. DOI 10.25826/Data20251217-134202-0. CC BY 4.0.',
+          body: 'A selection of values from: Max Rubner-Institut, Bundes\u00adlebensmittel\u00adschlüssel 4.0, 2025. DOI 10.25826/Data20251217-134202-0. CC BY 4.0.',
         },
         design: {
           heading: 'Type and icons',

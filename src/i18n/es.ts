@@ -568,7 +568,7 @@ export const es: Translation = {
         },
         bls: {
           heading: 'Nutrición: BLS',
-          body: 'Una selección de valores de: Max Rubner-Institut, Bundeslebensmittelschlüssel 4.0, 2025. DOI 10.25826/Data20251217-134202-0. CC BY 4.0.',
+          body: 'Una selección de valores de: Max Rubner-Institut, Bundes\u00adlebensmittel\u00adschlüssel 4.0, 2025. DOI 10.25826/Data20251217-134202-0. CC BY 4.0.',
         },
         design: {
           heading: 'Tipografía e iconos',

@@ -578,7 +578,7 @@ export const fr: Translation = {
         },
         bls: {
           heading: 'Nutrition\u00a0: BLS',
-          body: 'Une sélection de valeurs issues de\u00a0: Max Rubner-Institut, Bundeslebensmittelschlüssel 4.0, 2025. DOI 10.25826/Data20251217-134202-0. CC BY 4.0.',
+          body: 'Une sélection de valeurs issues de\u00a0: Max Rubner-Institut, Bundes\u00adlebensmittel\u00adschlüssel 4.0, 2025. DOI 10.25826/Data20251217-134202-0. CC BY 4.0.',
         },
         design: {
           heading: 'Police et icônes',

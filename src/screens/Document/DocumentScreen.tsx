@@ -16,7 +16,7 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactElement
       <ScreenScrollView>
         {Object.values<{ heading: string; body: string }>(sections).map(({ heading, body }) => (
           <Section key={heading} title={heading}>
-            <AppText color="textMuted" selectable>
+            <AppText color="textMuted" maxFontSizeMultiplier={1.6} selectable>
               {body}
             </AppText>
           </Section>
