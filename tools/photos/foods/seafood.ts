@@ -119,12 +119,12 @@ const searedTuna = createCarved(170, {
   size: [11, 6, 2.7],
   sliceCount: 9,
   crustColors: ['#dcc4a8', '#c8a884', '#a88054', '#7c5430', '#4c3018'],
-  interiorColors: ['#cc6c64', '#b84c4c', '#9c383c'],
+  interiorColors: ['#ecc8b0', '#dca890', '#c08c74'],
   grillMarkStrength: 0.6,
 });
 const sesameSeed = defineGrain({
   size: [0.3, 0.17, 0.08],
-  colors: ['#f3e4bd', '#e8cf9a', '#c89450'],
+  colors: ['#ecd098', '#d8a858', '#b47430'],
   taper: 0.35,
   segmentCount: 5,
 });
@@ -257,6 +257,7 @@ export const SEAFOOD: FoodLibrary = {
     sliced: searedTuna,
     sesameCrusted: {
       ...searedTuna,
+      revision: 1,
       shape: defineCrusted({
         body: searedTuna.shape,
         particle: sesameSeed,
