@@ -50,7 +50,7 @@ const useStyles = createStylesHook(colors => ({
     gap: spacing.xs,
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: '100%',
+    flexShrink: 1,
     paddingHorizontal: 14,
     paddingVertical: spacing.xs,
     borderRadius: radius.sheet,

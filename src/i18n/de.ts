@@ -387,7 +387,7 @@ export const de: Translation = {
     logMore: 'Trag mehr Werte ein',
     chartEmpty: 'Hier erscheinen deine letzten 8 Wochen.',
     chartLabel: 'Gewichtskurve der letzten 8 Wochen, von {{first}} bis {{last}}',
-    history: 'Gewichtsverlauf',
+    history: 'Gewichts\u00adverlauf',
     historyEmptyTitle: 'Noch keine Einträge',
     historyEmptyMessage: 'Trag dein heutiges Gewicht ein oder ein früheres.',
     add: 'Gewicht eintragen',

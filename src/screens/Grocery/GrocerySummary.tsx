@@ -53,6 +53,6 @@ export function GrocerySummary({ list }: { list: GroceryList }): ReactElement {
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'flex-end' },
-  counts: { flexGrow: 1, flexShrink: 1 },
+  counts: { flexGrow: 1, maxWidth: '100%' },
   alignedRight: { alignItems: 'flex-end' },
 });

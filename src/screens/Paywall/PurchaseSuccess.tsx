@@ -29,5 +29,5 @@ export function PurchaseSuccess({ onContinue }: { onContinue: () => void }): Rea
 }
 
 const styles = StyleSheet.create({
-  photos: { aspectRatio: 1.8, marginBottom: spacing.lg, borderRadius: radius.sheet },
+  photos: { width: '100%', aspectRatio: 1.8, marginBottom: spacing.lg, borderRadius: radius.sheet },
 });
