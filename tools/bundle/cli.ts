@@ -52,6 +52,8 @@ function buildBundle(platform: 'ios' | 'android'): string[] {
   runProgram(getHermesCompilerPath(), [
     '-O',
     '-w',
+    // As in both native release builds, this moves the debug information out of the bytecode.
+    '-output-source-map',
     '-emit-binary',
     '-out',
     bytecodePath,
