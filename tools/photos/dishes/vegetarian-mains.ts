@@ -1,7 +1,7 @@
 import { BATTERS } from '../assembled/surfaces/batters';
 import type { DishTable, Liquid } from '../dish';
 
-import { EGG_NOODLE, HERB_FLECK, SOY_GLAZE, YOGHURT } from './colors';
+import { EGG_NOODLE, HERB_FLECK, SOY_GLAZE, YOGHURT, YOGHURT_DRIZZLE } from './colors';
 
 const HERB_YOGHURT: Liquid = { ...YOGHURT, flecks: ['#88ac50', HERB_FLECK] };
 
@@ -22,9 +22,8 @@ export const DISHES: DishTable = {
     style: 'stew',
     liquid: { color: '#e0a434', texture: 'porridge', flecks: ['#c8541c', '#f0c460', '#7c5424'] },
     pieces: ['red-lentils'],
-    top: ['egg:halves'],
+    top: [{ food: 'tomato', scale: 0.8, coating: '#d05820' }, 'egg:halves'],
     dollop: HERB_YOGHURT,
-    garnish: [{ food: 'tomato', scale: 0.6, share: 0.07 }],
   },
   'creamy-tomato-cottage-cheese-penne': {
     style: 'tossed',
@@ -50,7 +49,9 @@ export const DISHES: DishTable = {
   'halloumi-lentil-beetroot-salad': {
     style: 'tossed',
     mix: ['green-lentils', { food: 'rocket', share: 3 }, 'beetroot'],
-    top: { food: 'halloumi:slices', share: 1.4, coating: '#e0b060' },
+    top: { food: 'halloumi:slices', share: 1.4 },
+    seed: 2,
+    drizzle: YOGHURT_DRIZZLE,
     garnish: ['mint'],
   },
   'egg-fried-rice': {
@@ -155,8 +156,8 @@ export const DISHES: DishTable = {
     style: 'stew',
     liquid: { color: '#cc5c78', texture: 'creamy', flecks: ['#8c2438', '#a82c4c'] },
     pieces: [],
-    top: [{ food: 'beetroot', scale: 0.55 }, 'egg:halves'],
-    garnish: [{ food: 'cucumber:cubes', scale: 0.6, share: 0.3 }, 'dill'],
+    top: [{ food: 'beetroot', scale: 0.7 }, { food: 'cucumber:cubes', scale: 0.75 }, 'egg:halves'],
+    garnish: ['dill:chopped', 'dill'],
   },
   'tandoori-tofu-tray-bake': {
     style: 'tossed',

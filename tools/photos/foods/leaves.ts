@@ -142,10 +142,10 @@ export const LEAVES: FoodLibrary = {
       defineSaladLeaf({
         length: 6.5,
         width: 2.3,
-        colors: ['#648c2c', '#4c7422', '#3c601c'],
+        colors: ['#789430', '#5c7c24', '#48641c'],
         ribColor: '#a0b864',
         ribWidth: 0.02,
-        lobes: [4, 0.75],
+        lobes: [5, 0.75],
         stemFraction: 0.2,
         crumple: 0.4,
       }),

@@ -63,8 +63,8 @@ export function defineSaladLeaf(options: SaladLeafOptions): ShapeGenerator {
         const t = clampValue((u - stemFraction) / (1 - stemFraction));
         const notch =
           lobes[1] *
-          Math.abs(Math.sin(t * lobes[0] * Math.PI + Math.sign(across) * 0.4)) ** 0.8 *
-          smoothStep(0.95, 0.7, t);
+          (1 - Math.abs(Math.sin(t * lobes[0] * Math.PI + Math.sign(across) * 0.4)) ** 1.2) *
+          smoothStep(0.8, 0.62, t);
         const bladeWidth =
           (width / 2) *
           Math.sin(Math.PI * t) ** 0.55 *
