@@ -1,5 +1,5 @@
 import type Axe from 'axe-core';
-import { getActiveLayer, isShown, quoteText } from './elements';
+import { getActiveLayer, isScrollable, isShown, listAncestors, quoteText } from './elements';
 
 /** A global of the page once the test has loaded axe-core. */
 declare const axe: typeof Axe;
@@ -8,8 +8,24 @@ declare const axe: typeof Axe;
  * A Plan day column shows abbreviations and bare figures ("Mo 11 2,090"), and its spoken name
  * spells them out on purpose. It is the only tab with a digit in its name.
  */
-function isSpelledOutDayColumn(ruleId: string, { role, ariaLabel }: Element): boolean {
-  return ruleId === 'label-content-name-mismatch' && role === 'tab' && /\d/.test(ariaLabel ?? '');
+function isDayColumn({ role, ariaLabel }: Element): boolean {
+  return role === 'tab' && /\d/.test(ariaLabel ?? '');
+}
+
+/** axe-core reads only the words in view, so it finds gaps in the text of such a control. */
+function isPartlyScrolledOut(element: Element): boolean {
+  const { top, bottom } = element.getBoundingClientRect();
+  const area = listAncestors(element)
+    .find(ancestor => isScrollable(getComputedStyle(ancestor).overflowY))
+    ?.getBoundingClientRect();
+  return area !== undefined && (top < area.top || bottom > area.bottom);
+}
+
+function isExempt(ruleId: string, element: Element): boolean {
+  return (
+    ruleId === 'label-content-name-mismatch' &&
+    (isDayColumn(element) || isPartlyScrolledOut(element))
+  );
 }
 
 export async function findAccessibilityFaults(): Promise<string[]> {
@@ -29,7 +45,7 @@ export async function findAccessibilityFaults(): Promise<string[]> {
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
       nodes.flatMap(({ element, any, all, none }) => {
-        if (!element || !isShown(element) || isSpelledOutDayColumn(id, element)) return [];
+        if (!element || !isShown(element) || isExempt(id, element)) return [];
         const name = quoteText(element.ariaLabel ?? element.textContent);
         return `axe ${id}: ${name}: ${[...any, ...all, ...none][0]?.message}`;
       }),

@@ -1,10 +1,7 @@
-import { addCalendarDays } from '../../src/domain/dates';
-import { TODAY, WILDCARD } from '../support/AppDriver';
-import { expectText, tapButton } from './steps';
+import { WILDCARD } from '../support/AppDriver';
+import { expectText, showTomorrow, tapButton } from './steps';
 import type { AppState, Step } from './types';
 
-const selectTomorrow: Step = app =>
-  app.tapControl(`${app.formatter.formatLongDate(addCalendarDays(TODAY, 1))}${WILDCARD}`, 'tab');
 const toggleCookOnce: Step = app => app.tapControl(app.t('fill.cookOnce'), 'switch');
 
 export const FILL_STATES: AppState[] = [
@@ -20,7 +17,7 @@ export const FILL_STATES: AppState[] = [
     name: 'fill-day-preview',
     parameters: { scenario: 'pro-edge-cases' },
     tab: 'plan',
-    steps: [selectTomorrow, tapButton('plan.menu'), tapButton('fill.day')],
+    steps: [showTomorrow, tapButton('plan.menu'), tapButton('fill.day')],
     getLandmark: expectText('fill.alreadyPlanned'),
   },
   {
@@ -41,7 +38,7 @@ export const FILL_STATES: AppState[] = [
       toggleCookOnce,
       tapButton('common.done'),
       tapButton('fill.usePlan'),
-      selectTomorrow,
+      showTomorrow,
     ],
     getLandmark: expectText('plan.leftovers', { days: WILDCARD }),
   },

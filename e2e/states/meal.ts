@@ -1,8 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { BATCH_RECIPE_ID } from '../../dev/scenarios/edgeCases';
 import { MAX_ENTRIES_PER_DAY } from '../../src/domain/planEntry';
-import { TODAY, WILDCARD } from '../support/AppDriver';
-import { createMealLink, expectText, fillField, tapButton, tapTab } from './steps';
+import { TODAY, TOMORROW, WILDCARD } from '../support/AppDriver';
+import { createMealLink, expectText, fillField, showTomorrow, tapButton, tapTab } from './steps';
 import type { AppState, Step } from './types';
 
 /** Free, with boosters, and with a timer on each of its four steps. */
@@ -26,6 +26,8 @@ const advanceOneHour: Step = app =>
     millisecondsInHour,
   );
 const selectToday: Step = app => app.tapControl(app.formatter.formatLongDate(TODAY), 'checkbox');
+const selectTomorrow: Step = app =>
+  app.tapControl(app.formatter.formatLongDate(TOMORROW), 'checkbox');
 const selectBooster: Step = app => app.tapFirstControl(`${WILDCARD} · +${WILDCARD}`, 'checkbox');
 const tickFirstIngredient: Step = app => app.tapFirstControl(WILDCARD, 'checkbox');
 const toggleBatchCooking: Step = app =>
@@ -90,9 +92,18 @@ export const MEAL_STATES: AppState[] = [
   },
   {
     name: 'meal-cooked-in-plan-toast',
-    parameters: { scenario: 'pro-edge-cases' },
-    tab: 'plan',
-    steps: [tickBatchEntry, followBatchLink, tapButton('meal.cooked')],
+    parameters: { scenario: 'pro-empty', link: createMealLink(BATCH_RECIPE_ID) },
+    steps: [
+      tapButton('meal.addToPlan'),
+      selectTomorrow,
+      tapButton('common.add'),
+      tapButton('common.back'),
+      tapTab('tabs.plan'),
+      showTomorrow,
+      tickBatchEntry,
+      followBatchLink,
+      tapButton('meal.cooked'),
+    ],
     getLandmark: expectText('meal.cookedInPlan'),
   },
   {

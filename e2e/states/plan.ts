@@ -1,15 +1,14 @@
 import { LONG_QUICK_MEAL } from '../../dev/scenarios/edgeCases';
-import { addCalendarDays } from '../../src/domain/dates';
 import { MAX_ENTRIES_PER_DAY } from '../../src/domain/planEntry';
-import { TODAY, WILDCARD } from '../support/AppDriver';
+import { TOMORROW, WILDCARD } from '../support/AppDriver';
 import { expectText, fillField, openOptions, tapButton } from './steps';
 import type { AppState, Step } from './types';
 
-const openEntryMenu: Step = app => openOptions(app, WILDCARD);
+/** The day's last entry is not cooked yet, so its menu offers Swap. */
+const openEntryMenu: Step = app => app.tapControl(app.t('common.optionsFor', { name: WILDCARD }));
 const openQuickEntry: Step = app =>
   app.tapControl(`${app.t('slots.dinner')}${WILDCARD}${LONG_QUICK_MEAL.name}`);
-const selectTomorrow: Step = app =>
-  app.tapControl(app.formatter.formatLongDate(addCalendarDays(TODAY, 1)), 'radio');
+const selectTomorrow: Step = app => app.tapControl(app.formatter.formatLongDate(TOMORROW), 'radio');
 const openQuickEntryMenu: Step = app => openOptions(app, LONG_QUICK_MEAL.name);
 const selectLastSwap: Step = app => app.tapControl(`${WILDCARD} · ${WILDCARD}`);
 

@@ -1,4 +1,5 @@
 import type { ParseKeys } from 'i18next';
+import { TOMORROW, WILDCARD } from '../support/AppDriver';
 import type { AppDriver } from '../support/AppDriver';
 import type { AppState, Step } from './types';
 
@@ -19,6 +20,12 @@ export function toggleFilter(labelKey: ParseKeys): Step {
 
 export function fillField(labelKey: ParseKeys, text: string): Step {
   return app => app.fillField(app.t(labelKey), text);
+}
+
+/** Selects tomorrow's column in Plan. */
+export function showTomorrow(app: AppDriver): Promise<void> {
+  const date = app.formatter.formatLongDate(TOMORROW);
+  return app.tapControl(`${date}${WILDCARD}`, 'tab');
 }
 
 /** Opens the menu of the first plan entry or grocery row called `name`. */

@@ -10,7 +10,7 @@ export interface AppState {
   steps?: Step[];
   /** Proves that the state was reached, and is scrolled into view. A string is a shown text. */
   getLandmark: (app: AppDriver) => string | Locator;
-  /** Further scroll positions to show, from 0 (top) to 1 (end). */
+  /** Further scroll positions to show, from 0 (top) to 1 (end), where the content is long enough. */
   scrollFractions?: number[];
   /** Matches the console errors that the state causes on purpose. */
   expectedConsoleError?: RegExp;

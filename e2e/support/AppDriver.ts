@@ -13,6 +13,7 @@ export type PreviewParameters = { scenario?: ScenarioName } & Record<string, str
 
 /** A Tuesday. The preview's clock starts here on every load. */
 export const TODAY = '2027-01-12';
+export const TOMORROW = '2027-01-13';
 export const START_TIME = `${TODAY}T08:00`;
 
 /** Stands for any value in a text that is passed to a locator method. */

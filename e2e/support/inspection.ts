@@ -5,9 +5,11 @@ export function waitUntilSettled(page: Page): Promise<void> {
   return page.evaluate(() => window.inspector.waitUntilSettled());
 }
 
-export async function scrollToFraction(page: Page, fraction: number): Promise<void> {
-  await page.evaluate(value => window.inspector.scrollToFraction(value), fraction);
-  await waitUntilSettled(page);
+/** Resolves to false when the position stays the same. */
+export async function scrollToFraction(page: Page, fraction: number): Promise<boolean> {
+  const hasMoved = await page.evaluate(value => window.inspector.scrollToFraction(value), fraction);
+  if (hasMoved) await waitUntilSettled(page);
+  return hasMoved;
 }
 
 /** Clipped, overlapping and split text, missing translations and small touch targets. */

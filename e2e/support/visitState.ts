@@ -63,8 +63,7 @@ export async function* visitState(
     yield { variant, scrollFraction: null };
 
     for (const scrollFraction of state.scrollFractions ?? []) {
-      await scrollToFraction(page, scrollFraction);
-      yield { variant, scrollFraction };
+      if (await scrollToFraction(page, scrollFraction)) yield { variant, scrollFraction };
     }
   }
 }
