@@ -1,10 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { AccessibilityInfo, useColorScheme } from 'react-native';
+import { AccessibilityInfo, useColorScheme, useWindowDimensions } from 'react-native';
 import type { Language } from '../domain/language';
 import type { ThemeSetting } from '../domain/settings';
 import { ReduceMotionContext } from '../hooks/useReduceMotion';
+import { createLayout, LayoutContext } from '../hooks/useLayout';
 import { IsDarkContext } from '../hooks/useTheme';
 import { getI18n } from '../i18n/getI18n';
 
@@ -27,7 +28,7 @@ interface AppearanceProviderProps {
   children: ReactNode;
 }
 
-/** Provides the language, the colours and the Reduce Motion setting. */
+/** Provides the language, the colours, the layout and the Reduce Motion setting. */
 export function AppearanceProvider({
   language,
   theme,
@@ -35,11 +36,15 @@ export function AppearanceProvider({
 }: AppearanceProviderProps): ReactElement {
   const systemScheme = useColorScheme();
   const isMotionReduced = useSystemReduceMotion();
+  const windowSize = useWindowDimensions();
+  const layout = useMemo(() => createLayout(windowSize), [windowSize]);
   const isDark = (theme === 'system' ? systemScheme : theme) === 'dark';
   return (
     <I18nextProvider i18n={getI18n(language)}>
       <IsDarkContext value={isDark}>
-        <ReduceMotionContext value={isMotionReduced}>{children}</ReduceMotionContext>
+        <ReduceMotionContext value={isMotionReduced}>
+          <LayoutContext value={layout}>{children}</LayoutContext>
+        </ReduceMotionContext>
       </IsDarkContext>
     </I18nextProvider>
   );

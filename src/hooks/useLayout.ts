@@ -1,4 +1,5 @@
-import { useWindowDimensions } from 'react-native';
+import { createContext, useContext } from 'react';
+import type { ScaledSize } from 'react-native';
 
 export interface Layout {
   width: number;
@@ -12,8 +13,7 @@ export interface Layout {
   maxNameScale: number;
 }
 
-export function useLayout(): Layout {
-  const { width, height, fontScale } = useWindowDimensions();
+export function createLayout({ width, height, fontScale }: ScaledSize): Layout {
   const isNarrow = width < 360;
   return {
     width,
@@ -23,4 +23,13 @@ export function useLayout(): Layout {
     isLargeText: fontScale >= 1.25,
     maxNameScale: isNarrow ? 1.35 : 1.6,
   };
+}
+
+/** One subscription to the window's size serves every component. */
+export const LayoutContext = createContext<Layout | null>(null);
+
+export function useLayout(): Layout {
+  const layout = useContext(LayoutContext);
+  if (!layout) throw new Error('useLayout was called outside AppearanceProvider.');
+  return layout;
 }

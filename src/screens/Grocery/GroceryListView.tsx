@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { GroupItem } from '../../components/ListGroup';
 import { useContentStyle } from '../../components/Screen';
+import type { DateKey } from '../../domain/dates';
 import type { GroceryRow } from '../../domain/grocery';
 import type { GroceryList, GrocerySection } from '../../store/selectors/grocerySelectors';
 import { AisleHeader } from './AisleHeader';
@@ -35,11 +36,17 @@ function flattenSection(section: GrocerySection): ListItem[] {
 
 interface GroceryListViewProps {
   list: GroceryList;
+  weekStart: DateKey;
   isEditable: boolean;
   header: ReactElement;
 }
 
-export function GroceryListView({ list, isEditable, header }: GroceryListViewProps): ReactElement {
+export function GroceryListView({
+  list,
+  weekStart,
+  isEditable,
+  header,
+}: GroceryListViewProps): ReactElement {
   const contentStyle = useContentStyle();
   const listRef = useRef<FlatList<ListItem>>(null);
   useScrollToTop(listRef);
@@ -50,9 +57,9 @@ export function GroceryListView({ list, isEditable, header }: GroceryListViewPro
     return (
       <GroupItem isFirst={item.isFirst} isLast={item.isLast}>
         {item.row ? (
-          <IngredientRow row={item.row} isEditable={isEditable} />
+          <IngredientRow row={item.row} weekStart={weekStart} isEditable={isEditable} />
         ) : (
-          <CustomItemRow itemId={item.key} isEditable={isEditable} />
+          <CustomItemRow itemId={item.key} weekStart={weekStart} isEditable={isEditable} />
         )}
       </GroupItem>
     );

@@ -87,7 +87,13 @@ function WeekGroceries({ isEditable }: { isEditable: boolean }): ReactElement {
           onPress={shareList}
         />
       </WeekHeader>
-      <GroceryListView key={weekStart} list={list} isEditable={isEditable} header={header} />
+      <GroceryListView
+        key={weekStart}
+        list={list}
+        weekStart={weekStart}
+        isEditable={isEditable}
+        header={header}
+      />
     </Screen>
   );
 }

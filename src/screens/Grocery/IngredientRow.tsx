@@ -2,12 +2,12 @@ import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { IngredientAmountText } from '../../components/meals/IngredientAmountText';
+import type { DateKey } from '../../domain/dates';
 import type { GroceryRow } from '../../domain/grocery';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectTickedGrams } from '../../store/selectors/grocerySelectors';
-import { selectSelectedWeekStart } from '../../store/selectors/sessionSelectors';
 import { toggleGroceryTick } from '../../store/slices/planSlice';
 import { formatMissingAmount, formatRowAmount } from './groceryText';
 import { GroceryRowLayout } from './GroceryRowLayout';
@@ -15,11 +15,13 @@ import { IngredientSheet } from './IngredientSheet';
 
 interface IngredientRowProps {
   row: GroceryRow;
+  weekStart: DateKey;
   isEditable: boolean;
 }
 
 export const IngredientRow = memo(function IngredientRow({
   row,
+  weekStart,
   isEditable,
 }: IngredientRowProps): ReactElement {
   const { ingredientId, grams } = row;
@@ -27,8 +29,7 @@ export const IngredientRow = memo(function IngredientRow({
   const { getIngredientName, formatGroceryAmount, formatPrice } = formatter;
   const dispatch = useAppDispatch();
   const { openOverlay } = useOverlay();
-  const weekStart = useAppSelector(selectSelectedWeekStart);
-  const tickedGrams = useAppSelector(state => selectTickedGrams(state, ingredientId));
+  const tickedGrams = useAppSelector(state => selectTickedGrams(state, weekStart, ingredientId));
 
   const name = getIngredientName(ingredientId);
   const note = formatMissingAmount(row, tickedGrams, formatter);

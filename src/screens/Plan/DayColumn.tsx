@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -11,6 +12,8 @@ import { parseDateKey } from '../../domain/dates';
 import type { DaySummary } from '../../domain/daySummary';
 import { useFormatter } from '../../hooks/useFormatter';
 import { createStylesHook } from '../../hooks/useTheme';
+import { useAppDispatch } from '../../store/hooks';
+import { setSelectedDate } from '../../store/slices/sessionSlice';
 import { PROTEIN_STATUS_COLORS } from './proteinStatusColors';
 
 const MAX_THUMBNAIL_COUNT = 4;
@@ -23,16 +26,15 @@ interface DayColumnProps {
   isToday: boolean;
   /** Without it, the seven columns share the screen's width. */
   width: number | undefined;
-  onPress: () => void;
 }
 
-export function DayColumn({
+export const DayColumn = memo(function DayColumn({
   day,
   isSelected,
   isToday,
   width,
-  onPress,
 }: DayColumnProps): ReactElement {
+  const dispatch = useAppDispatch();
   const styles = useStyles();
   const cardStyles = useCardStyles();
   const { t, formatShortWeekday, formatLongDate, formatInteger, formatKcal, formatProtein } =
@@ -56,7 +58,7 @@ export function DayColumn({
         .filter(Boolean)
         .join(', ')}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => dispatch(setSelectedDate(date))}
       style={[
         cardStyles.surface,
         styles.column,
@@ -107,7 +109,7 @@ export function DayColumn({
       </View>
     </Touchable>
   );
-}
+});
 
 const circle = {
   width: THUMBNAIL_SIZE,

@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/spacing';
 import { useLayout } from '../../hooks/useLayout';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectDaySummaries } from '../../store/selectors/planSelectors';
 import { selectSelectedDate, selectToday } from '../../store/selectors/sessionSelectors';
-import { setSelectedDate } from '../../store/slices/sessionSlice';
 import { DayColumn } from './DayColumn';
 
 const COLUMN_GAP = 4;
@@ -14,7 +13,6 @@ const SCROLLING_COLUMN_WIDTH = 50;
 
 /** The seven day columns. They scroll sideways on a narrow screen and at large text sizes. */
 export function WeekStrip(): ReactElement {
-  const dispatch = useAppDispatch();
   const days = useAppSelector(selectDaySummaries);
   const selectedDate = useAppSelector(selectSelectedDate);
   const today = useAppSelector(selectToday);
@@ -43,7 +41,6 @@ export function WeekStrip(): ReactElement {
           isSelected={day.date === selectedDate}
           isToday={day.date === today}
           width={isScrolling ? columnWidth : undefined}
-          onPress={() => dispatch(setSelectedDate(day.date))}
         />
       ))}
     </View>

@@ -3,12 +3,18 @@ import { shallowEqual } from 'react-redux';
 import { catalogue } from '../../data/catalogue';
 import { AISLES } from '../../domain/catalogue';
 import type { Aisle } from '../../domain/catalogue';
+import type { DateKey } from '../../domain/dates';
 import { buildGroceryRows, estimateTotalEur } from '../../domain/grocery';
 import type { GroceryRow } from '../../domain/grocery';
 import type { CustomGroceryItem } from '../../domain/userData';
 import { sortIngredientsByName } from '../../i18n/sortIngredientsByName';
 import type { RootState } from '../types';
-import { selectPlanAccess, selectSelectedWeek, selectSelectedWeekEntries } from './planSelectors';
+import {
+  selectPlanAccess,
+  selectSelectedWeek,
+  selectSelectedWeekEntries,
+  selectWeek,
+} from './planSelectors';
 import type { PlanAccess } from './planSelectors';
 import { selectHasSubscribed, selectLanguage } from './sessionSelectors';
 
@@ -80,11 +86,18 @@ export function countSectionItems(section: GrocerySection): number {
   return section.rows.length + section.customItemIds.length;
 }
 
-export const selectTickedGrams = (state: RootState, ingredientId: string): number | undefined =>
-  selectSelectedWeek(state).tickedGrams[ingredientId];
+export const selectTickedGrams = (
+  state: RootState,
+  weekStart: DateKey,
+  ingredientId: string,
+): number | undefined => selectWeek(state, weekStart).tickedGrams[ingredientId];
 
-export const selectCustomItem = (state: RootState, id: string): CustomGroceryItem | undefined =>
-  selectSelectedWeek(state).customItems.find(item => item.id === id);
+export const selectCustomItem = (
+  state: RootState,
+  weekStart: DateKey,
+  id: string,
+): CustomGroceryItem | undefined =>
+  selectWeek(state, weekStart).customItems.find(item => item.id === id);
 
 export function selectTickedCount(state: RootState, section: GrocerySection): number {
   const { tickedGrams, customItems } = selectSelectedWeek(state);
