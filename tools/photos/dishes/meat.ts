@@ -113,7 +113,7 @@ export const DISHES: DishTable = {
     mix: [
       { food: 'basmati-rice', coating: '#dc8848' },
       { food: 'beef-mince', share: 3 },
-      { food: 'white-cabbage', coating: '#e0a458' },
+      { food: 'white-cabbage', coating: '#dc9448', scale: 1.25, share: 1.5 },
       'chopped-tomatoes',
     ],
     garnish: ['dill'],

@@ -188,15 +188,15 @@ export const DISHES: DishTable = {
     style: 'tossed',
     vessel: 'skillet',
     mix: ['cherry-tomatoes:roasted'],
-    top: { food: 'chicken-breast:whole', coating: '#a8642c', share: 2 },
+    top: { food: 'chicken-breast:whole', coating: '#8c4c1c', share: 2, scale: 0.85 },
     drizzle: { color: '#70381c' },
-    garnish: ['mozzarella:melted'],
+    garnish: [{ food: 'mozzarella:melted', scale: 0.7 }],
   },
   'turkey-meatballs-tomato-orzo': {
     style: 'tossed',
     mix: [
       { food: 'orzo', coating: '#d4682a' },
-      { food: 'turkey-mince:meatballs', share: 2 },
+      { food: 'turkey-mince:meatballs', share: 2, coating: '#a85420' },
       'chopped-tomatoes',
       'spinach:wilted',
     ],
@@ -227,8 +227,13 @@ export const DISHES: DishTable = {
   },
   'greek-lemon-chicken-orzo-soup': {
     style: 'stew',
-    liquid: { color: '#ecd384', texture: 'creamy' },
-    pieces: ['orzo', 'chicken-breast:shredded', 'carrot:diced'],
+    liquid: { color: '#f0d49c', texture: 'creamy', flecks: [HERB_FLECK] },
+    seed: 1,
+    pieces: [
+      { food: 'orzo', scale: 1.2 },
+      { food: 'carrot:diced', share: 0.4 },
+    ],
+    top: [{ food: 'chicken-breast:shredded', coating: '#e0b070', scale: 1.15 }],
     garnish: ['lemon', 'dill'],
   },
 };

@@ -15,7 +15,7 @@ const getLuminance = ([red, green, blue]: Color) => 0.3 * red + 0.59 * green + 0
 
 /** Green vegetables take less coating, because a mix of green and red or brown looks spoiled. */
 export function getCoatingStrength(color: Color, coating: string): number {
-  if (color[1] > color[0] * 1.05) return 0.14;
+  if (color[1] > color[0] * 1.05 && getLuminance(color) < 0.4) return 0.14;
   // Vivid vegetables, such as sweetcorn and peppers, stay recognisable.
   if (color[2] < color[0] * 0.09) return 0.2;
   // A dark piece shows through a paler coating.

@@ -20,12 +20,14 @@ export function addLeafBed(
   const { heights } = context.scene.heightField;
   const inset = Math.min(1.2, getMinorRadius(region) * 0.4);
   addFiller(context, growRegion(region, -inset), height, scaleVector(servings[0].meanColor, 0.6));
+  // A bed is airy, so a thin shred counts with the whole circle around it.
+  const looseServings = servings.map(serving => ({ ...serving, solidity: 1 }));
   for (let layer = 0; layer < LAYER_COUNT; layer++) {
     const previous = heights.slice();
     const layerRegion = growRegion(region, 0.7 - layer * inset * 0.4);
     embedPieces(
       context,
-      selectPieces(servings, getArea(layerRegion) * 1.05),
+      selectPieces(looseServings, getArea(layerRegion) * 1.05),
       layerRegion,
       [0, 0.5],
     );

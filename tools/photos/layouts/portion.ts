@@ -57,14 +57,11 @@ export function createServing(
     scale,
     size,
     radius: Math.sqrt(longest * middle) / 2,
-    solidity:
-      food.kind === 'leaf'
-        ? 1
-        : clampValue(
-            (typical.projectedArea * meanScale ** 2) / ((Math.PI * longest * middle) / 4),
-            0.45,
-            1,
-          ),
+    solidity: clampValue(
+      (typical.projectedArea * meanScale ** 2) / ((Math.PI * longest * middle) / 4),
+      food.kind === 'leaf' ? 0.25 : 0.45,
+      1,
+    ),
     meanColor: coating
       ? coatColor(typical.meanColor, typical.meanColor, coating, strength)
       : typical.meanColor,
