@@ -136,3 +136,8 @@ body.phone-insets::after {
   background: #e2e8f0;
   white-space: pre-wrap;
 }
+
+/* The app draws its own focus frame around a field; a phone adds none. */
+.app input:focus {
+  outline: none;
+}

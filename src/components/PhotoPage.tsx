@@ -42,6 +42,11 @@ export function PhotoPage({
     return () => navigation.setOptions({ statusBarStyle });
   }, [isOverPhoto, navigation, statusBarStyle]);
 
+  const updateBar = (scrollOffset: number): void => {
+    if (navigation.isFocused())
+      setIsOverPhoto(scrollOffset < photoHeight - radius.sheet - barHeight);
+  };
+
   return (
     <Screen isFullBleed>
       <View
@@ -57,9 +62,7 @@ export function PhotoPage({
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
-        onScroll={event =>
-          setIsOverPhoto(event.nativeEvent.contentOffset.y < photoHeight - radius.sheet - barHeight)
-        }
+        onScroll={event => updateBar(event.nativeEvent.contentOffset.y)}
         style={layoutStyles.fill}
       >
         <View style={{ height: photoHeight }}>{photo}</View>

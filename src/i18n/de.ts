@@ -216,7 +216,7 @@ export const de: Translation = {
     ofKcalGoal: 'von {{goal}}',
     ofProteinGoal: 'von {{goal}} Protein',
     eaten: '{{amount}} gegessen',
-    proteinStatus: { under: 'unter dem Ziel', onTarget: 'im Zielbereich', over: 'über dem Ziel' },
+    proteinStatus: { under: 'unter Ziel', onTarget: 'im Ziel', over: 'über Ziel' },
     emptyWeekTitle: 'Deine Woche ist noch frei',
     emptyWeekMessage:
       'Einmal tippen, und jeder Tag wird passend zu deinem Kalorien- und Proteinziel geplant.',

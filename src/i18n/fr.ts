@@ -218,13 +218,9 @@ export const fr: Translation = {
     daySummary: '{{date}}\u00a0: {{meals}}, {{kcal}} sur {{kcalGoal}}, {{protein}}, {{status}}',
     highDay: 'Jour haut +20\u00a0%',
     ofKcalGoal: 'sur {{goal}}',
-    ofProteinGoal: 'sur {{goal}} de protéines',
-    eaten: 'Consommé\u00a0: {{amount}}',
-    proteinStatus: {
-      under: 'sous l’objectif',
-      onTarget: 'objectif atteint',
-      over: 'objectif dépassé',
-    },
+    ofProteinGoal: 'sur {{goal}} de prot.',
+    eaten: 'Mangé\u00a0: {{amount}}',
+    proteinStatus: { under: 'en dessous', onTarget: 'dans la cible', over: 'au-dessus' },
     emptyWeekTitle: 'Votre semaine est à composer',
     emptyWeekMessage:
       'Un geste suffit pour planifier chaque jour selon vos objectifs de calories et de protéines.',

@@ -72,11 +72,12 @@ export function MealBrowser({
     </Column>
   );
 
+  const filterHint = hasFilters ? t('explore.noMatchesHint') : t('diet.description');
   const emptyState = (
     <EmptyState
       icon={hasQuery ? 'search-outline' : 'funnel-outline'}
       title={hasQuery ? t('explore.noSearchResults') : t('explore.noMatches')}
-      message={hasQuery ? t('explore.noSearchResultsHint') : t('explore.noMatchesHint')}
+      message={hasQuery ? t('explore.noSearchResultsHint') : filterHint}
     >
       {hasQuery || hasFilters ? (
         <Button label={t('common.clear')} onPress={clearCriteria} />

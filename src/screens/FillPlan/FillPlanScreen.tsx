@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen, ScreenFooter, useContentStyle } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
@@ -46,10 +47,7 @@ export function FillPlanScreen({ route, navigation }: ScreenProps<'FillPlan'>): 
   const goal = formatIntake(calculateDayGoal(snapshot.settings, false));
   return (
     <Screen>
-      <StackHeader
-        title={t(`fill.${scope}`)}
-        caption={t('common.labelledValue', { label: t('goals.title'), value: goal })}
-      >
+      <StackHeader title={t(`fill.${scope}`)} caption={goal}>
         <IconButton
           icon="options-outline"
           label={t('fill.options')}
@@ -57,11 +55,24 @@ export function FillPlanScreen({ route, navigation }: ScreenProps<'FillPlan'>): 
         />
       </StackHeader>
       <FlatList
-        data={preview.days}
+        data={preview.days.filter(day => day.entries.length > 0)}
         keyExtractor={day => day.date}
         renderItem={({ item }) => <PreviewDay day={item} preview={preview} />}
         initialNumToRender={2}
         ListHeaderComponent={<PreviewSummary preview={preview} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="nutrition-outline"
+            title={t('plan.emptyDayTitle')}
+            message={t('diet.description')}
+          >
+            <Button
+              variant="secondary"
+              label={t('diet.title')}
+              onPress={() => navigation.replace('Diet')}
+            />
+          </EmptyState>
+        }
         contentContainerStyle={contentStyle}
       />
       <ScreenFooter>

@@ -63,7 +63,7 @@ export const EntryCard = memo(function EntryCard({
           .join(', ')}
         disabled={entry.kind === 'quick' && !isEditable}
         onPress={openEntry}
-        style={[styles.row, styles.summary]}
+        style={[styles.row, styles.summary, !isLargeText && styles.besideButtons]}
       >
         <MealSummary meal={entry} caption={caption}>
           {hasDietConflict && <DietConflictLabel />}
@@ -99,7 +99,8 @@ export const EntryCard = memo(function EntryCard({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  summary: { flexGrow: 1, flexShrink: 1, gap: spacing.sm, padding: 8, paddingRight: 0 },
+  summary: { flexGrow: 1, flexShrink: 1, gap: spacing.sm, padding: 8 },
+  besideButtons: { paddingRight: 0 },
   buttons: { justifyContent: 'space-between' },
   tick: {
     width: MIN_TOUCH_SIZE,
