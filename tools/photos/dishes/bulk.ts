@@ -104,7 +104,12 @@ export const DISHES: DishTable = {
   },
   'honey-soy-salmon': {
     style: 'sectors',
-    sectors: [{ food: 'salmon', coating: '#b45e1e' }, 'avocado', 'basmati-rice', 'edamame'],
+    sectors: [
+      { food: 'salmon', coating: '#9c4c16', scale: 0.74 },
+      'avocado',
+      'basmati-rice',
+      'edamame',
+    ],
     garnish: ['sesame-seeds'],
   },
   'tuna-sweetcorn-pasta-bake': {
@@ -113,7 +118,7 @@ export const DISHES: DishTable = {
     filling: BATTERS.gratin,
     pieces: ['penne', 'tinned-tuna', 'sweetcorn'],
     pieceCoverage: 0.9,
-    garnish: ['spring-onion'],
+    garnish: ['cheddar:melted', 'cheddar', 'spring-onion'],
   },
   'nasi-goreng-prawns-egg': {
     style: 'plate',
@@ -123,14 +128,8 @@ export const DISHES: DishTable = {
   },
   'halloumi-chickpea-couscous': {
     style: 'tossed',
-    mix: [
-      'couscous',
-      { food: 'chickpeas', coating: PAPRIKA_RUB },
-      'red-pepper:chunks',
-      'courgette',
-    ],
-    top: 'halloumi',
-    drizzle: YOGHURT_DRIZZLE,
+    mix: ['couscous', { food: 'chickpeas', coating: '#dc9c50' }, 'red-pepper:chunks', 'courgette'],
+    top: { food: 'halloumi', share: 2, coating: '#e0a858' },
     garnish: ['lemon'],
   },
   'tempeh-rendang-rice': {
@@ -142,8 +141,8 @@ export const DISHES: DishTable = {
     style: 'stew',
     liquid: { color: '#54301e', texture: 'chunky' },
     pieces: ['black-beans', { food: 'seitan:chunks', coating: '#a86434' }],
-    side: { mix: ['basmati-rice'] },
-    garnish: ['orange:segments', 'white-cabbage'],
+    side: 'basmati-rice',
+    garnish: [{ food: 'orange', scale: 0.75 }],
   },
   'peanut-butter-date-power-porridge': {
     style: 'cream',

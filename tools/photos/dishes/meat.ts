@@ -5,9 +5,17 @@ export const DISHES: DishTable = {
   'steak-chimichurri-potatoes': {
     style: 'plate',
     main: 'beef-steak',
-    sides: ['potato:cubes', 'cherry-tomatoes:roasted'],
-    drizzle: { color: '#8c9c28' },
-    garnish: [{ food: 'parsley', scale: 1.2 }, 'chilli-flakes'],
+    sides: [
+      'potato:cubes',
+      'cherry-tomatoes:roasted',
+      {
+        puree: 'parsley',
+        color: '#748428',
+        texture: 'chunky',
+        flecks: ['#2c4410', '#3c5c14', '#a83414'],
+      },
+    ],
+    garnish: ['parsley', 'chilli-flakes'],
   },
   'beef-broccoli-noodles': {
     style: 'tossed',
@@ -111,10 +119,10 @@ export const DISHES: DishTable = {
     style: 'tossed',
     vessel: 'skillet',
     mix: [
-      { food: 'basmati-rice', coating: '#dc8848' },
-      { food: 'beef-mince', share: 3 },
-      { food: 'white-cabbage', coating: '#dc9448', scale: 1.25, share: 1.5 },
-      'chopped-tomatoes',
+      { food: 'basmati-rice', coating: '#d87c40' },
+      { food: 'beef-mince', share: 6, scale: 1.2 },
+      { food: 'white-cabbage', scale: 0.7, share: 0.6 },
+      { food: 'chopped-tomatoes', scale: 1.3 },
     ],
     garnish: ['dill'],
   },

@@ -13,7 +13,11 @@ import {
 export const DISHES: DishTable = {
   'sesame-chicken-rice-bowl': {
     style: 'sectors',
-    sectors: [{ food: 'chicken-breast:chunks', coating: SOY_GLAZE }, 'basmati-rice', 'broccoli'],
+    sectors: [
+      { food: 'chicken-breast:chunks', coating: SOY_GLAZE },
+      'basmati-rice',
+      { food: 'broccoli', scale: 0.85, share: 1.4 },
+    ],
     garnish: ['spring-onion', 'sesame-seeds', 'chilli-flakes'],
   },
   'chicken-tikka-masala': {
@@ -50,7 +54,11 @@ export const DISHES: DishTable = {
   'chicken-fajita-pan': {
     style: 'tossed',
     vessel: 'skillet',
-    mix: [{ food: 'chicken-breast:strips', coating: PAPRIKA_RUB }, 'red-pepper', 'red-onion'],
+    mix: [
+      { food: 'chicken-breast:strips', coating: PAPRIKA_RUB },
+      'red-pepper',
+      'red-onion:roasted',
+    ],
     dollop: YOGHURT,
     garnish: ['lime', 'coriander'],
   },
@@ -77,7 +85,7 @@ export const DISHES: DishTable = {
       { noodles: 'rice-noodles', color: RICE_NOODLE, width: 0.45, isFlat: true },
       'pak-choi',
     ],
-    top: [{ food: 'chicken-breast:strips', coating: '#ecd6b0', share: 0.5 }],
+    top: [{ food: 'chicken-breast:shredded', coating: '#ecd0a0', scale: 1.3 }],
     garnish: ['lime', 'coriander', 'chilli'],
   },
   'harissa-chicken-couscous': {
@@ -229,11 +237,8 @@ export const DISHES: DishTable = {
     style: 'stew',
     liquid: { color: '#f0d49c', texture: 'creamy', flecks: [HERB_FLECK] },
     seed: 1,
-    pieces: [
-      { food: 'orzo', scale: 1.2 },
-      { food: 'carrot:diced', share: 0.4 },
-    ],
+    pieces: [{ food: 'orzo', coating: '#e4b860' }],
     top: [{ food: 'chicken-breast:shredded', coating: '#e0b070', scale: 1.15 }],
-    garnish: ['lemon', 'dill'],
+    garnish: ['lemon', { food: 'carrot:diced', scale: 0.9 }, 'dill'],
   },
 };

@@ -188,7 +188,12 @@ export const DISHES: DishTable = {
   },
   'mackerel-beetroot-lentil-salad': {
     style: 'tossed',
-    mix: ['green-lentils', 'beetroot', 'smoked-mackerel', 'rocket'],
+    mix: [
+      'green-lentils',
+      { food: 'beetroot', share: 0.5 },
+      { food: 'smoked-mackerel', scale: 1.5, coating: '#c08c48' },
+      'rocket',
+    ],
     dollop: YOGHURT,
     garnish: ['dill'],
   },
