@@ -9,7 +9,7 @@ import { defineRoundSlice } from '../shapes/roundSlice';
 import { defineSaladLeaf } from '../shapes/saladLeaf';
 import { defineSkewer } from '../shapes/skewer';
 import { defineStack } from '../shapes/stack';
-import { createWhole } from './foodKinds';
+import { createWholeFood } from './foodKinds';
 import { CUCUMBER_SKIN, FRESH_CHEESE, ROMAINE_LEAF, SMOKED_SALMON, TOMATO_SKIN } from './palettes';
 
 const YOLK_CREAM = ['#f4d470', '#eec050'];
@@ -17,7 +17,7 @@ const CUCUMBER_FACE = defineRadialFace({
   colors: ['#ccd89c', '#c4d494', '#dae4b4', '#d2e0a4', '#90b458'],
 });
 
-export const DEVILLED_EGG = createWhole(
+export const DEVILLED_EGG = createWholeFood(
   'dairy',
   25,
   defineStack(
@@ -44,7 +44,7 @@ export const DEVILLED_EGG = createWhole(
   { variantCount: 3 },
 );
 
-export const CUCUMBER_BOAT = createWhole(
+export const CUCUMBER_BOAT = createWholeFood(
   'fruit',
   55,
   defineStack(
@@ -68,7 +68,7 @@ export const CUCUMBER_BOAT = createWhole(
   ),
 );
 
-export const CUCUMBER_CANAPE = createWhole(
+export const CUCUMBER_CANAPE = createWholeFood(
   'fruit',
   17,
   defineStack(
@@ -113,7 +113,7 @@ const basilLeaf = defineSaladLeaf({
   crumple: 0.3,
 });
 
-export const CAPRESE_SKEWER = createWhole(
+export const CAPRESE_SKEWER = createWholeFood(
   'dairy',
   25,
   defineStack(
@@ -143,7 +143,7 @@ export const CAPRESE_SKEWER = createWhole(
   ),
 );
 
-export const LETTUCE_CUP = createWhole(
+export const LETTUCE_CUP = createWholeFood(
   'meat',
   40,
   defineStack(
@@ -179,7 +179,7 @@ export const LETTUCE_CUP = createWhole(
   ),
 );
 
-export const FILLED_JACKET_POTATO = createWhole(
+export const FILLED_JACKET_POTATO = createWholeFood(
   'pasta',
   140,
   defineStack(

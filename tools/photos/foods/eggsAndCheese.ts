@@ -2,16 +2,15 @@
 import type { Food, FoodLibrary } from '../food';
 import { defineCube } from '../shapes/cube';
 import { defineCurd } from '../shapes/curd';
-import { defineRadialFace, shadeEggFace } from '../shapes/cutFaces';
+import { shadeEggFace } from '../shapes/cutFaces';
 import { defineDollop } from '../shapes/dollop';
 import { defineFriedEgg } from '../shapes/friedEgg';
 import { defineMeatPiece } from '../shapes/meatPiece';
 import { defineOvoid } from '../shapes/ovoid';
 import { defineRibbon } from '../shapes/ribbon';
-import { defineRoundSlice } from '../shapes/roundSlice';
 import { defineStrand } from '../shapes/strand';
 import { CAPRESE_SKEWER, DEVILLED_EGG } from './appetisers';
-import { FACE_UP, createPiece, createSlice, createSprinkle, createWhole } from './foodKinds';
+import { FACE_UP, createPiece, createSlice, createSprinkle, createWholeFood } from './foodKinds';
 import { EGG_WHITE, FRESH_CHEESE } from './palettes';
 
 const FETA = ['#f0ead8', '#eae0c4', '#e0d2ac'];
@@ -61,7 +60,7 @@ const createMeltedCheese = (colors: string[]): Food =>
     }),
     { ...FACE_UP, variantCount: 3 },
   );
-const spoonful = createWhole(
+const spoonful = createWholeFood(
   'dairy',
   60,
   defineDollop({ radius: 2.5, height: 2, colors: FRESH_CHEESE }),
@@ -73,15 +72,10 @@ const spoonful = createWhole(
 export const EGGS_AND_CHEESE: FoodLibrary = {
   cheddar: {
     grated: createGratedCheese(['#f6d478', '#f0bc50'], 1.8, 0.15),
-    cubes: createPiece(
-      'dairy',
-      2.5,
-      defineCube({ size: 1.2, colors: ['#f4d074', '#eebc54'], roughness: 0.4 }),
-    ),
     melted: createMeltedCheese(['#f6d478', '#ecb040']),
   },
   'cottage-cheese': {
-    dollop: createWhole(
+    dollop: createWholeFood(
       'dairy',
       110,
       defineDollop({
@@ -95,7 +89,7 @@ export const EGGS_AND_CHEESE: FoodLibrary = {
     ),
   },
   egg: {
-    halves: createWhole(
+    halves: createWholeFood(
       'dairy',
       27,
       defineOvoid({
@@ -109,26 +103,14 @@ export const EGGS_AND_CHEESE: FoodLibrary = {
       { penetration: 0.5 },
     ),
     devilled: DEVILLED_EGG,
-    fried: createWhole('dairy', 55, defineFriedEgg({ radius: 4.7, browning: 1 }), {
+    fried: createWholeFood('dairy', 55, defineFriedEgg({ radius: 4.7, browning: 1 }), {
       penetration: 0.2,
     }),
-    poached: createWhole('dairy', 55, defineFriedEgg({ radius: 3.2, browning: 0 }), {
+    poached: createWholeFood('dairy', 55, defineFriedEgg({ radius: 3.2, browning: 0 }), {
       variantCount: 3,
       penetration: 0.2,
     }),
     scrambled: createCurds(['#f8ebbc', '#f6d670', '#eeb840']),
-    slices: createSlice(
-      'dairy',
-      10,
-      defineOvoid({
-        length: 4.4,
-        width: 3.8,
-        thickness: 0.6,
-        face: shadeEggFace,
-        skinColors: EGG_WHITE,
-      }),
-      { variantCount: 2 },
-    ),
   },
   'egg-white': { scrambled: createCurds(['#f6f0dc', '#f4e8c0', '#f0dca0']) },
   feta: {
@@ -143,24 +125,6 @@ export const EGGS_AND_CHEESE: FoodLibrary = {
         roughness: 0.45,
       }),
       { variantCount: 6, scaleRange: [0.5, 1.25], penetration: 0.12, tintVariation: 0.01 },
-    ),
-    cubes: createPiece(
-      'dairy',
-      4,
-      defineCube({ size: 1.5, colors: FETA, crumble: 0.5, roughness: 0.4 }),
-      { tintVariation: 0.01 },
-    ),
-    baked: createWhole(
-      'dairy',
-      90,
-      defineCube({
-        size: [7, 5, 1.9],
-        colors: HALLOUMI.with(0, '#f4f0e4'),
-        crumble: 0.5,
-        browning: 0.6,
-        seasoning: 0.4,
-      }),
-      { variantCount: 1 },
     ),
   },
   'greek-yoghurt': { dollop: spoonful },
@@ -178,11 +142,6 @@ export const EGGS_AND_CHEESE: FoodLibrary = {
       }),
       { variantCount: 3 },
     ),
-    cubes: createPiece(
-      'dairy',
-      8,
-      defineCube({ size: 1.8, colors: HALLOUMI, browning: 1.15, rounding: 0.22 }),
-    ),
   },
   mozzarella: {
     torn: createPiece(
@@ -199,17 +158,6 @@ export const EGGS_AND_CHEESE: FoodLibrary = {
       { variantCount: 4, tintVariation: 0.01 },
     ),
     capreseSkewers: CAPRESE_SKEWER,
-    slices: createSlice(
-      'dairy',
-      18,
-      defineRoundSlice({
-        radius: 2.4,
-        thickness: 0.7,
-        face: defineRadialFace({ colors: FRESH_CHEESE }),
-        skinColors: FRESH_CHEESE,
-      }),
-      { variantCount: 2 },
-    ),
     melted: createMeltedCheese(['#f6efd8', '#f0dca8']),
   },
   parmesan: {

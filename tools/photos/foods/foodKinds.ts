@@ -73,7 +73,7 @@ export const createSlice = defineFactory({
   rowPitch: 16,
   tintVariation: 0.03,
 });
-export const createWhole = defineFactory({
+export const createWholeFood = defineFactory({
   kind: 'whole',
   variantCount: 2,
   penetration: 0.25,
@@ -91,7 +91,7 @@ export const createSprinkle = defineFactory({
 });
 
 /** A body of `gramsPerBody` that is carved into `options.sliceCount` consecutive slices. */
-export function createCarved(
+export function createCarvedFood(
   gramsPerBody: number,
   options: Parameters<typeof defineMeatSlice>[0],
 ): Food {

@@ -8,17 +8,17 @@ import { defineCrescent } from '../shapes/crescent';
 import { defineCube } from '../shapes/cube';
 import { defineHollowFace, defineRadialFace, shadeStrawberryFace } from '../shapes/cutFaces';
 import { alignWithY } from '../shapes/geometry';
-import { defineMeatPiece } from '../shapes/meatPiece';
 import { defineOvoid } from '../shapes/ovoid';
 import { definePatty } from '../shapes/patty';
 import { definePulse } from '../shapes/pulse';
 import { defineRoundSlice } from '../shapes/roundSlice';
 import {
+  FACE_UP,
   createPiece,
   createSlice,
   createSmallPiece,
   createSprinkle,
-  createWhole,
+  createWholeFood,
 } from './foodKinds';
 
 const LEMON = {
@@ -39,7 +39,7 @@ const ORANGE = {
 const APPLE_FLESH = ['#eadca8', '#f0e6bc', '#ece2ac'];
 const MANGO_FLESH = ['#f8c038', '#f4a820', '#ec9418'];
 const PEACH_FLESH = ['#dc7038', '#f4b448', '#f6bc50', '#f2a840'];
-const PINEAPPLE_FLESH = ['#f6e078', '#f0cc48', '#d8a030', '#9c601c'];
+const PINEAPPLE_FLESH = ['#f6e8b0', '#f6e090', '#f2c848', '#e8b030'];
 const BERRY: Partial<Food> = {
   variantCount: 5,
   penetration: 0.2,
@@ -87,13 +87,7 @@ export const FRUIT: FoodLibrary = {
         }),
       ),
     ),
-    cubes: createPiece(
-      'fruit',
-      2.5,
-      defineCube({ size: 1.25, colors: APPLE_FLESH, skinColors: ['#d86834', '#b82c20'] }),
-      { tiltRange: [50, 90] },
-    ),
-    bakedHalves: createWhole(
+    bakedHalves: createWholeFood(
       'fruit',
       75,
       defineOvoid({
@@ -182,36 +176,27 @@ export const FRUIT: FoodLibrary = {
     ),
   },
   lemon: {
-    wedge: createWhole(
+    wedge: createWholeFood(
       'fruit',
       15,
       defineCitrus({ ...LEMON, radius: 2.4, depth: 0.8, isHalved: true }),
       { settleAngle: 25 },
     ),
-    slices: createSlice('fruit', 10, defineCitrus({ ...LEMON, radius: 2.3, depth: 0.35 }), {
-      variantCount: 2,
-    }),
     zest: createZest(['#f0cc30', '#f4dc60']),
   },
   lime: {
-    wedge: createWhole(
+    wedge: createWholeFood(
       'fruit',
       12,
       defineCitrus({ ...LIME, radius: 2.1, depth: 0.8, isHalved: true }),
       { settleAngle: 25 },
     ),
-    zest: createZest(['#5c8c20', '#8cb03c']),
   },
   mango: {
     cubes: createPiece(
       'fruit',
       4,
       defineCube({ size: 1.5, colors: MANGO_FLESH, rounding: 0.22, roughness: 0.16 }),
-    ),
-    slices: createSlice(
-      'fruit',
-      11,
-      alignWithY(defineCrescent({ ...fruitSlice, bendRadius: 6, colors: MANGO_FLESH })),
     ),
   },
   orange: {
@@ -221,19 +206,6 @@ export const FRUIT: FoodLibrary = {
       defineCitrus({ ...ORANGE, radius: 2.7, depth: 0.55, isHalved: true }),
       { variantCount: 2 },
     ),
-    segments: createPiece(
-      'fruit',
-      11,
-      defineCrescent({
-        size: [4.6, 1.7, 1.2],
-        bendRadius: 3.4,
-        taper: 0.95,
-        wedge: 0.75,
-        colors: ORANGE.fleshColors,
-        roughness: 0.14,
-      }),
-    ),
-    zest: createZest(['#ec8418', '#f4a438']),
   },
   peach: {
     slices: createSlice(
@@ -249,7 +221,7 @@ export const FRUIT: FoodLibrary = {
         }),
       ),
     ),
-    grilledHalves: createWhole(
+    grilledHalves: createWholeFood(
       'fruit',
       65,
       defineOvoid({
@@ -261,42 +233,21 @@ export const FRUIT: FoodLibrary = {
         skinRoughness: 0.45,
       }),
     ),
-    cubes: createPiece(
-      'fruit',
-      3.5,
-      defineCube({
-        size: 1.4,
-        colors: ['#f6c058', '#f0a03c'],
-        skinColors: ['#e06c30', '#c03828'],
-        roughness: 0.16,
-      }),
-      { tiltRange: [50, 90] },
-    ),
   },
   pineapple: {
     chunks: createPiece(
       'fruit',
       6,
-      defineMeatPiece({
-        size: [2.2, 1.8, 1.2],
-        colors: PINEAPPLE_FLESH,
-        browning: 0.2,
-        seasoning: 0,
-        squareness: 7,
-        fibreDepth: 0.03,
+      defineRoundSlice({
+        radius: 3.4,
+        thickness: 1,
+        portion: 'eighth',
+        holeFraction: 0.3,
+        stretch: 1,
+        face: defineRadialFace({ colors: PINEAPPLE_FLESH, fibre: 0.3 }),
+        skinColors: PINEAPPLE_FLESH.slice(2),
       }),
-    ),
-    grilled: createPiece(
-      'fruit',
-      8,
-      defineMeatPiece({
-        size: [2.5, 2, 1.3],
-        colors: PINEAPPLE_FLESH,
-        browning: 0.8,
-        seasoning: 0,
-        squareness: 7,
-        grillMarkStrength: 0.8,
-      }),
+      { ...FACE_UP, variantCount: 4, revision: 1 },
     ),
   },
   raspberries: {

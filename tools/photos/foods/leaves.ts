@@ -7,7 +7,7 @@ import type { ShapeGenerator } from '../shapes/shapeGenerator';
 import { defineSprig } from '../shapes/sprig';
 import { defineTube } from '../shapes/tube';
 import { LETTUCE_CUP } from './appetisers';
-import { createLeaf, createShred, createSprinkle, createWhole } from './foodKinds';
+import { createLeaf, createShred, createSprinkle, createWholeFood } from './foodKinds';
 import { ROMAINE_LEAF } from './palettes';
 
 const HERB_GREENS = ['#385418', '#507422', '#6c8c2e'];
@@ -59,7 +59,7 @@ const createLobedHerb = (colors: string[]): Food => {
   return createSprinkle('leaf', 0.5, defineFan({ leaf: leaflet, leafCount: 3 }), HERB_LEAF);
 };
 const createHerbTip = (leaf: ShapeGenerator): Food =>
-  createWhole('leaf', 5, defineRosette({ leaf, leafScales: [1, 0.9, 0.72, 0.62, 0.34, 0.3] }), {
+  createWholeFood('leaf', 5, defineRosette({ leaf, leafScales: [1, 0.9, 0.72, 0.62, 0.34, 0.3] }), {
     penetration: 0.1,
   });
 const createShreddedCabbage = (colors: string[], skinColor: string): Food =>
@@ -80,8 +80,6 @@ const createShreddedCabbage = (colors: string[], skinColor: string): Food =>
 export const LEAVES: FoodLibrary = {
   basil: {
     leaves: createSprinkle('leaf', 0.9, basilLeaf, { ...HERB_LEAF, scaleRange: [0.55, 0.95] }),
-    tip: createHerbTip(basilLeaf),
-    chopped: createChoppedHerb(HERB_GREENS),
   },
   chives: {
     chopped: createSprinkle(
@@ -114,7 +112,6 @@ export const LEAVES: FoodLibrary = {
   mint: {
     leaves: createSprinkle('leaf', 0.7, mintLeaf, { ...HERB_LEAF, scaleRange: [0.55, 0.95] }),
     tip: createHerbTip(mintLeaf),
-    chopped: createChoppedHerb(HERB_GREENS),
   },
   'pak-choi': {
     leaves: createLeaf(
@@ -133,7 +130,7 @@ export const LEAVES: FoodLibrary = {
       }),
     ),
   },
-  parsley: { chopped: createChoppedHerb(HERB_GREENS), leaves: createLobedHerb(HERB_GREENS) },
+  parsley: { chopped: createChoppedHerb(HERB_GREENS) },
   'red-cabbage': { shredded: createShreddedCabbage(['#5c1c50', '#c898c0', '#702460'], '#4c1444') },
   rocket: {
     leaves: createLeaf(
@@ -179,18 +176,6 @@ export const LEAVES: FoodLibrary = {
       }),
     ),
     porkCups: LETTUCE_CUP,
-    leaves: createWhole(
-      'leaf',
-      20,
-      defineSaladLeaf({
-        length: 11,
-        width: 6,
-        colors: ROMAINE_LEAF,
-        ribColor: '#dee6b0',
-        ribWidth: 0.06,
-        ruffle: 0.5,
-      }),
-    ),
   },
   spinach: {
     leaves: createLeaf(

@@ -2,7 +2,6 @@
 import type { Food, FoodLibrary } from '../food';
 import type { Vector3 } from '../math';
 import { defineChunk } from '../shapes/chunk';
-import { defineCrescent } from '../shapes/crescent';
 import { defineCube } from '../shapes/cube';
 import { defineSpeckledFace } from '../shapes/cutFaces';
 import { defineMeatPiece } from '../shapes/meatPiece';
@@ -11,8 +10,13 @@ import { defineRibbon } from '../shapes/ribbon';
 import { defineRoundSlice } from '../shapes/roundSlice';
 import type { ShapeGenerator } from '../shapes/shapeGenerator';
 import { defineSkewer } from '../shapes/skewer';
-import { FACE_UP, createCarved, createPiece, createSmallPiece, createWhole } from './foodKinds';
-import { CRUMB_COATING } from './palettes';
+import {
+  FACE_UP,
+  createCarvedFood,
+  createPiece,
+  createSmallPiece,
+  createWholeFood,
+} from './foodKinds';
 
 const POULTRY = ['#f0deb8', '#e6c07c', '#d09840', '#a86420', '#6c3812', '#30180a'];
 const POACHED_POULTRY = ['#ecdab8', '#e0c494', '#cca870', '#b0844c'];
@@ -41,7 +45,7 @@ function createMuscleCuts(colors: string[]): Record<string, Food> {
         penetration: 0.3,
       },
     ),
-    skewers: createWhole(
+    skewers: createWholeFood(
       'meat',
       80,
       defineSkewer({
@@ -64,7 +68,7 @@ function createPoultryCuts(): Record<string, Food> {
     grillMarkStrength: 1,
   };
   return {
-    sliced: createCarved(190, breast),
+    sliced: createCarvedFood(190, breast),
     ...createMuscleCuts(POULTRY),
     shredded: createPiece(
       'meat',
@@ -81,7 +85,7 @@ function createPoultryCuts(): Record<string, Food> {
       }),
       { variantCount: 7, tiltRange: [12, 60] },
     ),
-    whole: createWhole(
+    whole: createWholeFood(
       'meat',
       180,
       defineMeatPiece({
@@ -93,28 +97,6 @@ function createPoultryCuts(): Record<string, Food> {
         squareness: 2.4,
       }),
       { variantCount: 1 },
-    ),
-    crumbed: createWhole(
-      'cereal',
-      170,
-      definePatty({
-        size: [12, 7.5, 1.5],
-        colors: CRUMB_COATING,
-        flatness: 4,
-        roughness: 0.4,
-      }),
-      { variantCount: 1 },
-    ),
-    goujons: createPiece(
-      'cereal',
-      32,
-      definePatty({
-        size: [6.8, 2.4, 1.6],
-        colors: CRUMB_COATING,
-        flatness: 2.6,
-        roughness: 0.4,
-      }),
-      { variantCount: 3, tiltRange: [6, 15] },
     ),
   };
 }
@@ -148,7 +130,7 @@ function createMinceCuts(colors: string[]): Record<string, Food> {
       definePatty({ size: [3.4, 3.3, 3.1], colors, fleckColors }),
       { variantCount: 3, scaleRange: [0.95, 1.05] },
     ),
-    kofte: createWhole(
+    kofte: createWholeFood(
       'meat',
       48,
       definePatty({
@@ -159,35 +141,13 @@ function createMinceCuts(colors: string[]): Record<string, Food> {
         grillMarkStrength: 1,
       }),
     ),
-    skewers: createWhole(
-      'meat',
-      60,
-      defineSkewer({
-        pieces: [
-          definePatty({
-            size: [9, 3, 2.4],
-            colors,
-            fleckColors,
-            flatness: 2.6,
-            grillMarkStrength: 1.2,
-          }),
-        ],
-        pieceCount: 1,
-        spacing: 9.5,
-      }),
-    ),
-    patties: createWhole(
-      'meat',
-      90,
-      definePatty({ size: [7.4, 7.2, 2], colors, flatness: 4, grillMarkStrength: 0.8 }),
-    ),
   };
 }
 
 export const MEAT: FoodLibrary = {
   'beef-mince': createMinceCuts(BROWNED_MINCE),
   'beef-steak': {
-    sliced: createCarved(180, {
+    sliced: createCarvedFood(180, {
       size: [12, 6.8, 2.5],
       sliceCount: 9,
       crustColors: RED_MEAT_CRUST,
@@ -195,22 +155,10 @@ export const MEAT: FoodLibrary = {
       grillMarkStrength: 0.8,
     }),
     ...createMuscleCuts(BEEF),
-    whole: createWhole(
-      'meat',
-      180,
-      defineMeatPiece({
-        size: [11.5, 7, 2.1],
-        colors: BEEF,
-        browning: 0.9,
-        seasoning: 0.8,
-        grillMarkStrength: 1,
-      }),
-      { variantCount: 1 },
-    ),
   },
   'chicken-breast': createPoultryCuts(),
   'chicken-thigh': {
-    whole: createWhole(
+    whole: createWholeFood(
       'meat',
       95,
       defineMeatPiece({
@@ -223,7 +171,7 @@ export const MEAT: FoodLibrary = {
         curl: 0.2,
       }),
     ),
-    sliced: createCarved(180, {
+    sliced: createCarvedFood(180, {
       size: [11.5, 6.6, 2.3],
       sliceCount: 8,
       crustColors: THIGH,
@@ -231,20 +179,6 @@ export const MEAT: FoodLibrary = {
       grillMarkStrength: 0.5,
     }),
     ...createMuscleCuts(THIGH),
-    shredded: createPiece(
-      'meat',
-      4,
-      defineMeatPiece({
-        size: [3.5, 1.3, 0.65],
-        colors: THIGH,
-        browning: 0.4,
-        seasoning: 0.1,
-        fibreDepth: 0.06,
-        squareness: 3,
-        curl: 0.15,
-      }),
-      { variantCount: 7, tiltRange: [12, 60] },
-    ),
   },
   chorizo: {
     slices: createPiece(
@@ -258,16 +192,6 @@ export const MEAT: FoodLibrary = {
         browning: 0.35,
       }),
       { variantCount: 4 },
-    ),
-    diced: createSmallPiece(
-      'meat',
-      1,
-      defineCube({
-        size: 0.9,
-        colors: ['#c04c20', '#9c3014', '#601a0c'],
-        beanColor: '#d07038',
-        browning: 0.8,
-      }),
     ),
   },
   ham: {
@@ -290,39 +214,20 @@ export const MEAT: FoodLibrary = {
       1.2,
       defineCube({ size: [1.15, 1.05, 0.55], colors: HAM, browning: 0.4 }),
     ),
-    strips: createPiece(
-      'meat',
-      3,
-      defineCrescent({
-        size: [4, 0.9, 0.22],
-        bendRadius: 14,
-        colors: HAM,
-        limpness: 0.3,
-        roughness: 0.3,
-      }),
-      FACE_UP,
-    ),
   },
   'lamb-leg': {
     ...createMuscleCuts(BEEF),
-    sliced: createCarved(170, {
-      size: [11, 6.2, 2.7],
-      sliceCount: 8,
-      crustColors: RED_MEAT_CRUST,
-      interiorColors: ['#e09c78', '#cc785c', '#a85c3c'],
-      grillMarkStrength: 0.6,
-    }),
   },
   'pork-mince': createMinceCuts(['#d0a878', '#b8844c', '#94582a', '#643416', '#34190a']),
   'pork-tenderloin': {
-    sliced: createCarved(180, {
+    sliced: createCarvedFood(180, {
       size: [12.5, 5.2, 3.7],
       sliceCount: 8,
       crustColors: POULTRY_CRUST.slice(1),
       interiorColors: ['#f0d8c4', '#e4bca8', '#cc9c84'],
       grillMarkStrength: 0.3,
     }),
-    medallions: createWhole(
+    medallions: createWholeFood(
       'meat',
       45,
       defineMeatPiece({

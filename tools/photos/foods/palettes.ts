@@ -1,5 +1,4 @@
 // Colour ramps that several groups of foods share.
-export const CRUMB_COATING = ['#f0cc80', '#e0a850', '#c47c2c', '#8c4c18'];
 export const CUCUMBER_SKIN = ['#22401a', '#345c22', '#5c8034'];
 export const EGG_WHITE = ['#f2eee4', '#eee8da'];
 export const FRESH_CHEESE = ['#f0ebdc', '#ece4d0'];

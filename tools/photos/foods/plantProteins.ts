@@ -5,17 +5,13 @@ import { defineChunk } from '../shapes/chunk';
 import { type CubeOptions, defineCube } from '../shapes/cube';
 import { defineGrain } from '../shapes/grain';
 import { defineMeatPiece } from '../shapes/meatPiece';
-import { definePatty } from '../shapes/patty';
 import { definePulse } from '../shapes/pulse';
-import { defineSkewer } from '../shapes/skewer';
 import {
-  FACE_UP,
-  createCarved,
   createGrain,
   createPiece,
   createSlice,
   createSmallPiece,
-  createWhole,
+  createWholeFood,
 } from './foodKinds';
 
 const TOFU = ['#f0deac', '#e6ba64', '#cc8834', '#9c581c', '#643210'];
@@ -28,7 +24,6 @@ const CHICKPEA = {
   wrinkle: 0.01,
   roughness: 0.34,
 };
-const FRITTER = ['#d8b464', '#c08c40', '#9c6028', '#6c3c18'];
 
 const createCrumbles = (colors: string[], gramsPerPiece: number): Food =>
   createPiece(
@@ -51,12 +46,6 @@ const createCrumbles = (colors: string[], gramsPerPiece: number): Food =>
       tintVariation: 0.1,
     },
   );
-const createPatties = (colors: string[], fleckColors: string[], gramsPerPiece: number): Food =>
-  createWhole(
-    'meat',
-    gramsPerPiece,
-    definePatty({ size: [6.4, 6.2, 1.9], colors, fleckColors, flatness: 4, roughness: 0.3 }),
-  );
 
 function createBlockCuts(colors: string[], texture: Partial<CubeOptions>): Record<string, Food> {
   const fried = { colors, browning: 1.15, seasoning: 0.15, ...texture };
@@ -74,22 +63,6 @@ function createBlockCuts(colors: string[], texture: Partial<CubeOptions>): Recor
       }),
       { variantCount: 3 },
     ),
-    strips: createPiece('pasta', 11, defineCube({ ...fried, size: [4.8, 1.5, 1.1] }), {
-      variantCount: 4,
-      tiltRange: [8, 25],
-    }),
-    crumbled: createCrumbles(colors.slice(0, 4), 1.7),
-    skewers: createWhole(
-      'pasta',
-      70,
-      defineSkewer({
-        pieces: [0, 1, 2].map(() =>
-          defineCube({ ...fried, size: [2.1, 2.6, 2.2], grillMarkStrength: 0.7 }),
-        ),
-        pieceCount: 5,
-        spacing: 2.25,
-      }),
-    ),
   };
 }
 
@@ -105,11 +78,6 @@ export const PLANT_PROTEINS: FoodLibrary = {
         hilumColor: '#c8b8a8',
         roughness: 0.22,
       }),
-    ),
-    patties: createPatties(
-      ['#8c6040', '#6c4430', '#482c20', '#2c1a14'],
-      ['#241618', '#241618', '#d8a838'],
-      70,
     ),
   },
   chickpeas: {
@@ -128,18 +96,6 @@ export const PLANT_PROTEINS: FoodLibrary = {
         wrinkle: 0.018,
       }),
     ),
-    falafel: createPiece(
-      'cereal',
-      28,
-      definePatty({
-        size: [3.8, 3.7, 2.7],
-        colors: FRITTER,
-        fleckColors: ['#5c7024', '#7c8430'],
-        roughness: 0.38,
-      }),
-      { ...FACE_UP, variantCount: 3 },
-    ),
-    patties: createPatties(FRITTER, ['#5c7024'], 60),
   },
   edamame: {
     whole: createSmallPiece(
@@ -163,13 +119,6 @@ export const PLANT_PROTEINS: FoodLibrary = {
         roughness: 0.28,
       }),
       18,
-    ),
-    patties: createPatties(SEITAN, ['#5c5028', '#786038'], 28),
-    balls: createPiece(
-      'meat',
-      11,
-      definePatty({ size: [3.4, 3.3, 3.1], colors: SEITAN, fleckColors: ['#5c5028', '#786038'] }),
-      { variantCount: 3 },
     ),
   },
   'kidney-beans': {
@@ -226,29 +175,6 @@ export const PLANT_PROTEINS: FoodLibrary = {
       11,
       defineMeatPiece({ size: [2.8, 2.2, 1.6], colors: SEITAN, browning: 0.95 }),
     ),
-    sliced: createCarved(160, {
-      size: [11.5, 6.4, 2.4],
-      sliceCount: 9,
-      crustColors: SEITAN,
-      interiorColors: ['#d8b88c', '#c4a070', '#a47c50'],
-      grillMarkStrength: 0.8,
-    }),
-    skewers: createWhole(
-      'meat',
-      65,
-      defineSkewer({
-        pieces: [0, 1, 2].map(() =>
-          defineMeatPiece({
-            size: [2.4, 2.9, 2],
-            colors: SEITAN,
-            browning: 1,
-            grillMarkStrength: 0.7,
-          }),
-        ),
-        pieceCount: 5,
-        spacing: 2.2,
-      }),
-    ),
   },
   'silken-tofu': {
     cubes: createPiece(
@@ -257,7 +183,7 @@ export const PLANT_PROTEINS: FoodLibrary = {
       defineCube({ size: 1.9, colors: ['#eee4c8', '#e4d6b0'], rounding: 0.09, roughness: 0.18 }),
       { tintVariation: 0.01 },
     ),
-    block: createWhole(
+    block: createWholeFood(
       'dairy',
       125,
       defineCube({
@@ -271,9 +197,6 @@ export const PLANT_PROTEINS: FoodLibrary = {
   'smoked-tofu': createBlockCuts(SMOKED_TOFU, { crumble: 0.2 }),
   'soy-mince': {
     crumbled: createCrumbles(['#b8885a', '#986238', '#744220', '#4a260e'], 0.5),
-    balls: createPiece('meat', 8, definePatty({ size: [3.4, 3.3, 3.1], colors: SEITAN }), {
-      variantCount: 3,
-    }),
   },
   tempeh: createBlockCuts(TEMPEH, { beanColor: '#d8a858' }),
   tofu: {

@@ -3,7 +3,7 @@ import type { FoodLibrary } from '../food';
 import type { Vector3 } from '../math';
 import { defineCrescent } from '../shapes/crescent';
 import { defineCube } from '../shapes/cube';
-import { defineForkedFace, defineRadialFace } from '../shapes/cutFaces';
+import { defineRadialFace } from '../shapes/cutFaces';
 import { defineGrain } from '../shapes/grain';
 import { defineOvoid } from '../shapes/ovoid';
 import { defineRoundSlice } from '../shapes/roundSlice';
@@ -17,7 +17,6 @@ import {
   createSlice,
   createSmallPiece,
   createSprinkle,
-  createWhole,
 } from './foodKinds';
 
 const POTATO_FLESH = ['#f5de9c', '#efc870', '#dfa244', '#b86c20', '#7c3e12', '#48220c'];
@@ -61,19 +60,6 @@ export const ROOTS: FoodLibrary = {
         browning: 0.7,
         crumble: 0.35,
         roughness: 0.26,
-      }),
-    ),
-    slices: createSlice(
-      'redFruit',
-      12,
-      defineRoundSlice({
-        radius: 2.3,
-        thickness: 0.45,
-        face: defineRadialFace({
-          colors: ['#881c3c', '#70102c', '#801634', '#580c22'],
-          ringCount: 4,
-        }),
-        skinColors: ['#4c0a1c', '#600e26'],
       }),
     ),
   },
@@ -222,20 +208,6 @@ export const ROOTS: FoodLibrary = {
       defineOvoid({ ...newPotato, browning: 0.65, seasoning: 0.3, wrinkle: 0.02 }),
       { variantCount: 4 },
     ),
-    boiledHalves: createPiece('pasta', 20, defineOvoid(newPotato), { variantCount: 3 }),
-    slices: createSlice(
-      'pasta',
-      14,
-      defineRoundSlice({
-        radius: 2.1,
-        thickness: 0.55,
-        stretch: 1.2,
-        face: potatoFace,
-        skinColors: POTATO_SKIN,
-        browning: 0.7,
-        seasoning: 0.25,
-      }),
-    ),
     chips: createLongPiece(
       'pasta',
       10,
@@ -243,20 +215,6 @@ export const ROOTS: FoodLibrary = {
       { variantCount: 4 },
     ),
     quarkFilled: FILLED_JACKET_POTATO,
-    baked: createWhole(
-      'pasta',
-      140,
-      defineOvoid({
-        ...newPotato,
-        length: 9.5,
-        width: 6.2,
-        face: defineForkedFace(['#f6ecc4', ...POTATO_FLESH.slice(0, 3)]),
-        skinColors: POTATO_SKIN,
-        skinThickness: 0.22,
-        wrinkle: 0.04,
-      }),
-      { variantCount: 1 },
-    ),
   },
   radishes: {
     slices: createSlice(
@@ -348,22 +306,6 @@ export const ROOTS: FoodLibrary = {
         skinColors: SWEET_POTATO_SKIN,
       }),
       { tiltRange: [5, 25] },
-    ),
-    baked: createWhole(
-      'pasta',
-      130,
-      defineOvoid({
-        length: 12,
-        width: 5.6,
-        taper: 0.12,
-        face: defineForkedFace(SWEET_POTATO_FLESH.slice(0, 4)),
-        skinColors: SWEET_POTATO_SKIN,
-        wrinkle: 0.04,
-        skinThickness: 0.2,
-        seasoning: 0.15,
-        skinRoughness: 0.35,
-      }),
-      { variantCount: 1 },
     ),
   },
 };

@@ -1,18 +1,15 @@
 // Fish and shellfish. Weights are raw or drained.
 import type { Food, FoodLibrary } from '../food';
-import { defineCube } from '../shapes/cube';
 import { defineFillet } from '../shapes/fillet';
 import { defineGrain } from '../shapes/grain';
 import { defineMeatPiece } from '../shapes/meatPiece';
 import { defineMussel } from '../shapes/mussel';
-import { definePatty } from '../shapes/patty';
 import { definePrawn } from '../shapes/prawn';
 import { defineRibbon } from '../shapes/ribbon';
 import type { ShapeGenerator } from '../shapes/shapeGenerator';
-import { defineSkewer } from '../shapes/skewer';
-import { defineCrusted } from '../shapes/stack';
-import { FACE_UP, createCarved, createPiece, createWhole } from './foodKinds';
-import { CRUMB_COATING, SMOKED_SALMON } from './palettes';
+import { defineCrustedBody } from '../shapes/stack';
+import { FACE_UP, createCarvedFood, createPiece, createWholeFood } from './foodKinds';
+import { SMOKED_SALMON } from './palettes';
 
 const SALMON_FLESH = ['#f7bb92', '#f3a474', '#ec8e5a'];
 const SALMON_CRUST = ['#f2a86e', '#e6964a', '#c8762a', '#985018', '#62320f', '#381c0a'];
@@ -56,12 +53,11 @@ function createWhiteFishCuts(): Record<string, Food> {
     segmentCount: 5,
   });
   return {
-    fillet: createWhole('meat', 190, defineWhiteFillet(WHITE_CRUST, 0.4), { variantCount: 1 }),
-    steamed: createWhole('meat', 190, steamedFillet, { variantCount: 1 }),
-    herbCrusted: createWhole(
+    fillet: createWholeFood('meat', 190, defineWhiteFillet(WHITE_CRUST, 0.4), { variantCount: 1 }),
+    herbCrusted: createWholeFood(
       'meat',
       190,
-      defineCrusted({
+      defineCrustedBody({
         body: steamedFillet,
         particle: herbCrumb,
         particleCount: 2600,
@@ -82,40 +78,10 @@ function createWhiteFishCuts(): Record<string, Food> {
       }),
       { ...FACE_UP, variantCount: 4 },
     ),
-    flakes: createFlakes(WHITE_FLESH, 4),
-    crumbed: createWhole(
-      'cereal',
-      170,
-      definePatty({
-        size: [12, 6.2, 2.2],
-        colors: CRUMB_COATING,
-        fleckColors: ['#7c8430'],
-        flatness: 4,
-        roughness: 0.4,
-      }),
-      { variantCount: 1 },
-    ),
-    goujons: createPiece(
-      'cereal',
-      36,
-      definePatty({ size: [7, 2.5, 1.7], colors: CRUMB_COATING, flatness: 3, roughness: 0.4 }),
-      { variantCount: 3, tiltRange: [6, 15] },
-    ),
-    cakes: createWhole(
-      'cereal',
-      60,
-      definePatty({
-        size: [6.2, 6, 2],
-        colors: CRUMB_COATING,
-        fleckColors: ['#5c7428'],
-        flatness: 4,
-        roughness: 0.32,
-      }),
-    ),
   };
 }
 
-const searedTuna = createCarved(170, {
+const searedTuna = createCarvedFood(170, {
   size: [11, 6, 2.7],
   sliceCount: 9,
   crustColors: ['#dcc4a8', '#c8a884', '#a88054', '#7c5430', '#4c3018'],
@@ -148,18 +114,9 @@ export const SEAFOOD: FoodLibrary = {
       scaleRange: [0.92, 1.1],
       penetration: 0.3,
     }),
-    skewers: createWhole(
-      'meat',
-      60,
-      defineSkewer({
-        pieces: [definePrawn({ curlRadius: 1.4, browning: 0.6 })],
-        pieceCount: 4,
-        spacing: 3.4,
-      }),
-    ),
   },
   salmon: {
-    fillet: createWhole(
+    fillet: createWholeFood(
       'meat',
       170,
       defineFillet({
@@ -184,32 +141,9 @@ export const SEAFOOD: FoodLibrary = {
       }),
       { variantCount: 4 },
     ),
-    flakes: createFlakes([...SALMON_FLESH, '#d4783c'], 4.5),
-    cakes: createWhole(
-      'meat',
-      55,
-      definePatty({
-        size: [6.2, 6, 2],
-        colors: SALMON_CRUST,
-        fleckColors: ['#5c7428', '#f0a070'],
-        flatness: 4,
-      }),
-    ),
   },
   'smoked-mackerel': {
-    flakes: createFlakes(['#e4ccac', '#ccac80', '#b88440', '#7c5024'], 4.5),
-    fillet: createWhole(
-      'meat',
-      90,
-      defineFillet({
-        size: [12, 4.4, 1.5],
-        fleshColors: ['#e4ccac', '#d4b488', '#c09c6c'],
-        crustColors: ['#dcb06c', '#cc9444', '#a86c28', '#70441c'],
-        fatColor: '#e8d8b8',
-        flakeSpacing: 0.6,
-      }),
-      { variantCount: 1 },
-    ),
+    flakes: { ...createFlakes(['#eccc98', '#d49c50', '#ac6824', '#744018'], 4.5), revision: 1 },
   },
   'smoked-salmon': {
     folded: createPiece(
@@ -226,67 +160,21 @@ export const SEAFOOD: FoodLibrary = {
       }),
       { ...FACE_UP, variantCount: 4, penetration: 0.4 },
     ),
-    strips: createPiece(
-      'redFruit',
-      5,
-      defineRibbon({
-        length: 3.4,
-        width: 1.4,
-        foldHeight: 0.6,
-        foldCount: 1,
-        colors: SMOKED_SALMON,
-        stripes: { color: '#f8c8a0', spacing: 0.6, angle: 0.9, width: 0.09 },
-      }),
-      FACE_UP,
-    ),
   },
   'tinned-tuna': {
     flakes: createFlakes(['#e4c4a8', '#d4ac90', '#bc9074', '#a07458'], 3),
-    cakes: createWhole(
-      'meat',
-      45,
-      definePatty({
-        size: [6.2, 6, 1.9],
-        colors: CRUMB_COATING,
-        fleckColors: ['#5c7428', '#d4ac90'],
-        flatness: 4,
-      }),
-    ),
   },
   'tuna-steak': {
     sliced: searedTuna,
     sesameCrusted: {
       ...searedTuna,
       revision: 1,
-      shape: defineCrusted({
+      shape: defineCrustedBody({
         body: searedTuna.shape,
         particle: sesameSeed,
         particleCount: 330,
         isCovered: normal => normal[0] > -0.45 && normal[0] < 0.6,
       }),
     },
-    whole: createWhole(
-      'meat',
-      170,
-      defineMeatPiece({
-        size: [10.5, 7, 2.2],
-        colors: ['#dcc4a8', '#ccac84', '#ac8050', '#7c5028', '#3c2412'],
-        browning: 0.7,
-        seasoning: 0.7,
-        grillMarkStrength: 1.2,
-        squareness: 3.6,
-      }),
-      { variantCount: 1 },
-    ),
-    cubes: createPiece(
-      'redFruit',
-      7,
-      defineCube({
-        size: 1.8,
-        colors: ['#c84c54', '#b03844', '#942c38'],
-        rounding: 0.22,
-        roughness: 0.18,
-      }),
-    ),
   },
 };

@@ -6,8 +6,7 @@ import { defineGrain } from '../shapes/grain';
 import { definePulse } from '../shapes/pulse';
 import { defineRibbon } from '../shapes/ribbon';
 import { defineRoundSlice } from '../shapes/roundSlice';
-import { defineWalnut } from '../shapes/walnut';
-import { FACE_UP, createPiece, createSmallPiece, createSprinkle } from './foodKinds';
+import { createPiece, createSmallPiece, createSprinkle } from './foodKinds';
 
 const CHOCOLATE = ['#4c2c1c', '#382014', '#28160e'];
 
@@ -150,28 +149,6 @@ export const TOPPINGS: FoodLibrary = {
       }),
       { variantCount: 3 },
     ),
-    rings: createPiece(
-      'vegetable',
-      1,
-      defineRoundSlice({
-        radius: 0.78,
-        thickness: 0.38,
-        holeFraction: 0.42,
-        face: defineRadialFace({ colors: ['#6c5044', '#5c4038', '#3c2428'] }),
-        skinColors: ['#341c24', '#24141a'],
-      }),
-      { variantCount: 3, penetration: 0.12 },
-    ),
-    green: createPiece(
-      'vegetable',
-      3.5,
-      definePulse({
-        size: [2.1, 1.55, 1.5],
-        colors: ['#a4a040', '#888c30', '#707828'],
-        roughness: 0.16,
-      }),
-      { variantCount: 3 },
-    ),
   },
   oregano: { dried: createFlakes(['#6c7038', '#4c5424'], 0.24, 0.01) },
   peanuts: {
@@ -216,11 +193,5 @@ export const TOPPINGS: FoodLibrary = {
   thyme: { dried: createFlakes(['#5c6834', '#444c24'], 0.24, 0.01) },
   walnuts: {
     chopped: createChoppedNuts(['#e4cc9c', '#c8a068'], ['#a87038', '#7c4c24']),
-    halves: createPiece(
-      'cereal',
-      2.5,
-      defineWalnut({ size: [2.7, 2.2, 1], colors: ['#d4a868', '#b07c40', '#70421c'] }),
-      { ...FACE_UP, variantCount: 3, penetration: 0.15 },
-    ),
   },
 };

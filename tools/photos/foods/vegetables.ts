@@ -7,24 +7,19 @@ import { defineCube } from '../shapes/cube';
 import { defineRadialFace, defineTomatoFace } from '../shapes/cutFaces';
 import { defineFloret } from '../shapes/floret';
 import { alignWithY } from '../shapes/geometry';
-import { defineGrain } from '../shapes/grain';
 import { defineMushroomSlice } from '../shapes/mushroomSlice';
 import { defineOvoid } from '../shapes/ovoid';
-import { defineRibbon } from '../shapes/ribbon';
 import { defineRoundSlice } from '../shapes/roundSlice';
 import { defineSpear } from '../shapes/spear';
 import { defineStrand } from '../shapes/strand';
 import { defineTube } from '../shapes/tube';
 import { CUCUMBER_BOAT, CUCUMBER_CANAPE } from './appetisers';
 import {
-  createGrain,
-  createLeaf,
   createLongPiece,
   createPiece,
   createSlice,
   createSmallPiece,
   createSprinkle,
-  createWhole,
 } from './foodKinds';
 import { CUCUMBER_SKIN, TOMATO_SKIN } from './palettes';
 
@@ -99,9 +94,6 @@ export const VEGETABLES: FoodLibrary = {
     spears: createLongPiece('vegetable', 14, defineSpear({ ...asparagus, length: 12 }), {
       variantCount: 4,
     }),
-    pieces: createPiece('vegetable', 6, defineSpear({ ...asparagus, length: 4.6 }), {
-      tiltRange: [8, 180],
-    }),
   },
   aubergine: {
     cubes: createPiece(
@@ -130,21 +122,6 @@ export const VEGETABLES: FoodLibrary = {
         seasoning: 0.3,
       }),
       { variantCount: 3 },
-    ),
-    halves: createWhole(
-      'vegetable',
-      140,
-      defineOvoid({
-        length: 13,
-        width: 6,
-        thickness: 2.4,
-        taper: 0.2,
-        face: aubergineFace,
-        skinColors: AUBERGINE_SKIN,
-        browning: 1,
-        seasoning: 0.4,
-      }),
-      { variantCount: 1 },
     ),
   },
   avocado: {
@@ -190,17 +167,6 @@ export const VEGETABLES: FoodLibrary = {
         tintVariation: 0.04,
       },
     ),
-    rice: createGrain(
-      'starch',
-      0.05,
-      defineGrain({
-        size: [0.4, 0.32, 0.26],
-        colors: ['#eee4c8', '#e4d0a0'],
-        irregularity: 0.35,
-        segmentCount: 8,
-      }),
-      30,
-    ),
   },
   'cherry-tomatoes': {
     halves: createPiece(
@@ -220,7 +186,6 @@ export const VEGETABLES: FoodLibrary = {
       }),
       { variantCount: 3, penetration: 0.4 },
     ),
-    whole: createPiece('redFruit', 13, defineOvoid(cherryTomato), { variantCount: 2 }),
   },
   chilli: {
     rings: createSprinkle(
@@ -245,34 +210,6 @@ export const VEGETABLES: FoodLibrary = {
       6,
       defineRoundSlice({ ...courgetteDisc, portion: 'half' }),
       { variantCount: 4 },
-    ),
-    slices: createSlice(
-      'vegetable',
-      11,
-      defineRoundSlice({ ...courgetteDisc, stretch: 1.15, browning: 0.35, grillMarkStrength: 0.9 }),
-    ),
-    cubes: createPiece(
-      'vegetable',
-      3.5,
-      defineCube({
-        size: 1.35,
-        colors: ['#e4e0a0', '#dcc878', '#b88c40', '#7c5020'],
-        skinColors: COURGETTE_SKIN,
-        browning: 0.6,
-      }),
-      { tiltRange: [50, 90] },
-    ),
-    ribbons: createLeaf(
-      'vegetable',
-      7,
-      defineRibbon({
-        length: 5,
-        width: 2,
-        foldHeight: 1,
-        foldCount: 1.5,
-        colors: ['#e4e4ac', '#d4dc90'],
-        edgeColor: '#3c5c1c',
-      }),
     ),
   },
   cucumber: {
@@ -392,20 +329,6 @@ export const VEGETABLES: FoodLibrary = {
         browning: 0.6,
         roughness: 0.28,
       }),
-    ),
-    halves: createWhole(
-      'redFruit',
-      80,
-      defineOvoid({
-        length: 8.5,
-        width: 6.6,
-        taper: 0.1,
-        face: defineRadialFace({ colors: PEPPER_FLESH }),
-        skinColors: TOMATO_SKIN,
-        wrinkle: 0.03,
-        browning: 0.6,
-      }),
-      { variantCount: 1 },
     ),
   },
   tomato: {

@@ -75,7 +75,7 @@ export function defineRadialFace({
       specular: 0.35,
       height:
         0.012 * sampleFractal(point, 2.5, seed + 3, 2) +
-        0.006 * fibres +
+        0.1 * fibre * fibres +
         0.015 * seedWeight -
         0.05 * gap,
     };

@@ -20,7 +20,7 @@ export interface RoundSliceOptions {
   face: CutFace;
   skinColors: string[];
   /** Part of the full disc that remains. */
-  portion?: 'whole' | 'half' | 'quarter';
+  portion?: 'whole' | 'half' | 'quarter' | 'eighth';
   /** Length divided by width; above 1 for a diagonal cut. */
   stretch?: number;
   /** Radius of a central hole divided by `radius`. */
@@ -65,6 +65,7 @@ export function defineRoundSlice(options: RoundSliceOptions): ShapeGenerator {
         if (portion !== 'whole') side = smoothMaximum(side, -y - 0.05, 0.08);
         if (portion === 'quarter') side = smoothMaximum(side, -x - 0.05, 0.08);
         const halfThickness = (thickness / 2) * (1 - wedge * (1 - y / radius));
+        if (portion === 'eighth') side = smoothMaximum(side, (y - x) * Math.SQRT1_2, 0.08);
         return smoothMaximum(
           side + (wedge * z * z) / radius,
           Math.abs(z) - halfThickness,

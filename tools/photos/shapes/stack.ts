@@ -26,7 +26,7 @@ export function defineStack(base: ShapeGenerator, parts: StackPart[]): ShapeGene
 }
 
 /** Scatters copies of `particle` over the upward and sideways faces of `body`: a crust of seeds or crumbs. */
-export function defineCrusted({
+export function defineCrustedBody({
   body,
   particle,
   particleCount,
@@ -48,11 +48,11 @@ export function defineCrusted({
     const particles = Array.from({ length: 6 }, () => particle(random, 0));
     for (let index = 0; index < particleCount; index++) {
       const { point, normal } = random.sampleItem(sites);
-      const turned = new Mesh().appendMesh(
+      const rotatedParticle = new Mesh().appendMesh(
         random.sampleItem(particles),
         createRotation(random.sampleSigned(Math.PI), 0, random.sampleSigned(0.3)),
       );
-      mesh.appendMesh(turned, createAlignment(normal), addVectors(point, normal, 0.03));
+      mesh.appendMesh(rotatedParticle, createAlignment(normal), addVectors(point, normal, 0.03));
     }
     return mesh;
   };
