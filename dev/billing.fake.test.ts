@@ -28,7 +28,7 @@ it.each([
   await expect(purchase).rejects.toMatchObject({ code });
 });
 
-it('answers in mode expired with an entitlement past its offline grace', async () => {
+it('resolves in mode expired to an entitlement past its offline grace', async () => {
   const entitlement = await createFakeBilling(clock, { mode: 'expired' }).restore();
   expect(entitlement?.isPro).toBe(true);
   expect(isEntitlementActive(entitlement, NOW.getTime())).toBe(false);
@@ -52,12 +52,12 @@ it('notifies listeners of a refund, and revokes the entitlement', async () => {
   expect(await billing.getEntitlement()).toMatchObject({ isPro: false });
 });
 
-it('answers only after delayMs', async () => {
+it('resolves only after delayMs', async () => {
   jest.useFakeTimers();
-  const onAnswer = jest.fn();
-  void createFakeBilling(clock, { delayMs: 500 }).restore().then(onAnswer);
+  const onResolve = jest.fn();
+  void createFakeBilling(clock, { delayMs: 500 }).restore().then(onResolve);
   await jest.advanceTimersByTimeAsync(499);
-  expect(onAnswer).not.toHaveBeenCalled();
+  expect(onResolve).not.toHaveBeenCalled();
   await jest.advanceTimersByTimeAsync(1);
-  expect(onAnswer).toHaveBeenCalledWith(null);
+  expect(onResolve).toHaveBeenCalledWith(null);
 });

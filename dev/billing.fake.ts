@@ -6,9 +6,9 @@ import type { Billing, Product } from '../src/services/billing';
 import type { Clock } from '../src/services/types';
 
 /**
- * - `fail`: a purchase or restore is refused; prices still load.
+ * - `fail`: a purchase or restore rejects; prices still load.
  * - `cancel`, `pending`: the outcome of a purchase.
- * - `expired`: every call answers with an entitlement whose offline grace has ended.
+ * - `expired`: every call resolves to an entitlement whose offline grace has ended.
  * - `unreachable`: every call rejects.
  */
 export const BILLING_MODES = [
@@ -59,7 +59,7 @@ export function createFakeBilling(
   const listeners = new Set<() => void>();
   let pendingProductId: string | null = null;
 
-  async function contactStore(): Promise<void> {
+  async function simulateStoreCall(): Promise<void> {
     if (state.delayMs > 0) await new Promise<void>(resolve => setTimeout(resolve, state.delayMs));
     if (state.mode === 'unreachable') {
       throw new BillingError('unreachable', 'The fake store is in mode "unreachable"');
@@ -108,12 +108,12 @@ export function createFakeBilling(
     state,
     requestedProductIds,
     async getProducts() {
-      await contactStore();
+      await simulateStoreCall();
       return listProducts();
     },
     async purchase(productId) {
       requestedProductIds.push(productId);
-      await contactStore();
+      await simulateStoreCall();
       switch (state.mode) {
         case 'fail':
           throw new BillingError('failed', `Purchase of "${productId}" failed`);
@@ -129,12 +129,12 @@ export function createFakeBilling(
       }
     },
     async restore() {
-      await contactStore();
+      await simulateStoreCall();
       if (state.mode === 'fail') throw new BillingError('failed', 'Restore failed');
       return findEntitlement();
     },
     async getEntitlement() {
-      await contactStore();
+      await simulateStoreCall();
       return findEntitlement();
     },
     subscribeToChanges(listener) {

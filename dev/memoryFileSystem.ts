@@ -1,7 +1,7 @@
 import type { PhotoFileSystem } from '../src/services/photos';
 
 export interface MemoryFileSystem extends PhotoFileSystem {
-  /** By file name. Clearing it imitates the operating system purging the cache. */
+  /** By file name. Clearing it simulates the operating system purging the cache. */
   files: Map<string, Uint8Array>;
   /** Mutable: makes `writeFile` reject. */
   faults: { isDiskFull: boolean };

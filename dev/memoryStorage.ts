@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../src/services/types';
 
-export interface StorageFaults {
+interface StorageFaults {
   /** Makes `getAllKeys` and `getMany` reject. */
   failReads: boolean;
   /** Makes `setMany` and `removeMany` reject without changing anything. */
@@ -22,7 +22,7 @@ export interface MemoryStorage extends FaultyStorage {
 }
 
 /** Wraps `storage` so that its calls fail as `faults` says. */
-export function addFaultInjection(storage: KeyValueStorage): FaultyStorage {
+function addFaultInjection(storage: KeyValueStorage): FaultyStorage {
   const faults = { failReads: false, failWrites: false, remainingWriteCount: Infinity };
 
   function runRead<Result>(read: () => Promise<Result>): Promise<Result> {

@@ -8,7 +8,7 @@ import { PHOTO_DIRECTORY, PROJECT_DIRECTORY, startStaticServer } from './staticS
 const METRO_ORIGIN = `http://${LOOPBACK_HOST}:${METRO_PORT}`;
 const POLL_INTERVAL_MS = 250;
 
-/** Metro answers a taken port with an interactive prompt, so the ports are checked first. */
+/** Metro prompts interactively when its port is in use, so the ports are checked first. */
 async function isPortFree(port: number): Promise<boolean> {
   try {
     await (await startStaticServer([], port)).close();

@@ -17,7 +17,7 @@ export interface StaticServer {
 
 /**
  * Serves on loopback, to any origin, the first file that matches in `directories`. `port` 0 picks
- * a free port. Rejects with EADDRINUSE when `port` is taken.
+ * a free port. Rejects with EADDRINUSE when `port` is in use.
  */
 export async function startStaticServer(
   directories: readonly string[],

@@ -5,7 +5,7 @@ import { collectConsoleErrors } from './support/browser';
 import { findAccessibilityFaults, findLayoutFaults, waitUntilSettled } from './support/inspection';
 import { setUpBrowser } from './support/testSetup';
 
-const PLANTED_FAULTS = [
+const FAULTY_LAYOUTS = [
   {
     fault: 'text cut off at the side',
     expected: /^clipped text/,
@@ -52,7 +52,7 @@ const PLANTED_FAULTS = [
     html: '<p>plan.addMeal</p>',
   },
   {
-    fault: 'a translation key in a spoken label',
+    fault: 'a translation key in an aria-label',
     expected: /^missing translation/,
     html: '<nav aria-label="tabs.plan">Plan</nav>',
   },
@@ -68,7 +68,7 @@ const PLANTED_FAULTS = [
   },
 ];
 
-const SOUND_LAYOUTS = [
+const VALID_LAYOUTS = [
   {
     layout: 'text that scrolling reaches',
     html: '<div style="height: 100px; overflow: hidden auto"><p style="margin-top: 900px">Chicken</p></div>',
@@ -84,7 +84,7 @@ const SOUND_LAYOUTS = [
 ];
 
 async function showHtml(page: Page, html: string): Promise<Page> {
-  const document = `<html lang="en"><title>Planted fault</title><main>${html}</main></html>`;
+  const document = `<html lang="en"><title>Detector fixture</title><main>${html}</main></html>`;
   await page.goto(`data:text/html;charset=utf-8,${encodeURIComponent(document)}`);
   return page;
 }
@@ -92,14 +92,14 @@ async function showHtml(page: Page, html: string): Promise<Page> {
 void describe('detectors', () => {
   const openTestPage = setUpBrowser();
 
-  for (const { fault, expected, html } of PLANTED_FAULTS) {
+  for (const { fault, expected, html } of FAULTY_LAYOUTS) {
     void it(`report ${fault}`, async context => {
       const faults = await findLayoutFaults(await showHtml(await openTestPage(context), html));
       assert.match(faults.join('\n'), expected);
     });
   }
 
-  for (const { layout, html } of SOUND_LAYOUTS) {
+  for (const { layout, html } of VALID_LAYOUTS) {
     void it(`accept ${layout}`, async context => {
       assert.deepEqual(
         await findLayoutFaults(await showHtml(await openTestPage(context), html)),

@@ -15,11 +15,11 @@ const DAYS_FROM_TUESDAY = ['Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturd
 
 const { previewUrl } = readTestSettings();
 
-function findChecked(app: AppDriver, label: string): Locator {
+function findCheckedBox(app: AppDriver, label: string): Locator {
   return app.findControls(label, 'checkbox').and(app.page.locator('[aria-checked="true"]'));
 }
 
-/** The spoken summary of each day column: its date, meal count, kcal and protein. */
+/** The accessible name of each day column: its date, meal count, kcal and protein. */
 async function readWeek(app: AppDriver): Promise<string[]> {
   await app.openTab('plan');
   const columns = app.page.getByRole('tab', { name: /January/ });
@@ -89,7 +89,7 @@ void describe('flows', () => {
     return { app, consoleErrors };
   }
 
-  void it('takes a new user from onboarding to a shared grocery list, and keeps it all', async context => {
+  void it('takes a new user from onboarding to a shared grocery list, and persists the data', async context => {
     const { app, consoleErrors } = await launchApp(context, {});
     const scaledEntry = app.findControls(
       `Lunch${WILDCARD}${app.getRecipeTitle(MEAL_ID)}${WILDCARD}500 kcal ${WILDCARD}`,
@@ -113,7 +113,7 @@ void describe('flows', () => {
     await waitUntilSettled(app.page);
     await app.page.reload();
 
-    await findChecked(app, '50 g+ protein').waitFor();
+    await findCheckedBox(app, '50 g+ protein').waitFor();
     assert.deepEqual(await readWeek(app), week);
     await scaledEntry.waitFor();
     assert.equal(await shareGroceryList(app), groceryList);

@@ -10,7 +10,7 @@ import { getVariantName } from './support/variants';
 import { visitState } from './support/visitState';
 
 /** German has the longest words. One language takes one page load, which is most of the cost. */
-const RISKIEST_VARIANTS = [
+const DEFAULT_VARIANT_NAMES = [
   'de-320-dark-text200',
   'de-320-light-text100',
   'de-390-light-text100',
@@ -18,7 +18,7 @@ const RISKIEST_VARIANTS = [
 ];
 
 const { previewUrl, workerCount, statePattern, variantPattern } = readTestSettings();
-const variants = selectVariants(variantPattern ?? RISKIEST_VARIANTS.join('|'));
+const variants = selectVariants(variantPattern ?? DEFAULT_VARIANT_NAMES.join('|'));
 
 /** Returns each fault once, with the first variant that has it. */
 async function findFaults(page: Page, state: AppState): Promise<string[]> {

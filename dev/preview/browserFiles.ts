@@ -4,7 +4,7 @@ import type { FilePicker, PhotoCache } from '../../src/services/types';
 import { createMemoryFileSystem } from '../memoryFileSystem';
 
 const fetchPhotoOffline: FetchPhoto = photoKey =>
-  Promise.reject(new Error(`photos=offline refused photoKey "${photoKey}"`));
+  Promise.reject(new Error(`Request for photoKey "${photoKey}" failed: photos=offline`));
 
 /** The app's real cache, over files that are held in memory and shown through object URLs. */
 export function createBrowserPhotoCache(mediaBaseUrl: string, isOffline: boolean): PhotoCache {

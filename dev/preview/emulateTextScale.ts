@@ -19,7 +19,7 @@ function getScaledStyle(props: TextProps, textScale: number): TextStyle {
 }
 
 /**
- * Imitates the system's text size setting, which react-native-web lacks. Call it once, before the
+ * Emulates the system's text size setting, which react-native-web lacks. Call it once, before the
  * first render. Returns a function that changes the setting while the app runs.
  */
 export function emulateTextScale(initialTextScale: number): (textScale: number) => void {

@@ -1,13 +1,9 @@
 import type { FakeBilling } from '../billing.fake';
-import type { StorageFaults } from '../memoryStorage';
 
 /** What the panel and Chromium tests can read and change while the app runs. */
 export interface PreviewControls {
   billing: FakeBilling;
-  storageFaults: StorageFaults;
   sharedTexts: string[];
-  spokenTexts: string[];
-  openedUrls: string[];
   /** Delivers a deep link to the running app. */
   emitUrl(url: string): void;
   /** Moves the app's clock forward. */
@@ -24,7 +20,7 @@ declare global {
 
 export const OUTPUT_ELEMENT_ID = 'preview-output';
 
-/** Shows what a phone would hand to the system: in the console, and in the panel if there is one. */
+/** Shows the output of a system call in the console, and in the panel if there is one. */
 export function showOutput(text: string): void {
   console.info(text);
   window.parent.document.getElementById(OUTPUT_ELEMENT_ID)?.replaceChildren(text);

@@ -37,7 +37,7 @@ export interface PreviewOptions {
   failingService: FailingService | null;
   /** Makes ids, Random and the planner repeatable. */
   seed: number | null;
-  /** Null leaves the text components untouched. */
+  /** Null disables the emulation of the text size. */
   textScale: number | null;
   hasPhoneInsets: boolean;
   /** The URL that launched the app. */
@@ -65,7 +65,7 @@ export function parsePreviewOptions(query: string): PreviewOptions {
 
   const theme = readChoice('theme', THEME_SETTINGS);
   const storageFault = readChoice('storage', STORAGE_FAULTS);
-  // Both parameters change stored data, which only a scenario's throwaway storage may have done.
+  // Both parameters change stored data, so they imply a scenario's in-memory storage.
   const impliedScenario = storageFault ? 'pro-full-week' : theme && 'first-launch';
 
   return {

@@ -4,7 +4,6 @@ import type { StoredData } from '../../src/domain/userData';
 import { subscribeToForeground } from '../../src/services/system';
 import type { Clock, Services } from '../../src/services/types';
 import { createFakeBilling } from '../billing.fake';
-import { addFaultInjection } from '../memoryStorage';
 import { buildScenario } from '../scenarios';
 import { browserFilePicker, createBrowserPhotoCache, downloadJsonFile } from './browserFiles';
 import { injectServiceFault } from './injectServiceFault';
@@ -43,7 +42,7 @@ export function createPreviewServices(
   const scenarioData = buildScenarioData(options, clock.getNow(), localeTags);
   const keyValueStorage = scenarioData
     ? createScenarioStorage(scenarioData, options.storageFault)
-    : addFaultInjection(createLocalStorage());
+    : createLocalStorage();
   const billing = createFakeBilling(clock, {
     mode: options.billingMode,
     delayMs: options.billingDelayMs,
@@ -54,10 +53,7 @@ export function createPreviewServices(
 
   const controls: PreviewControls = {
     billing,
-    storageFaults: keyValueStorage.faults,
     sharedTexts: [],
-    spokenTexts: [],
-    openedUrls: [],
     emitUrl: url => urlListeners.forEach(listener => listener(url)),
     advanceClock: durationMs => clock.advanceClock(durationMs),
   };
@@ -83,7 +79,6 @@ export function createPreviewServices(
         return () => urlListeners.delete(listener);
       },
       openUrl(url) {
-        controls.openedUrls.push(url);
         showOutput(`Opened: ${url}`);
         return Promise.resolve();
       },
@@ -102,7 +97,6 @@ export function createPreviewServices(
     },
     speaker: {
       speak(text, language) {
-        controls.spokenTexts.push(text);
         showOutput(`Spoken: ${text}`);
         speechSynthesis.cancel();
         speechSynthesis.speak(

@@ -90,7 +90,7 @@ export function addStrictDiet(data: UserData): void {
   };
 }
 
-/** Four weeks of a cut without any loss, after one accepted goal suggestion. */
+/** Four weeks of constant weight with the focus `cut`, after one accepted goal suggestion. */
 export function addStalledWeights(data: UserData, { today }: ScenarioContext): void {
   for (let daysAgo = STALLED_DAY_COUNT - 1; daysAgo >= 0; daysAgo -= 1) {
     addWeight(data, { date: addCalendarDays(today, -daysAgo), kg: daysAgo % 2 ? 104.25 : 104.5 });

@@ -38,7 +38,7 @@ export function addWeight(data: UserData, entry: WeightEntry): void {
   setPeriod(data.weights, monthKey, [...(getPeriod(data.weights, monthKey) ?? []), entry]);
 }
 
-/** One weight a day up to today: a steady weight, then twelve weeks of a cut. */
+/** One weight a day up to today: a steady weight, then twelve weeks of loss. */
 export function addWeights(data: UserData, dayCount: number, context: ScenarioContext): void {
   for (let daysAgo = dayCount - 1; daysAgo >= 0; daysAgo -= 1) {
     const date = addCalendarDays(context.today, -daysAgo);

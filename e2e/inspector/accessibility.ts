@@ -5,8 +5,8 @@ import { getActiveLayer, isScrollable, isShown, listAncestors, quoteText } from 
 declare const axe: typeof Axe;
 
 /**
- * A Plan day column shows abbreviations and bare figures ("Mo 11 2,090"), and its spoken name
- * spells them out on purpose. It is the only tab with a digit in its name.
+ * A Plan day column shows abbreviations and plain numbers ("Mo 11 2,090"), and its accessible name
+ * spells them out intentionally. It is the only tab with a digit in its name.
  */
 function isDayColumn({ role, ariaLabel }: Element): boolean {
   return role === 'tab' && /\d/.test(ariaLabel ?? '');
@@ -37,7 +37,7 @@ export async function findAccessibilityFaults(): Promise<string[]> {
     rules: {
       // react-native-web gives every Modal the dialog role. On a phone it has no role and no name.
       'aria-dialog-name': { enabled: false },
-      // Asks for a DOM tab stop. A phone's ScrollView is scrolled by the system, without one.
+      // Requires a DOM tab stop. A phone's ScrollView is scrolled by the system, without one.
       'scrollable-region-focusable': { enabled: false },
     },
   });

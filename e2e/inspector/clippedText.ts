@@ -8,10 +8,10 @@ const AXES = [
 ] as const;
 type Axis = (typeof AXES)[number];
 
-/** Two touch targets. A lower scroll area shows too little of its content to be used. */
+/** Two touch targets. A shorter scroll area shows too little of its content to be used. */
 const MIN_SCROLL_AREA_HEIGHT = 88;
 
-function isPainted(style: CSSStyleDeclaration): boolean {
+function hasBackgroundOrBorder(style: CSSStyleDeclaration): boolean {
   return style.backgroundColor !== 'rgba(0, 0, 0, 0)' || parseFloat(style.borderLeftWidth) > 0;
 }
 
@@ -30,7 +30,7 @@ function isClipped(element: Element, box: Box, axis: Axis): boolean {
       if (box[axis.start] < contentStart - TOLERANCE_PX) return true;
       return ancestor.parentElement !== null && isClipped(ancestor.parentElement, bounds, axis);
     }
-    const isBoundary = style[axis.overflow] !== 'visible' || isPainted(style);
+    const isBoundary = style[axis.overflow] !== 'visible' || hasBackgroundOrBorder(style);
     if (isBoundary && isOutside(box, bounds, axis)) return true;
   }
   return isOutside(box, new DOMRect(0, 0, innerWidth, innerHeight), axis);

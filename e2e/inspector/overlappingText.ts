@@ -11,8 +11,8 @@ function isToast(element: Element): boolean {
   );
 }
 
-/** Scrolled content passes under bars, and a toast covers the screen, so each is its own plane. */
-function findPlane(element: Element): Element | undefined {
+/** Scrolled content passes under bars, and a toast covers the screen, so each is its own layer. */
+function findStackingLayer(element: Element): Element | undefined {
   return listAncestors(element).find(
     ancestor => isScrollable(getComputedStyle(ancestor).overflowY) || isToast(ancestor),
   );
@@ -25,11 +25,11 @@ function areIntersecting(first: Box, second: Box): boolean {
 }
 
 export function findOverlappingText(textRuns: TextRun[]): string[] {
-  const runs = textRuns.map(run => ({ ...run, plane: findPlane(run.element) }));
+  const runs = textRuns.map(run => ({ ...run, stackingLayer: findStackingLayer(run.element) }));
   return runs.flatMap((first, index) =>
     runs
       .slice(index + 1)
-      .filter(second => second.plane === first.plane)
+      .filter(second => second.stackingLayer === first.stackingLayer)
       .filter(second =>
         first.lineBoxes.some(box => second.lineBoxes.some(other => areIntersecting(box, other))),
       )

@@ -1,4 +1,4 @@
-/** A longer timeout never fires, so a toast stays for as long as a slow machine needs it. */
+/** A longer timeout never fires, so a toast stays visible however long a test takes. */
 const MAX_TIMEOUT_DELAY_MS = 1000;
 const SETTLE_TIMEOUT_MS = 60_000;
 

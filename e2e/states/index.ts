@@ -9,7 +9,7 @@ import { PLAN_STATES } from './plan';
 import { STARTUP_STATES } from './startup';
 import type { AppState } from './types';
 
-/** The table that both the state checks and the screenshots walk through. */
+/** The table that both the state checks and the screenshots iterate over. */
 export const APP_STATES: AppState[] = [
   ...STARTUP_STATES,
   ...EXPLORE_STATES,

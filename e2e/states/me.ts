@@ -1,48 +1,47 @@
 import { WILDCARD } from '../support/AppDriver';
-import { expectText, fillField, tapButton } from './steps';
+import { expectText, fillField, tapButton, tickFirstIngredient } from './steps';
 import type { AppState, Step } from './types';
 
 const openLatestWeight: Step = app => app.tapFirstControl(`${WILDCARD} kg`);
-const tickFirstIngredient: Step = app => app.tapFirstControl(WILDCARD, 'checkbox');
 
 export const ME_STATES: AppState[] = [
   {
     name: 'me-pro',
     parameters: { scenario: 'pro-full-week' },
     tab: 'me',
-    getLandmark: expectText('goals.title'),
+    getReadyIndicator: expectText('goals.title'),
     scrollFractions: [0.35, 0.7, 1],
   },
   {
     name: 'me-free',
     parameters: { scenario: 'free' },
     tab: 'me',
-    getLandmark: expectText('goals.title'),
+    getReadyIndicator: expectText('goals.title'),
     scrollFractions: [0.7],
   },
   {
     name: 'me-without-weights',
     parameters: { scenario: 'pro-empty' },
     tab: 'me',
-    getLandmark: expectText('weight.chartEmpty'),
+    getReadyIndicator: expectText('weight.chartEmpty'),
   },
   {
     name: 'me-subscription-expired',
     parameters: { scenario: 'subscription-expired' },
     tab: 'me',
-    getLandmark: expectText('me.manage'),
+    getReadyIndicator: expectText('me.manage'),
   },
   {
     name: 'me-ten-years',
     parameters: { scenario: 'ten-years' },
     tab: 'me',
-    getLandmark: expectText('goals.title'),
+    getReadyIndicator: expectText('goals.title'),
   },
   {
     name: 'me-goal-suggestion',
     parameters: { scenario: 'pro-stalled-weight' },
     tab: 'me',
-    getLandmark: expectText('suggestion.apply'),
+    getReadyIndicator: expectText('suggestion.apply'),
     scrollFractions: [0],
   },
   {
@@ -50,21 +49,21 @@ export const ME_STATES: AppState[] = [
     parameters: { scenario: 'free' },
     tab: 'me',
     steps: [fillField('weight.todayLabel', '7'), tapButton('common.save')],
-    getLandmark: expectText('validation.numberRange', { min: WILDCARD, max: WILDCARD }),
+    getReadyIndicator: expectText('validation.numberRange', { min: WILDCARD, max: WILDCARD }),
   },
   {
     name: 'me-weight-saved-toast',
     parameters: { scenario: 'pro-empty' },
     tab: 'me',
     steps: [fillField('weight.todayLabel', '81,5'), tapButton('common.save')],
-    getLandmark: expectText('weight.saved'),
+    getReadyIndicator: expectText('weight.saved'),
   },
   {
     name: 'goals-sheet',
     parameters: { scenario: 'pro-stalled-weight' },
     tab: 'me',
     steps: [tapButton('common.edit')],
-    getLandmark: expectText('goals.edit'),
+    getReadyIndicator: expectText('goals.edit'),
     scrollFractions: [1],
   },
   {
@@ -72,21 +71,21 @@ export const ME_STATES: AppState[] = [
     parameters: { scenario: 'pro-empty' },
     tab: 'me',
     steps: [tapButton('me.theme')],
-    getLandmark: expectText('me.themes.dark'),
+    getReadyIndicator: expectText('me.themes.dark'),
   },
   {
     name: 'language-sheet',
     parameters: { scenario: 'pro-empty' },
     tab: 'me',
     steps: [tapButton('me.language')],
-    getLandmark: app => app.findControls('Deutsch', 'radio'),
+    getReadyIndicator: app => app.findControls('Deutsch', 'radio'),
   },
   {
     name: 'weight-history',
     parameters: { scenario: 'pro-full-week' },
     tab: 'me',
     steps: [tapButton('weight.history')],
-    getLandmark: expectText('weight.add'),
+    getReadyIndicator: expectText('weight.add'),
     scrollFractions: [1],
   },
   {
@@ -94,14 +93,14 @@ export const ME_STATES: AppState[] = [
     parameters: { scenario: 'pro-empty' },
     tab: 'me',
     steps: [tapButton('weight.history')],
-    getLandmark: expectText('weight.historyEmptyTitle'),
+    getReadyIndicator: expectText('weight.historyEmptyTitle'),
   },
   {
     name: 'weight-add-sheet',
     parameters: { scenario: 'free' },
     tab: 'me',
     steps: [tapButton('weight.history'), tapButton('weight.add')],
-    getLandmark: expectText('weight.replaces', { weight: WILDCARD }),
+    getReadyIndicator: expectText('weight.replaces', { weight: WILDCARD }),
     scrollFractions: [1],
   },
   {
@@ -109,21 +108,21 @@ export const ME_STATES: AppState[] = [
     parameters: { scenario: 'free' },
     tab: 'me',
     steps: [tapButton('weight.history'), openLatestWeight],
-    getLandmark: expectText('common.delete'),
+    getReadyIndicator: expectText('common.delete'),
   },
   {
     name: 'weight-deleted-toast',
     parameters: { scenario: 'free' },
     tab: 'me',
     steps: [tapButton('weight.history'), openLatestWeight, tapButton('common.delete')],
-    getLandmark: expectText('weight.deleted'),
+    getReadyIndicator: expectText('weight.deleted'),
   },
   {
     name: 'diet',
     parameters: { scenario: 'pro-empty' },
     tab: 'me',
     steps: [tapButton('diet.title')],
-    getLandmark: expectText('diet.description'),
+    getReadyIndicator: expectText('diet.description'),
     scrollFractions: [1],
   },
   {
@@ -131,7 +130,7 @@ export const ME_STATES: AppState[] = [
     parameters: { scenario: 'pro-strict-diet' },
     tab: 'me',
     steps: [tapButton('diet.title')],
-    getLandmark: expectText('diet.chooseDislikes'),
+    getReadyIndicator: expectText('diet.chooseDislikes'),
     scrollFractions: [0.5],
   },
   {
@@ -139,7 +138,7 @@ export const ME_STATES: AppState[] = [
     parameters: { scenario: 'pro-empty' },
     tab: 'me',
     steps: [tapButton('diet.title'), tapButton('diet.chooseDislikes'), tickFirstIngredient],
-    getLandmark: expectText('diet.dislikes'),
+    getReadyIndicator: expectText('diet.dislikes'),
     scrollFractions: [1],
   },
   {
@@ -151,14 +150,14 @@ export const ME_STATES: AppState[] = [
       tapButton('diet.chooseDislikes'),
       fillField('explore.search', 'xyzzy'),
     ],
-    getLandmark: expectText('diet.noIngredients'),
+    getReadyIndicator: expectText('diet.noIngredients'),
   },
   {
     name: 'document-terms',
     parameters: { scenario: 'pro-empty' },
     tab: 'me',
     steps: [tapButton('documents.terms.title')],
-    getLandmark: expectText('documents.terms.title'),
+    getReadyIndicator: expectText('documents.terms.title'),
     scrollFractions: [1],
   },
   {
@@ -166,7 +165,7 @@ export const ME_STATES: AppState[] = [
     parameters: { scenario: 'pro-empty' },
     tab: 'me',
     steps: [tapButton('documents.privacy.title')],
-    getLandmark: expectText('documents.privacy.title'),
+    getReadyIndicator: expectText('documents.privacy.title'),
     scrollFractions: [1],
   },
   {
@@ -174,7 +173,7 @@ export const ME_STATES: AppState[] = [
     parameters: { scenario: 'pro-empty' },
     tab: 'me',
     steps: [tapButton('documents.credits.title')],
-    getLandmark: expectText('documents.credits.title'),
+    getReadyIndicator: expectText('documents.credits.title'),
     scrollFractions: [1],
   },
 ];

@@ -2,7 +2,15 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { BATCH_RECIPE_ID } from '../../dev/scenarios/edgeCases';
 import { MAX_ENTRIES_PER_DAY } from '../../src/domain/planEntry';
 import { TODAY, TOMORROW, WILDCARD } from '../support/AppDriver';
-import { createMealLink, expectText, fillField, showTomorrow, tapButton, tapTab } from './steps';
+import {
+  createMealLink,
+  expectText,
+  fillField,
+  showTomorrow,
+  tapButton,
+  tapTab,
+  tickFirstIngredient,
+} from './steps';
 import type { AppState, Step } from './types';
 
 /** Free, with boosters, and with a timer on each of its four steps. */
@@ -29,7 +37,6 @@ const selectToday: Step = app => app.tapControl(app.formatter.formatLongDate(TOD
 const selectTomorrow: Step = app =>
   app.tapControl(app.formatter.formatLongDate(TOMORROW), 'checkbox');
 const selectBooster: Step = app => app.tapFirstControl(`${WILDCARD} · +${WILDCARD}`, 'checkbox');
-const tickFirstIngredient: Step = app => app.tapFirstControl(WILDCARD, 'checkbox');
 const toggleBatchCooking: Step = app =>
   app.tapControl(app.t('meal.batchTitle', { days: WILDCARD }), 'switch');
 
@@ -37,58 +44,58 @@ export const MEAL_STATES: AppState[] = [
   {
     name: 'meal-free',
     parameters: { scenario: 'free', link: FREE_MEAL_LINK },
-    getLandmark: expectText('meal.perServing', { kcal: WILDCARD, protein: WILDCARD }),
+    getReadyIndicator: expectText('meal.perServing', { kcal: WILDCARD, protein: WILDCARD }),
     scrollFractions: [0.35, 0.7, 1],
   },
   {
     name: 'meal-pro',
     parameters: { scenario: 'pro-empty', link: FREE_MEAL_LINK },
-    getLandmark: expectText('meal.perServing', { kcal: WILDCARD, protein: WILDCARD }),
+    getReadyIndicator: expectText('meal.perServing', { kcal: WILDCARD, protein: WILDCARD }),
     scrollFractions: [0.35],
   },
   {
     name: 'meal-offline',
     parameters: { scenario: 'free', photos: 'offline', link: FREE_MEAL_LINK },
-    getLandmark: expectText('meal.markCooked'),
+    getReadyIndicator: expectText('meal.markCooked'),
   },
   {
     name: 'meal-locked',
     parameters: { scenario: 'free', link: createMealLink('salmon-potato-wedges') },
-    getLandmark: expectText('meal.lockedMessage'),
+    getReadyIndicator: expectText('meal.lockedMessage'),
   },
   {
     name: 'meal-unknown',
     parameters: { scenario: 'free', link: createMealLink('no-such-meal') },
-    getLandmark: expectText('meal.unknownMessage'),
+    getReadyIndicator: expectText('meal.unknownMessage'),
   },
   {
     name: 'meal-bulk',
     parameters: { scenario: 'pro-empty', link: createMealLink('chicken-biryani-almonds') },
-    getLandmark: expectText('meal.kcalTargetHint'),
+    getReadyIndicator: expectText('meal.kcalTargetHint'),
   },
   {
     name: 'meal-target-largest',
     parameters: { scenario: 'pro-empty', link: FREE_MEAL_LINK },
     steps: [tapTab('meal.kcalTarget'), fillField('meal.kcalTarget', '3000')],
-    getLandmark: expectText('meal.kcalTargetHint'),
+    getReadyIndicator: expectText('meal.kcalTargetHint'),
   },
   {
     name: 'meal-target-incomplete',
     parameters: { scenario: 'pro-empty', link: FREE_MEAL_LINK },
     steps: [tapTab('meal.kcalTarget'), fillField('meal.kcalTarget', '5')],
-    getLandmark: expectText('validation.wholeNumberRange', { min: WILDCARD, max: WILDCARD }),
+    getReadyIndicator: expectText('validation.wholeNumberRange', { min: WILDCARD, max: WILDCARD }),
   },
   {
     name: 'meal-target-invalid',
     parameters: { scenario: 'pro-empty', link: FREE_MEAL_LINK },
     steps: [tapTab('meal.kcalTarget'), fillField('meal.kcalTarget', '5000')],
-    getLandmark: expectText('validation.wholeNumberRange', { min: WILDCARD, max: WILDCARD }),
+    getReadyIndicator: expectText('validation.wholeNumberRange', { min: WILDCARD, max: WILDCARD }),
   },
   {
     name: 'meal-cooked-with-booster',
     parameters: { scenario: 'pro-empty', link: FREE_MEAL_LINK },
     steps: [selectBooster, tapButton('meal.markCooked')],
-    getLandmark: expectText('meal.boosters'),
+    getReadyIndicator: expectText('meal.boosters'),
   },
   {
     name: 'meal-cooked-in-plan-toast',
@@ -104,85 +111,85 @@ export const MEAL_STATES: AppState[] = [
       followBatchLink,
       tapButton('meal.cooked'),
     ],
-    getLandmark: expectText('meal.cookedInPlan'),
+    getReadyIndicator: expectText('meal.cookedInPlan'),
   },
   {
     name: 'meal-diet-conflict',
     parameters: { scenario: 'pro-strict-diet', link: FREE_MEAL_LINK },
-    getLandmark: expectText('meal.dietConflictDetail', { ingredients: WILDCARD }),
+    getReadyIndicator: expectText('meal.dietConflictDetail', { ingredients: WILDCARD }),
   },
   {
     name: 'meal-entry',
     parameters: { scenario: 'pro-edge-cases' },
     tab: 'plan',
     steps: [openBatchEntry],
-    getLandmark: expectText('common.save'),
+    getReadyIndicator: expectText('common.save'),
   },
   {
     name: 'meal-entry-read-only',
     parameters: { scenario: 'pro-edge-cases' },
     tab: 'plan',
     steps: [openBatchEntry, refundSubscription],
-    getLandmark: expectText('pro.readOnly'),
+    getReadyIndicator: expectText('pro.readOnly'),
   },
   {
     name: 'meal-entry-batch-cooking',
     parameters: { scenario: 'pro-edge-cases' },
     tab: 'plan',
     steps: [openBatchEntry, toggleBatchCooking],
-    getLandmark: expectText('meal.batchStorageNextDay'),
+    getReadyIndicator: expectText('meal.batchStorageNextDay'),
   },
   {
     name: 'meal-entry-discard-dialog',
     parameters: { scenario: 'pro-edge-cases' },
     tab: 'plan',
     steps: [openBatchEntry, selectBooster, tapButton('common.back')],
-    getLandmark: expectText('discard.title'),
+    getReadyIndicator: expectText('discard.title'),
   },
   {
     name: 'meal-entry-saved-toast',
     parameters: { scenario: 'pro-edge-cases' },
     tab: 'plan',
     steps: [openBatchEntry, selectBooster, tapButton('common.save')],
-    getLandmark: expectText('plan.saved'),
+    getReadyIndicator: expectText('plan.saved'),
   },
   {
     name: 'add-to-plan-sheet',
     parameters: { scenario: 'pro-full-week', link: FREE_MEAL_LINK },
     steps: [tapButton('meal.addToPlan'), selectToday],
-    getLandmark: expectText('week.current'),
+    getReadyIndicator: expectText('week.current'),
     scrollFractions: [1],
   },
   {
     name: 'add-to-plan-no-day',
     parameters: { scenario: 'pro-empty', link: FREE_MEAL_LINK },
     steps: [tapButton('meal.addToPlan'), tapButton('common.add')],
-    getLandmark: expectText('plan.chooseDay'),
+    getReadyIndicator: expectText('plan.chooseDay'),
   },
   {
     name: 'add-to-plan-full-day',
     parameters: { scenario: 'pro-edge-cases', link: FREE_MEAL_LINK },
     steps: [tapButton('meal.addToPlan'), selectToday],
-    getLandmark: expectText('plan.dayFull', { max: MAX_ENTRIES_PER_DAY }),
+    getReadyIndicator: expectText('plan.dayFull', { max: MAX_ENTRIES_PER_DAY }),
   },
   {
     name: 'add-to-plan-toast',
     parameters: { scenario: 'pro-empty', link: FREE_MEAL_LINK },
     steps: [tapButton('meal.addToPlan'), selectToday, tapButton('common.add')],
-    getLandmark: expectText('plan.added', { days: WILDCARD }),
+    getReadyIndicator: expectText('plan.added', { days: WILDCARD }),
   },
   {
     name: 'cook-first-step',
     parameters: { scenario: 'free', link: FREE_MEAL_LINK },
     steps: [tapButton('cook.title')],
-    getLandmark: expectText('cook.next'),
+    getReadyIndicator: expectText('cook.next'),
     scrollFractions: [1],
   },
   {
     name: 'cook-ingredients',
     parameters: { scenario: 'free', link: FREE_MEAL_LINK },
     steps: [tapButton('cook.title'), tapTab('meal.ingredients'), tickFirstIngredient],
-    getLandmark: expectText('cook.next'),
+    getReadyIndicator: expectText('cook.next'),
   },
   {
     name: 'cook-timers',
@@ -194,7 +201,7 @@ export const MEAL_STATES: AppState[] = [
       tapButton('cook.next'),
       startTimer,
     ],
-    getLandmark: expectText('cook.timerDone'),
+    getReadyIndicator: expectText('cook.timerDone'),
   },
   {
     name: 'cook-last-step',
@@ -205,13 +212,13 @@ export const MEAL_STATES: AppState[] = [
       tapButton('cook.next'),
       tapButton('cook.next'),
     ],
-    getLandmark: expectText('meal.markCooked'),
+    getReadyIndicator: expectText('meal.markCooked'),
   },
   {
     name: 'cook-leave-dialog',
     parameters: { scenario: 'free', link: FREE_MEAL_LINK },
     steps: [tapButton('cook.title'), startTimer, tapButton('common.close')],
-    getLandmark: expectText('cook.leaveTitle'),
+    getReadyIndicator: expectText('cook.leaveTitle'),
   },
   {
     name: 'cook-finished-toast',
@@ -223,6 +230,6 @@ export const MEAL_STATES: AppState[] = [
       tapButton('cook.next'),
       tapButton('meal.markCooked'),
     ],
-    getLandmark: expectText('cook.cookedToast'),
+    getReadyIndicator: expectText('cook.cookedToast'),
   },
 ];

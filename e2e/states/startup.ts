@@ -6,46 +6,46 @@ export const STARTUP_STATES: AppState[] = [
   {
     name: 'startup-loading',
     parameters: { storage: 'unresponsive' },
-    getLandmark: app => app.page.getByRole('progressbar', { name: app.t('common.loading') }),
+    getReadyIndicator: app => app.page.getByRole('progressbar', { name: app.t('common.loading') }),
   },
   {
     name: 'startup-unreadable-storage',
     parameters: { storage: 'unreadable' },
-    getLandmark: expectText('errors.unreadableTitle'),
+    getReadyIndicator: expectText('errors.unreadableTitle'),
   },
   {
     name: 'startup-newer-version',
     parameters: { storage: 'newer-version' },
-    getLandmark: expectText('errors.newerVersionTitle'),
+    getReadyIndicator: expectText('errors.newerVersionTitle'),
   },
   {
     name: 'startup-damaged-data-dialog',
     parameters: { storage: 'corrupt' },
-    getLandmark: expectText('errors.invalidValuesTitle'),
+    getReadyIndicator: expectText('errors.invalidValuesTitle'),
   },
   {
     name: 'write-failure-banner',
     parameters: { storage: 'failing-writes' },
     steps: [toggleFilter('filters.under500Kcal')],
-    getLandmark: expectText('errors.writeFailed'),
+    getReadyIndicator: expectText('errors.writeFailed'),
   },
   {
     name: 'crash',
     parameters: { scenario: 'free', failing: 'photo-cache' },
-    getLandmark: expectText('errors.crashTitle'),
+    getReadyIndicator: expectText('errors.crashTitle'),
     expectedConsoleError: /Injected failure of service "photo-cache"/,
   },
   {
     name: 'onboarding-language',
     parameters: { scenario: 'first-launch' },
-    getLandmark: expectText('onboarding.welcomeTitle'),
+    getReadyIndicator: expectText('onboarding.welcomeTitle'),
     scrollFractions: [1],
   },
   {
     name: 'onboarding-goals',
     parameters: { scenario: 'first-launch' },
     steps: [tapButton('common.continue')],
-    getLandmark: expectText('onboarding.goalsTitle'),
+    getReadyIndicator: expectText('onboarding.goalsTitle'),
     scrollFractions: [1],
   },
   {
@@ -56,13 +56,13 @@ export const STARTUP_STATES: AppState[] = [
       fillField('common.calories', '99'),
       tapButton('common.continue'),
     ],
-    getLandmark: expectText('validation.wholeNumberRange', { min: WILDCARD, max: WILDCARD }),
+    getReadyIndicator: expectText('validation.wholeNumberRange', { min: WILDCARD, max: WILDCARD }),
   },
   {
     name: 'onboarding-weight',
     parameters: { scenario: 'first-launch' },
     steps: [tapButton('common.continue'), tapButton('common.continue')],
-    getLandmark: expectText('onboarding.weightTitle'),
+    getReadyIndicator: expectText('onboarding.weightTitle'),
   },
   {
     name: 'onboarding-weight-invalid',
@@ -73,6 +73,6 @@ export const STARTUP_STATES: AppState[] = [
       fillField('onboarding.weightLabel', '7'),
       tapButton('onboarding.finish'),
     ],
-    getLandmark: expectText('validation.numberRange', { min: WILDCARD, max: WILDCARD }),
+    getReadyIndicator: expectText('validation.numberRange', { min: WILDCARD, max: WILDCARD }),
   },
 ];

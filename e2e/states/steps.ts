@@ -3,7 +3,7 @@ import { TOMORROW, WILDCARD } from '../support/AppDriver';
 import type { AppDriver } from '../support/AppDriver';
 import type { AppState, Step } from './types';
 
-/** Longer than any run, so that the fake store's answer stays pending. */
+/** Longer than any run, so that the fake store's response stays pending. */
 export const PENDING_DELAY_MS = '86400000';
 
 export function tapButton(labelKey: ParseKeys): Step {
@@ -33,10 +33,14 @@ export function openOptions(app: AppDriver, name: string): Promise<void> {
   return app.tapFirstControl(app.t('common.optionsFor', { name }));
 }
 
+export function tickFirstIngredient(app: AppDriver): Promise<void> {
+  return app.tapFirstControl(WILDCARD, 'checkbox');
+}
+
 export function expectText(
   key: ParseKeys,
   values: Record<string, string | number> = {},
-): AppState['getLandmark'] {
+): AppState['getReadyIndicator'] {
   return app => app.t(key, values);
 }
 

@@ -9,10 +9,10 @@ export interface AppState {
   tab?: Tab;
   steps?: Step[];
   /** Proves that the state was reached, and is scrolled into view. A string is a shown text. */
-  getLandmark: (app: AppDriver) => string | Locator;
+  getReadyIndicator: (app: AppDriver) => string | Locator;
   /** Further scroll positions to show, from 0 (top) to 1 (end), where the content is long enough. */
   scrollFractions?: number[];
-  /** Matches the console errors that the state causes on purpose. */
+  /** Matches the console errors that the state causes intentionally. */
   expectedConsoleError?: RegExp;
 }
 

@@ -16,7 +16,7 @@ export const TODAY = '2027-01-12';
 export const TOMORROW = '2027-01-13';
 export const START_TIME = `${TODAY}T08:00`;
 
-/** Stands for any value in a text that is passed to a locator method. */
+/** Matches any value in a text that is passed to a locator method. */
 export const WILDCARD = '\u{E000}';
 
 function createPattern(text: string): string {
@@ -87,7 +87,7 @@ export class AppDriver {
     return this.tapControl(this.t(`tabs.${tab}`), 'tab');
   }
 
-  /** Taps the button named `label`, and answers its file picker with a file of `contents`. */
+  /** Taps the button named `label`, and passes a file of `contents` to its file picker. */
   async pickFile(label: string, contents: string): Promise<void> {
     const [fileChooser] = await Promise.all([
       this.page.waitForEvent('filechooser'),

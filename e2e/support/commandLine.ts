@@ -12,7 +12,7 @@ export const SHARED_OPTIONS = {
   state: { type: 'string' },
   /** A regular expression for variant names, such as `de-320-dark-text200`. */
   variant: { type: 'string' },
-  /** The page of a running preview, which saves the build. */
+  /** The URL of a running preview. When set, no preview is built. */
   url: { type: 'string' },
   /** The number of pages that are open at once. */
   workers: {

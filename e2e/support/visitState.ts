@@ -8,14 +8,14 @@ import type { Variant } from './variants';
 /** A state as it is shown in one variant, at one scroll position. */
 export interface StateView {
   variant: Variant;
-  /** Null at the state's landmark. */
+  /** Null at the state's ready indicator. */
   scrollFraction: number | null;
 }
 
 const RANDOM_SEED = '1';
 
-/** Returns the state's landmark. */
-async function reachState(
+/** Returns the state's ready indicator. */
+async function navigateToState(
   page: Page,
   previewUrl: string,
   state: AppState,
@@ -29,8 +29,8 @@ async function reachState(
   });
   if (state.tab) await app.openTab(state.tab);
   for (const runStep of state.steps ?? []) await runStep(app);
-  const landmark = state.getLandmark(app);
-  return typeof landmark === 'string' ? app.findText(landmark) : landmark;
+  const readyIndicator = state.getReadyIndicator(app);
+  return typeof readyIndicator === 'string' ? app.findText(readyIndicator) : readyIndicator;
 }
 
 /**
@@ -43,12 +43,12 @@ export async function* visitState(
   state: AppState,
   variants: Variant[],
 ): AsyncGenerator<StateView> {
-  let loaded: { variant: Variant; landmark: Locator } | undefined;
+  let loaded: { variant: Variant; readyIndicator: Locator } | undefined;
   for (const variant of variants) {
     await page.setViewportSize(VIEWPORTS[variant.width]);
     await page.emulateMedia({ colorScheme: variant.theme });
     if (loaded?.variant.language !== variant.language) {
-      loaded = { variant, landmark: await reachState(page, previewUrl, state, variant) };
+      loaded = { variant, readyIndicator: await navigateToState(page, previewUrl, state, variant) };
     } else if (loaded.variant.textScale !== variant.textScale) {
       await page.evaluate(
         textScale => window.gramwisePreview.setTextScale?.(textScale),
@@ -58,7 +58,7 @@ export async function* visitState(
     }
     await waitUntilSettled(page);
     if (state.scrollFractions) await scrollToFraction(page, 0);
-    await loaded.landmark.evaluate(element => element.scrollIntoView({ block: 'nearest' }));
+    await loaded.readyIndicator.evaluate(element => element.scrollIntoView({ block: 'nearest' }));
     await waitUntilSettled(page);
     yield { variant, scrollFraction: null };
 

@@ -12,7 +12,7 @@ export interface Speaker {
 }
 
 export interface VoiceAssistant {
-  /** Replaces the finished sentences that Siri reads without starting JavaScript. */
+  /** Replaces the precomputed sentences that Siri reads without starting JavaScript. */
   saveAnswers(answersByDate: Record<DateKey, string>, defaultAnswer: string): void;
 }
 
@@ -27,12 +27,12 @@ export interface KeyValueStorage {
 export interface PhotoCache {
   /**
    * Resolves to the URI of the cached file, downloading it first when it is missing. Aborting
-   * `signal` withdraws a request that is still queued.
+   * `signal` cancels a request that is still queued.
    */
   loadPhoto(photoKey: string, signal: AbortSignal): Promise<string>;
   /** The URI that `loadPhoto` last resolved to since launch. The file may have been purged. */
   getLastUri(photoKey: string): string | undefined;
-  /** Serves requests for `photoKeys`, queued or still to come, before all others. */
+  /** Serves requests for `photoKeys`, queued or future, before all others. */
   prioritizePhotos(photoKeys: readonly string[]): void;
   /** Deletes a cached file that could not be displayed. Never rejects. */
   evictPhoto(photoKey: string): Promise<void>;

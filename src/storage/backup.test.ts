@@ -33,7 +33,7 @@ function reverseKeys(_: string, value: unknown): unknown {
   return isObject ? Object.fromEntries(Object.entries(value).reverse()) : value;
 }
 
-function repeatWithIds(item: object | undefined, count: number): object[] {
+function createCopiesWithIds(item: object | undefined, count: number): object[] {
   return Array.from({ length: count }, (_, index) => ({ ...item, id: `id-${index}` }));
 }
 
@@ -42,7 +42,7 @@ describe('export', () => {
     expect(getBackupFileName('2027-01-12')).toBe('gramwise-backup-2027-01-12.json');
   });
 
-  it('writes format version 1 and leaves out the entitlement', () => {
+  it('writes format version 1 and omits the entitlement', () => {
     expect(JSON.parse(serializeBackup(FORMAT_1_STORED_DATA, EXPORTED_AT))).toEqual(backup);
   });
 });
@@ -77,7 +77,7 @@ describe('an accepted file', () => {
     expect(await readText(text)).toStrictEqual(VALID_RESULT);
   });
 
-  it('cannot bring in an entitlement', async () => {
+  it('does not import an entitlement', async () => {
     const result = await readChangedBackup({ entitlement: FORMAT_1_STORED_DATA.entitlement });
     expect(result).toStrictEqual(VALID_RESULT);
   });
@@ -95,7 +95,7 @@ describe('an accepted file', () => {
   });
 });
 
-describe('a refused file', () => {
+describe('a rejected file', () => {
   it('is not read when it exceeds 20 MB', async () => {
     const file = { sizeBytes: MAX_BACKUP_BYTES + 1, readText: jest.fn() };
     expect(await readBackupFile(file)).toEqual({ status: 'invalid', reason: 'tooLarge' });
@@ -129,7 +129,7 @@ describe('a refused file', () => {
     expect(await readText(text)).toEqual({ status: 'invalid', reason });
   });
 
-  it('is truncated wherever it is cut', async () => {
+  it('is truncated at every cut offset', async () => {
     for (let length = 1; length < BACKUP_TEXT.length; length += 1) {
       expect(await readText(BACKUP_TEXT.slice(0, length))).toMatchObject({ reason: 'truncated' });
     }
@@ -147,12 +147,17 @@ describe('a refused file', () => {
     ],
     ['a scale of 101', 'plan', '2027-01-12', { planEntries: [{ ...RECIPE_ENTRY, scale: 101 }] }],
     ['a blank name', 'plan', '2027-01-11', { planEntries: [{ ...QUICK_ENTRY, name: ' ' }] }],
-    ['7 entries a day', 'plan', '2027-01-12', { planEntries: repeatWithIds(RECIPE_ENTRY, 7) }],
+    [
+      '7 entries a day',
+      'plan',
+      '2027-01-12',
+      { planEntries: createCopiesWithIds(RECIPE_ENTRY, 7) },
+    ],
     [
       '101 own items',
       'plan',
       '2027-01-11',
-      { customGroceryItems: repeatWithIds(CUSTOM_ITEM, 101) },
+      { customGroceryItems: createCopiesWithIds(CUSTOM_ITEM, 101) },
     ],
     ['negative grams', 'plan', '2027-01-11', { groceryTicks: [{ ...TICK, grams: -1 }] }],
     ['a repeated tick', 'plan', '2027-01-11', { groceryTicks: [TICK, TICK] }],
@@ -178,7 +183,7 @@ describe('a refused file', () => {
   });
 });
 
-it('either refuses a damaged file or returns data that loads as valid', async () => {
+it('either rejects a damaged file or returns data that loads as valid', async () => {
   const statuses = new Set<string>();
   await fc.assert(
     fc.asyncProperty(createDamagedTextArbitrary(JSON.stringify(backup)), async text => {

@@ -64,7 +64,7 @@ function parseBackup(fileText: string): BackupResult {
   return { status: 'valid', data, exportedAt: backup.exportedAt };
 }
 
-/** Validates the whole of `file`, and refuses it at the first invalid value. Never rejects. */
+/** Validates the whole of `file`, and reports its first invalid value. Never rejects. */
 export async function readBackupFile(file: PickedFile): Promise<BackupResult> {
   if (file.sizeBytes > MAX_BACKUP_BYTES) return { status: 'invalid', reason: 'tooLarge' };
   let text: string;

@@ -47,7 +47,7 @@ describe('valid data', () => {
     expect(storage.writtenBatches).toEqual([]);
   });
 
-  it('leaves a key of no known section alone', async () => {
+  it('preserves a key of no known section', async () => {
     const storage = createStorage({ 'another-library': '<xml>' });
     expect((await loadSuccessfully(storage)).hasInvalidValues).toBe(false);
     expect(storage.entries.get('another-library')).toBe('<xml>');
@@ -69,7 +69,7 @@ describe('valid data', () => {
   });
 });
 
-describe('data that must stay untouched', () => {
+describe('data that must not be modified', () => {
   it.each(['getAllKeys', 'getMany'] as const)('is unreadable when %s fails', async method => {
     const storage = createStorage({ favourites: '[' });
     jest.spyOn(storage, method).mockRejectedValue(new Error('I/O error'));

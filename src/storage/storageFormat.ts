@@ -5,7 +5,7 @@ import type { StoredData } from '../domain/userData';
 export const FORMAT_VERSION = 1;
 export const VERSION_KEY = 'formatVersion';
 
-/** Prefixes the untouched copy of a value that failed validation. */
+/** Prefixes the unmodified copy of a value that failed validation. */
 export const INVALID_KEY_PREFIX = 'invalid/';
 
 /**

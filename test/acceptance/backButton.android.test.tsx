@@ -80,7 +80,7 @@ test.each([
   expect(readStorage(services)).toEqual(storage);
 });
 
-test('over typed text it asks, and a second press returns to the text', async () => {
+test('with typed text it asks for confirmation, and a second press returns to the text', async () => {
   await launchOnTab('Plan', buildSubscriber());
   await choosePlanOption('Quick entry');
   await typeText('Name', 'Pizza');
@@ -91,7 +91,7 @@ test('over typed text it asks, and a second press returns to the text', async ()
   expect(getField('Name')).toHaveDisplayValue('Pizza');
 });
 
-test('on a changed plan entry it asks first', async () => {
+test('on a changed plan entry it asks for confirmation', async () => {
   await launchOnTab('Plan', buildSubscriber({ entries: [buildEntry(RICE_BOWL)] }));
   await openEntry('Lunch');
   await slidePortions(2);
@@ -101,7 +101,7 @@ test('on a changed plan entry it asks first', async () => {
   expect(getHeading('Discard your changes?')).toBeOnTheScreen();
 });
 
-test('with a running timer it asks, and Leave returns to the meal', async () => {
+test('with a running timer it asks for confirmation, and Leave returns to the meal', async () => {
   const services = await launchApp(buildFreeUser());
   await openMeal(services, RICE_BOWL);
   await pressButton('Cook mode');

@@ -84,7 +84,7 @@ describe('export', () => {
 });
 
 describe('import', () => {
-  test('the question shows what the file holds and what it replaces', async () => {
+  test('the confirmation dialog shows what the file holds and what it replaces', async () => {
     await pickFile(await launchOnMe(), createPickedFile(BACKUP_TEXT));
 
     expect(screen.getByText(/^The backup from \d+ Jan 2027 replaces/)).toBeOnTheScreen();
@@ -134,7 +134,7 @@ describe('import', () => {
     expect(getTextAfter('Status')).toBe('Free version');
   });
 
-  test('a failed write is reported and leaves the stored data whole', async () => {
+  test('a failed write is reported and leaves the stored data unchanged', async () => {
     const services = await launchOnMe();
     const storage = readStorage(services);
     await pickFile(services, createPickedFile(BACKUP_TEXT));
@@ -167,7 +167,7 @@ describe('import', () => {
     ],
     ['an unreadable file', { sizeBytes: 100, readText: failRead }, /^It couldn’t be opened/],
     ['21 MB, unread', { sizeBytes: 21_000_000, readText: failRead }, /^It is too large/],
-  ])('%s is refused with its cause, and changes nothing', async (_fault, file, expectedCause) => {
+  ])('%s is rejected with its cause, and changes nothing', async (_fault, file, expectedCause) => {
     const services = await launchOnMe();
     const storage = readStorage(services);
 
@@ -224,7 +224,7 @@ describe('Delete all data', () => {
     expect(getTextAfter('Status')).toBe('Gramwise Pro');
   });
 
-  test('no earlier Undo is left that could bring deleted data back', async () => {
+  test('no earlier Undo remains that could restore deleted data', async () => {
     await launchOnTab('Plan', buildSubscriber(USER_OPTIONS));
     await chooseEntryOption(RICE_BOWL, 'Remove');
     await pressTab('Me');

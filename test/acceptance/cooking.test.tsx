@@ -54,7 +54,7 @@ describe('Mark cooked', () => {
     expect(readEntries(services)).toMatchObject([{ cooked: false }, { cooked: true }]);
   });
 
-  test('taking the mark back removes the log', async () => {
+  test('unmarking removes the log', async () => {
     const services = await launchApp(buildFreeUser({ cookLogs: [TODAY_LOG] }));
     await openMeal(services, RICE_BOWL);
 
@@ -63,7 +63,7 @@ describe('Mark cooked', () => {
     expect(readCookLogs(services)).toEqual([]);
   });
 
-  test('a log that an entry of another day holds stays, with the reason', async () => {
+  test('a log that an entry of another day references is kept, and a toast says why', async () => {
     const entries = [buildEntry(RICE_BOWL, { date: FRIDAY, cooked: true, cookLogDate: TUESDAY })];
     const services = await launchApp(buildSubscriber({ entries, cookLogs: [TODAY_LOG] }));
     await openMeal(services, RICE_BOWL);
@@ -74,7 +74,7 @@ describe('Mark cooked', () => {
     expect(readCookLogs(services)).toEqual([TODAY_LOG]);
   });
 
-  test('two cooked entries share one log, which goes with the last mark', async () => {
+  test('two cooked entries share one log, which is removed with the last mark', async () => {
     const entries = [buildEntry(RICE_BOWL), buildEntry(RICE_BOWL, { date: FRIDAY })];
     const services = await launchOnTab('Plan', buildSubscriber({ entries }));
     await pressCheckbox(COOKED_MARK);
@@ -89,7 +89,7 @@ describe('Mark cooked', () => {
     expect(readCookLogs(services)).toEqual([]);
   });
 
-  test('a mark set in advance and taken back days later removes its own log', async () => {
+  test('a mark set in advance and cleared days later removes its own log', async () => {
     const entries = [buildEntry(RICE_BOWL, { date: FRIDAY })];
     const services = await launchOnTab('Plan', buildSubscriber({ entries }));
     await selectDay('Friday');
@@ -113,7 +113,7 @@ describe('cook mode', () => {
     return services;
   }
 
-  async function passEndOfFirstTimer(services: FakeServices): Promise<void> {
+  async function advancePastFirstTimer(services: FakeServices): Promise<void> {
     services.clock.advanceBy(firstMinutes * 60_000 - 1000);
     await advanceTime(services, 5000);
   }
@@ -168,7 +168,7 @@ describe('cook mode', () => {
     expect(screen.getByText('Timers ring only while Gramwise is open.')).toBeOnTheScreen();
   });
 
-  test('timers of two steps run side by side', async () => {
+  test('timers of two steps run concurrently', async () => {
     const services = await launchCookMode();
     await startTimer(firstMinutes);
     await advanceTime(services, 2000);
@@ -193,7 +193,7 @@ describe('cook mode', () => {
     const services = await launchCookMode();
     await startTimer(firstMinutes);
 
-    await passEndOfFirstTimer(services);
+    await advancePastFirstTimer(services);
 
     expect(screen.getByText('Time’s up')).toBeOnTheScreen();
     expect(services.device.vibrationCount).toBe(1);
@@ -207,12 +207,12 @@ describe('cook mode', () => {
     await startTimer(firstMinutes);
 
     await pressButton('Stop the timer for step 1');
-    await passEndOfFirstTimer(services);
+    await advancePastFirstTimer(services);
 
     expect(services.device.vibrationCount).toBe(0);
   });
 
-  test('closing with a running timer asks first', async () => {
+  test('closing with a running timer asks for confirmation', async () => {
     await launchCookMode();
     await startTimer(firstMinutes);
 

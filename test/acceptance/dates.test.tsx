@@ -9,7 +9,7 @@ import {
   createServicesAt,
   getDaySummary,
   launchApp,
-  listSpokenNames,
+  listAccessibleNames,
   MONDAY,
   openMeal,
   pressButton,
@@ -111,7 +111,7 @@ test('today changes at midnight while the app stays open', async () => {
 
   await advanceTime(services, MINUTE_MS);
 
-  expect(listSpokenNames('tab', /Today/)).toEqual([expect.stringMatching(/^Wednesday 13/)]);
+  expect(listAccessibleNames('tab', /Today/)).toEqual([expect.stringMatching(/^Wednesday 13/)]);
 });
 
 test.each([
@@ -142,7 +142,7 @@ test('Repeat last week keeps the weekdays across a clock change', async () => {
   expect(copies).toMatchObject([{ date: '2027-11-01' }, { date: '2027-11-07' }]);
 });
 
-test('an entry keeps its day after a flight from Berlin to Los Angeles', async () => {
+test('an entry keeps its day after a time zone change from Berlin to Los Angeles', async () => {
   setTimeZone('Europe/Berlin');
   const services = createServicesAt(`${TUESDAY}T08:00`);
   await launchApp(buildSubscriber({ entries: [buildEntry(RICE_BOWL)] }), services);

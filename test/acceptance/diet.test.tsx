@@ -12,7 +12,7 @@ import {
   launchOnTab,
   listEntryAmounts,
   listIngredients,
-  listSpokenNames,
+  listAccessibleNames,
   listTexts,
   openEntry,
   openMeal,
@@ -70,7 +70,7 @@ describe('Explore says how many meals are hidden', () => {
 
   test('by one of the 14 allergens', async () => {
     await openDietSettings();
-    expect(listSpokenNames('checkbox')).toHaveLength(14);
+    expect(listAccessibleNames('checkbox')).toHaveLength(14);
 
     await pressCheckbox('Gluten');
 
@@ -120,7 +120,7 @@ describe('exclusions apply', () => {
     const services = await launchOnTab('Plan', data);
     await chooseEntryOption(RICE_BOWL, 'Swap');
 
-    await pressButton(listSpokenNames('button', /kcal/)[0]);
+    await pressButton(listAccessibleNames('button', /kcal/)[0]);
 
     expectVeganEntries(readEntries(services) as RecipeEntry[]);
   });

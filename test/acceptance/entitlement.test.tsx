@@ -18,7 +18,7 @@ import {
   launchOnTab,
   listMealCards,
   listPlanEntries,
-  listSpokenNames,
+  listAccessibleNames,
   listTexts,
   openEntry,
   openMeal,
@@ -37,12 +37,12 @@ import {
   typeText,
 } from '../support';
 
-const READ_ONLY = 'Your subscription has ended. Your plan is kept, but can’t be changed.';
+const READ_ONLY_MESSAGE = 'Your subscription has ended. Your plan is kept, but can’t be changed.';
 const MINUTE_MS = 60_000;
 const ENTRY = buildEntry(RICE_BOWL);
 
 /** The three days after expiry end at 08:00:30, half a minute after the launch. */
-function launchBeforeLapse(tab: string): Promise<FakeServices> {
+function launchBeforeExpiry(tab: string): Promise<FakeServices> {
   const entitlement = buildEntitlement('2027-01-09T08:00:30');
   return launchOnTab(tab, buildSubscriber({ entitlement, entries: [ENTRY] }));
 }
@@ -66,30 +66,30 @@ describe('cached Pro', () => {
     },
   );
 
-  test('it lapses while the app stays open', async () => {
-    const services = await launchBeforeLapse('Plan');
-    expect(screen.queryByText(READ_ONLY)).not.toBeOnTheScreen();
+  test('it expires while the app stays open', async () => {
+    const services = await launchBeforeExpiry('Plan');
+    expect(screen.queryByText(READ_ONLY_MESSAGE)).not.toBeOnTheScreen();
 
     await advanceTime(services, MINUTE_MS);
 
-    expect(screen.getByText(READ_ONLY)).toBeOnTheScreen();
+    expect(screen.getByText(READ_ONLY_MESSAGE)).toBeOnTheScreen();
   });
 
-  test('it lapses on the return to the foreground', async () => {
-    const services = await launchBeforeLapse('Plan');
+  test('it expires on the return to the foreground', async () => {
+    const services = await launchBeforeExpiry('Plan');
 
     await resumeApp(services, `${TUESDAY}T09:00`);
 
-    expect(screen.getByText(READ_ONLY)).toBeOnTheScreen();
+    expect(screen.getByText(READ_ONLY_MESSAGE)).toBeOnTheScreen();
   });
 
   test('a renewal found on the return to the foreground extends it', async () => {
-    const services = await launchBeforeLapse('Plan');
+    const services = await launchBeforeExpiry('Plan');
     services.billing.state.subscription = buildEntitlement('2028-01-09T08:00');
 
     await resumeApp(services, `${TUESDAY}T09:00`);
 
-    expect(screen.queryByText(READ_ONLY)).not.toBeOnTheScreen();
+    expect(screen.queryByText(READ_ONLY_MESSAGE)).not.toBeOnTheScreen();
   });
 
   test('a refund ends it at once, and for later launches', async () => {
@@ -105,7 +105,7 @@ describe('cached Pro', () => {
     expect(getTextAfter('Status')).toBe('Subscription ended');
   });
 
-  test('no lock shows while a slow store has not answered', async () => {
+  test('no lock shows while a slow store has not responded', async () => {
     const services = createFakeServices();
     services.billing.state.delayMs = MINUTE_MS;
 
@@ -115,8 +115,8 @@ describe('cached Pro', () => {
     expect(screen.queryByLabelText(/Locked$/)).not.toBeOnTheScreen();
   });
 
-  test('an open locked meal hides its steps when Pro lapses', async () => {
-    const services = await launchBeforeLapse('Explore');
+  test('an open locked meal hides its steps when Pro expires', async () => {
+    const services = await launchBeforeExpiry('Explore');
     await openMeal(services, CAESAR_SALAD);
     await pressButton('Cook mode');
 
@@ -155,17 +155,17 @@ describe('after the subscription has ended', () => {
   test('Plan shows the entries under a banner, without a way to change them', async () => {
     await launchExpired('Plan');
 
-    expect(screen.getByText(READ_ONLY)).toBeOnTheScreen();
+    expect(screen.getByText(READ_ONLY_MESSAGE)).toBeOnTheScreen();
     expect(listPlanEntries()).toHaveLength(1);
     expect(getControl('switch', 'High day +20%')).toBeDisabled();
     expect(getControl('checkbox', /^Cooked/)).toBeDisabled();
-    expect(listSpokenNames('button', /^(Add meal|Fill|Options for)/)).toEqual([]);
+    expect(listAccessibleNames('button', /^(Add meal|Fill|Options for)/)).toEqual([]);
   });
 
   test('Grocery shows the rows under a banner, without a way to change them', async () => {
     await launchExpired('Grocery');
 
-    expect(screen.getByText(READ_ONLY)).toBeOnTheScreen();
+    expect(screen.getByText(READ_ONLY_MESSAGE)).toBeOnTheScreen();
     expect(getControl('checkbox', 'Chicken breast, 200 g')).toBeDisabled();
     expect(queryControl('button', 'Add an item')).not.toBeOnTheScreen();
   });
@@ -199,7 +199,7 @@ describe('after the subscription has ended', () => {
   });
 });
 
-describe('a control that was opened before Pro lapsed changes nothing, and says why', () => {
+describe('a control that was opened before Pro expired changes nothing, and says why', () => {
   async function typeCustomItem(): Promise<void> {
     await pressButton('Add an item');
     await typeText('Name', 'Coffee');
@@ -211,7 +211,7 @@ describe('a control that was opened before Pro lapsed changes nothing, and says 
     ['Plan', 'Use this plan', () => choosePlanOption('Fill this day')],
     ['Grocery', 'Add', typeCustomItem],
   ])('%s: %s', async (tab, button, openControl) => {
-    const services = await launchBeforeLapse(tab);
+    const services = await launchBeforeExpiry(tab);
     await openControl();
     await advanceTime(services, MINUTE_MS);
     const storage = readStorage(services);
@@ -220,6 +220,6 @@ describe('a control that was opened before Pro lapsed changes nothing, and says 
 
     expect(readStorage(services)).toEqual(storage);
     // The banner and the toast.
-    expect(listTexts(/^Your subscription/)).toEqual([READ_ONLY, READ_ONLY]);
+    expect(listTexts(/^Your subscription/)).toEqual([READ_ONLY_MESSAGE, READ_ONLY_MESSAGE]);
   });
 });

@@ -45,8 +45,8 @@ describe('the grid', () => {
 
     await searchMeals(RICE_BOWL.titles.en);
 
-    const figures = `${getCardProtein(RICE_BOWL)} g protein, ${getCardKcal(RICE_BOWL)} kcal`;
-    expect(listMealCards()).toEqual([`${RICE_BOWL.titles.en}, ${figures}, 20 min`]);
+    const nutritionText = `${getCardProtein(RICE_BOWL)} g protein, ${getCardKcal(RICE_BOWL)} kcal`;
+    expect(listMealCards()).toEqual([`${RICE_BOWL.titles.en}, ${nutritionText}, 20 min`]);
   });
 
   test('only the first rows of the 214 meals are mounted', async () => {
@@ -181,7 +181,7 @@ describe('search', () => {
     expect(listMealTitles()).toEqual([]);
   });
 
-  test('no result shows an empty state, whose Clear brings the meals back', async () => {
+  test('no result shows an empty state, whose Clear restores the meals', async () => {
     await launchApp(buildFreeUser());
     await searchMeals('zzz [(');
     expect(getHeading('No meals match this search')).toBeOnTheScreen();
@@ -211,7 +211,7 @@ describe('favourites', () => {
     expect(screen.getByText('Tap the heart on a meal to save it')).toBeOnTheScreen();
   });
 
-  test('a meal with a heart is listed, also after a restart', async () => {
+  test('a favourite is listed, also after a restart', async () => {
     const services = await launchApp(buildFreeUser());
     await openMeal(services, RICE_BOWL);
 

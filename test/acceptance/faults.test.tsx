@@ -27,14 +27,14 @@ import {
   resumeApp,
   RICE_BOWL,
   SOUVLAKI,
-  takeConsoleErrors,
+  drainConsoleErrors,
   TUESDAY,
   typeText,
 } from '../support';
 
-const WRITE_FAILED = 'Your latest changes aren’t saved yet. Check your phone’s free space.';
+const WRITE_FAILED_MESSAGE = 'Your latest changes aren’t saved yet. Check your phone’s free space.';
 const DAMAGED_TITLE = 'Some data was damaged';
-const DAMAGED_TEXT = '{"entries":[{"ki';
+const CORRUPT_JSON = '{"entries":[{"ki';
 const ENTRY = buildEntry(RICE_BOWL);
 const WEIGHTS = buildWeights({ 1: 80 });
 
@@ -68,7 +68,7 @@ describe('a failed read', () => {
   });
 });
 
-test('data of a newer version asks for an update and stays untouched', async () => {
+test('data of a newer version asks for an update and is not modified', async () => {
   const services = await createSeededServices();
   services.keyValueStorage.entries.set('formatVersion', '2');
   const storage = readStorage(services);
@@ -80,28 +80,28 @@ test('data of a newer version asks for an update and stays untouched', async () 
 });
 
 describe('a damaged value', () => {
-  async function createDamagedServices(key: string): Promise<FakeServices> {
+  async function createCorruptServices(key: string): Promise<FakeServices> {
     const services = await createSeededServices();
-    services.keyValueStorage.entries.set(key, DAMAGED_TEXT);
+    services.keyValueStorage.entries.set(key, CORRUPT_JSON);
     return services;
   }
 
   test.each(['settings', 'favourites', 'plan/2027-01-11', 'weights/2027-01', 'cookLog/2027-01'])(
     'in %s is reported and kept, and the other keys stay',
     async key => {
-      const services = await createDamagedServices(key);
+      const services = await createCorruptServices(key);
       const otherEntries = Object.entries(readStorage(services)).filter(([name]) => name !== key);
 
       await renderApp(services);
 
       expect(getHeading(DAMAGED_TITLE)).toBeOnTheScreen();
-      expect(Object.values(readStorage(services))).toContain(DAMAGED_TEXT);
+      expect(Object.values(readStorage(services))).toContain(CORRUPT_JSON);
       expect(readStorage(services)).toMatchObject(Object.fromEntries(otherEntries));
     },
   );
 
   test('leaves the rest usable', async () => {
-    await renderApp(await createDamagedServices('favourites'));
+    await renderApp(await createCorruptServices('favourites'));
 
     await pressButton('OK');
     await pressTab('Plan');
@@ -110,7 +110,7 @@ describe('a damaged value', () => {
   });
 
   test('is reported on one launch only', async () => {
-    const services = await createDamagedServices('favourites');
+    const services = await createCorruptServices('favourites');
     await renderApp(services);
 
     await restartApp(services);
@@ -121,7 +121,7 @@ describe('a damaged value', () => {
   test.each(['gramwise://today', `gramwise://meal/${RICE_BOWL.id}`])(
     'is also reported when %s launches the app',
     async url => {
-      const services = await createDamagedServices('favourites');
+      const services = await createCorruptServices('favourites');
       services.links.initialUrl = url;
 
       await renderApp(services);
@@ -147,7 +147,7 @@ describe('a failed write', () => {
   test('is shown, and the change stays on the screen', async () => {
     await failOneSave();
 
-    expect(screen.getByText(WRITE_FAILED)).toBeOnTheScreen();
+    expect(screen.getByText(WRITE_FAILED_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByText('81.0 kg')).toBeOnTheScreen();
   });
 
@@ -161,7 +161,7 @@ describe('a failed write', () => {
     await triggerRetry(services);
 
     expect(readWeights(services)).toEqual(newWeights);
-    expect(screen.queryByText(WRITE_FAILED)).not.toBeOnTheScreen();
+    expect(screen.queryByText(WRITE_FAILED_MESSAGE)).not.toBeOnTheScreen();
   });
 
   test('followed by a restart loses nothing that was saved before', async () => {
@@ -194,7 +194,7 @@ describe('an error during rendering', () => {
     });
     await openMeal(services, RICE_BOWL);
     getLastUri.mockRestore();
-    expect(takeConsoleErrors()).toEqual([expect.stringContaining('Injected render failure')]);
+    expect(drainConsoleErrors()).toEqual([expect.stringContaining('Injected render failure')]);
   }
 
   test('offers a restart, which opens the data again', async () => {

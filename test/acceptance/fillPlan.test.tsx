@@ -14,7 +14,7 @@ import {
   getTextAfter,
   launchOnTab,
   listEntryAmounts,
-  listSpokenNames,
+  listAccessibleNames,
   listTexts,
   MONDAY,
   pressButton,
@@ -135,12 +135,12 @@ describe('Fill my week', () => {
     expect(readEntries(services)).toEqual(entries);
   });
 
-  test('it is not offered for a week that is over', async () => {
+  test('it is not offered for a past week', async () => {
     await launchOnTab('Plan', buildSubscriber());
 
     await pressButton('Show previous week');
 
-    expect(listSpokenNames('button', /^Fill/)).toEqual([]);
+    expect(listAccessibleNames('button', /^Fill/)).toEqual([]);
   });
 
   test('goals that cannot be met give the closest plan, with what is short and why', async () => {
@@ -184,7 +184,7 @@ describe('options', () => {
     expect(Math.max(...minutes)).toBeLessThanOrEqual(20);
   });
 
-  test('"Cook once, eat twice" brings dinners back as lunches within three days', async () => {
+  test('"Cook once, eat twice" repeats dinners as lunches within three days', async () => {
     const plannerOptions = { ...DEFAULT_OPTIONS, cookOnceEatTwice: true };
 
     const services = await fillWeek({ settings: { plannerOptions } });

@@ -13,7 +13,7 @@ import {
   getTextAfter,
   launchOnGrocery,
   launchOnTab,
-  listSpokenNames,
+  listAccessibleNames,
   listTexts,
   MONDAY,
   mountAllRows,
@@ -43,7 +43,7 @@ describe('rows', () => {
 
     await launchOnGrocery({ entries });
 
-    expect(listSpokenNames('checkbox', /rice/)).toEqual(['Basmati rice, 220 g']);
+    expect(listAccessibleNames('checkbox', /rice/)).toEqual(['Basmati rice, 220 g']);
   });
 
   test.each([
@@ -57,7 +57,9 @@ describe('rows', () => {
       entries: [RICE_BOWL, SOUVLAKI].map(recipe => buildEntry(recipe, { scale })),
     });
 
-    expect(listSpokenNames('checkbox', /^Chicken/)).toEqual([`Chicken breast, ${expectedAmount}`]);
+    expect(listAccessibleNames('checkbox', /^Chicken/)).toEqual([
+      `Chicken breast, ${expectedAmount}`,
+    ]);
   });
 
   test('the total is the price of all grams, rounded to €0.10', async () => {
@@ -85,7 +87,7 @@ describe('rows', () => {
   test('an ingredient bought by the piece shows a count', async () => {
     await launchOnGrocery({ entries: [buildEntry(getRecipe('ham-potato-hash'), { scale: 1.5 })] });
 
-    expect(listSpokenNames('checkbox', /^Eggs/)).toEqual(['Eggs, 150 g (about 3)']);
+    expect(listAccessibleNames('checkbox', /^Eggs/)).toEqual(['Eggs, 150 g (about 3)']);
   });
 
   test('a row lists the meals that need it', async () => {
@@ -104,11 +106,11 @@ describe('ticks', () => {
 
   test('a tick neither reorders nor hides rows', async () => {
     await launchOnGrocery();
-    const rows = listSpokenNames('checkbox');
+    const rows = listAccessibleNames('checkbox');
 
     await pressCheckbox(/^Broccoli/);
 
-    expect(listSpokenNames('checkbox')).toEqual(rows);
+    expect(listAccessibleNames('checkbox')).toEqual(rows);
   });
 
   test('a tick survives a restart', async () => {
@@ -155,7 +157,7 @@ describe('ticks', () => {
     expect(getControl('checkbox', 'Chicken breast, 200 g')).not.toBeChecked();
   });
 
-  test('undoing a removal brings its ticks back', async () => {
+  test('undoing a removal restores its ticks', async () => {
     await launchOnTab('Plan', buildSubscriber({ entries: [buildEntry(RICE_BOWL)], tickedGrams }));
     await chooseEntryOption(RICE_BOWL, 'Remove');
 

@@ -9,7 +9,7 @@ import {
   getTextAfter,
   launchOnGrocery,
   launchOnTab,
-  listSpokenNames,
+  listAccessibleNames,
   pressButton,
   pressButtonTwice,
   pressCheckbox,
@@ -32,7 +32,7 @@ describe('own items', () => {
 
     await pressButtonTwice('Add');
 
-    expect(listSpokenNames('checkbox')).toEqual(['Coffee']);
+    expect(listAccessibleNames('checkbox')).toEqual(['Coffee']);
     expect(getHeading('Cupboard')).toBeOnTheScreen();
   });
 
@@ -54,10 +54,10 @@ describe('own items', () => {
     await typeText('Name', 'x'.repeat(80));
     await pressButton('Save');
 
-    expect(listSpokenNames('checkbox')).toEqual(['x'.repeat(80)]);
+    expect(listAccessibleNames('checkbox')).toEqual(['x'.repeat(80)]);
   });
 
-  test('81 characters are refused', async () => {
+  test('81 characters are rejected', async () => {
     await launchOnGrocery({ customItems, entries: [] });
     await pressButton('Options for Coffee');
 
@@ -71,14 +71,14 @@ describe('own items', () => {
     await launchOnGrocery({ customItems, entries: [] });
     await pressButton('Options for Coffee');
     await pressButton('Delete');
-    expect(listSpokenNames('checkbox')).toEqual([]);
+    expect(listAccessibleNames('checkbox')).toEqual([]);
 
     await pressButton('Undo');
 
-    expect(listSpokenNames('checkbox')).toEqual(['Coffee']);
+    expect(listAccessibleNames('checkbox')).toEqual(['Coffee']);
   });
 
-  test('item 101 of a week is refused', async () => {
+  test('item 101 of a week is rejected', async () => {
     const items = Array.from({ length: 100 }, (_, index) => buildCustomItem(`Item ${index}`));
     await launchOnTab('Grocery', buildSubscriber({ customItems: items }));
 

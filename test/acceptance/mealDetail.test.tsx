@@ -45,7 +45,7 @@ import {
   WEDNESDAY,
 } from '../support';
 
-const TARGET_RANGE = 'Enter a whole number from 100 to 3,000.';
+const TARGET_RANGE_MESSAGE = 'Enter a whole number from 100 to 3,000.';
 
 async function launchOnMeal(recipe: RecipeRecord, data = buildSubscriber()): Promise<FakeServices> {
   const services = await launchApp(data);
@@ -128,7 +128,7 @@ describe('scaling', () => {
 
     await typeKcalTarget(text);
 
-    expect(screen.getByText(TARGET_RANGE)).toBeOnTheScreen();
+    expect(screen.getByText(TARGET_RANGE_MESSAGE)).toBeOnTheScreen();
     expect(getField('Calorie target')).toHaveDisplayValue(text);
     expect(getTextAfter('Chicken breast')).toBe('180 g');
     expect(getControl('button', 'Add to plan')).toBeDisabled();
@@ -141,10 +141,10 @@ describe('scaling', () => {
 
     fireEvent(getField('Calorie target'), 'blur');
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(TARGET_RANGE);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(TARGET_RANGE_MESSAGE);
   });
 
-  test('a look at Portions keeps the exact target', async () => {
+  test('switching to Portions and back keeps the exact target', async () => {
     await launchOnMeal(CAESAR_SALAD);
     await typeKcalTarget('1000');
 
@@ -154,7 +154,7 @@ describe('scaling', () => {
     expect(getField('Calorie target')).toHaveDisplayValue('1000');
   });
 
-  test('a refused target does not keep the scale of its first digits', async () => {
+  test('a rejected target does not keep the scale of its first digits', async () => {
     await launchOnMeal(CAESAR_SALAD);
     await typeKcalTarget('300');
 
@@ -163,7 +163,7 @@ describe('scaling', () => {
     expect(getTextAfter('Chicken breast')).toBe('180 g');
   });
 
-  test('a booster is scaled, and comes on top of the target', async () => {
+  test('a booster is scaled, and is added to the target', async () => {
     const avocado = { ingredientId: 'avocado', grams: 70 };
     const expectedKcal = formatInteger(2 * sumKcal([...CAESAR_SALAD.ingredients, avocado]));
     await launchOnMeal(CAESAR_SALAD);
@@ -228,7 +228,7 @@ describe('a plan entry', () => {
     expect(getTextAfter('Chicken breast')).toBe('200 g');
   });
 
-  test('leaving with a change asks, and Discard keeps the entry as it was', async () => {
+  test('leaving with a change asks for confirmation, and Discard keeps the entry as it was', async () => {
     const entry = buildEntry(RICE_BOWL);
     const services = await launchOnEntry(entry);
     await slidePortions(2);

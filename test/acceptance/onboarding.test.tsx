@@ -218,7 +218,7 @@ describe('goals in Me', () => {
     expect(getTextAfter('2,000')).toBe('Calories');
   });
 
-  test('closing the sheet with typed text asks, and Keep editing keeps the text', async () => {
+  test('closing the sheet with typed text asks for confirmation, and Keep editing keeps the text', async () => {
     await openGoals();
     await typeText('Calories', '2600');
 

@@ -13,7 +13,7 @@ import {
   getTextAfter,
   launchApp,
   launchOnTab,
-  listSpokenNames,
+  listAccessibleNames,
   listTexts,
   openMeal,
   pressButton,
@@ -26,8 +26,8 @@ import {
 
 const PAYWALL_TITLE = 'Your week, to the gram';
 const SUCCESS_TITLE = 'Welcome to Gramwise Pro';
-const UNREACHABLE = 'The store can’t be reached. Please try again later.';
-const FAILED = 'The store couldn’t complete this. Please try again.';
+const UNREACHABLE_MESSAGE = 'The store can’t be reached. Please try again later.';
+const FAILED_MESSAGE = 'The store couldn’t complete this. Please try again.';
 
 /** Opens the Paywall from a locked meal. */
 async function launchPaywall(state: Partial<FakeBillingState> = {}): Promise<FakeServices> {
@@ -45,7 +45,7 @@ describe('plans', () => {
   test('they show the prices of the store, and the trial on the yearly one', async () => {
     await launchPaywall();
 
-    expect(listSpokenNames('radio')).toEqual([
+    expect(listAccessibleNames('radio')).toEqual([
       'Yearly, €29.99 a year, 7 days free',
       'Monthly, €4.99 a month',
     ]);
@@ -65,7 +65,7 @@ describe('plans', () => {
 
     await pressButton('Retry');
 
-    expect(listSpokenNames('radio')).toHaveLength(2);
+    expect(listAccessibleNames('radio')).toHaveLength(2);
   });
 
   test.each(['Terms of use', 'Privacy policy'])('%s opens from the Paywall', async title => {
@@ -106,11 +106,11 @@ describe('purchase', () => {
   });
 
   test.each([
-    ['fail', [FAILED]],
+    ['fail', [FAILED_MESSAGE]],
     ['cancel', []],
     ['pending', ['Your purchase is waiting for approval.']],
     ['expired', ['This subscription has ended.']],
-    ['unreachable', [UNREACHABLE]],
+    ['unreachable', [UNREACHABLE_MESSAGE]],
   ] as const)('mode "%s" stays on the Paywall and shows %j', async (mode, expectedToasts) => {
     const { billing } = await launchPaywall();
     billing.state.mode = mode;
@@ -131,7 +131,7 @@ describe('purchase', () => {
     expect(getHeading(SUCCESS_TITLE)).toBeOnTheScreen();
   });
 
-  test('a slow store shows a spinner and disables both buttons until it answers', async () => {
+  test('a slow store shows a spinner and disables both buttons until it responds', async () => {
     const services = await launchPaywall();
     services.billing.state.delayMs = 5000;
 
@@ -183,9 +183,9 @@ describe('restore', () => {
 
   test.each([
     ['succeed', 'There is no subscription to restore.'],
-    ['fail', FAILED],
+    ['fail', FAILED_MESSAGE],
     ['expired', 'This subscription has ended.'],
-    ['unreachable', UNREACHABLE],
+    ['unreachable', UNREACHABLE_MESSAGE],
   ] as const)('without one, mode "%s" shows "%s"', async (mode, expectedToast) => {
     const { billing } = await launchPaywall();
     billing.state.mode = mode;

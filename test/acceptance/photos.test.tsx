@@ -59,7 +59,7 @@ async function reopenMeal(services: FakeServices): Promise<void> {
 async function emitImageEvent(eventName: 'load' | 'error'): Promise<void> {
   const photo = findPhoto();
   if (!photo) throw new Error(`No photo is mounted for eventName "${eventName}"`);
-  // As on a device, the event renders before the file system answers.
+  // As on a device, the event renders before the file system responds.
   fireEvent(photo, eventName);
   await settleApp();
 }
@@ -86,7 +86,7 @@ test('the blurhash is unmounted once the photo shows', async () => {
 
 test.each<[string, Partial<FakeMediaStore>]>([
   ['a failed request', { mode: 'fail' }],
-  ['an HTML answer', { bytes: new TextEncoder().encode('<html></html>') }],
+  ['an HTML response', { bytes: new TextEncoder().encode('<html></html>') }],
   ['a truncated image', { bytes: JPEG_BYTES.slice(0, -2) }],
 ])('after %s the blurhash stays, and the next view retries', async (_fault, changes) => {
   const services = await launchOnMeal(changes);

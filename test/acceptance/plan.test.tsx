@@ -13,7 +13,7 @@ import {
   getDaySummary,
   launchApp,
   launchOnTab,
-  listSpokenNames,
+  listAccessibleNames,
   matchPrefix,
   MONDAY,
   openMeal,
@@ -31,13 +31,13 @@ import {
   typeText,
 } from '../support';
 
-const DAY_FULL = 'A day holds up to 6 meals. Remove one first.';
+const DAY_FULL_MESSAGE = 'A day holds up to 6 meals. Remove one first.';
 
 describe('the week', () => {
   test('has seven columns from Monday, with today selected', async () => {
     await launchOnTab('Plan', buildSubscriber());
 
-    const days = listSpokenNames('tab', /January/).map(name => name.slice(0, 3));
+    const days = listAccessibleNames('tab', /January/).map(name => name.slice(0, 3));
     expect(days).toEqual(['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun']);
     expect(getControl('tab', /^Tuesday/)).toBeSelected();
   });
@@ -171,21 +171,21 @@ describe('adding', () => {
     expect(readEntries(services)).toHaveLength(1);
   });
 
-  test('the day picker shows a day of six as full, and refuses it', async () => {
+  test('the day picker shows a day of six as full, and rejects it', async () => {
     await openAddToPlan(buildQuickEntries(FRIDAY, 6));
 
     await pressCheckbox('Friday 15 January, Full');
 
-    expect(screen.getByText(DAY_FULL)).toBeOnTheScreen();
+    expect(screen.getByText(DAY_FULL_MESSAGE)).toBeOnTheScreen();
     expect(getControl('checkbox', /^Friday/)).not.toBeChecked();
   });
 
-  test('Add meal on a day of six is refused', async () => {
+  test('Add meal on a day of six is rejected', async () => {
     await launchOnTab('Plan', buildSubscriber({ entries: buildQuickEntries(TUESDAY, 6) }));
 
     await pressButton('Add meal');
 
-    expect(screen.getByText(DAY_FULL)).toBeOnTheScreen();
+    expect(screen.getByText(DAY_FULL_MESSAGE)).toBeOnTheScreen();
   });
 
   test('the meal picker adds to the selected day and returns to Plan', async () => {

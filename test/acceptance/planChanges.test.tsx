@@ -13,7 +13,7 @@ import {
   getDaySummary,
   launchOnTab,
   listPlanEntries,
-  listSpokenNames,
+  listAccessibleNames,
   pressButton,
   pressButtonTwice,
   pressCheckbox,
@@ -146,7 +146,7 @@ describe('Repeat last week', () => {
 describe('Swap', () => {
   const lunch = buildEntry(RICE_BOWL);
   const otherMeals = buildQuickEntry({ kcal: 2000 - getCardKcal(RICE_BOWL), protein: 100 });
-  const listOffers = (): string[] => listSpokenNames('button', /kcal/);
+  const listOffers = (): string[] => listAccessibleNames('button', /kcal/);
 
   async function openSwap(): Promise<FakeServices> {
     const services = await launchOnTab('Plan', buildSubscriber({ entries: [lunch, otherMeals] }));
@@ -182,7 +182,7 @@ describe('Swap', () => {
 
     await pressButton(`Options for ${RICE_BOWL.titles.en}`);
 
-    expect(listSpokenNames('button')).toEqual(['Close', 'Move', 'Copy', 'Remove']);
+    expect(listAccessibleNames('button')).toEqual(['Close', 'Move', 'Copy', 'Remove']);
   });
 
   test('the chosen meal takes the slot, which can be undone', async () => {

@@ -89,7 +89,7 @@ test('an entry can be corrected', async () => {
   expect(listPlanEntries()).toEqual(['Snack, Shake, 200 kcal · 30 g protein']);
 });
 
-test('a seventh entry is refused', async () => {
+test('a seventh entry is rejected', async () => {
   await launchOnTab('Plan', buildSubscriber({ entries: buildQuickEntries(TUESDAY, 6) }));
 
   await choosePlanOption('Quick entry');

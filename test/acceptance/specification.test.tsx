@@ -19,7 +19,7 @@ import {
   launchApp,
   listMealCards,
   listMealTitles,
-  listSpokenNames,
+  listAccessibleNames,
   listTexts,
   matchPrefix,
   MONDAY,
@@ -45,7 +45,7 @@ import {
   WEDNESDAY,
 } from '../support';
 
-// The twelve acceptance checks of the specification, in its order.
+// The product's twelve core acceptance checks.
 
 test('1. a fresh install shows 20 unlocked meals first, and a lock on every other', async () => {
   await launchApp(buildFreeUser({ settings: { onboarded: false } }));
@@ -131,7 +131,7 @@ test('6. two meals with 200 g of chicken give one row of 400 g under Meat and fi
   await pressTab('Grocery');
   await mountAllRows();
 
-  expect(listSpokenNames('checkbox', /Chicken/)).toEqual(['Chicken breast, 400 g']);
+  expect(listAccessibleNames('checkbox', /Chicken/)).toEqual(['Chicken breast, 400 g']);
   expect(listTexts(/^(Meat and fish|Chicken breast|Dairy and eggs)$/)).toEqual([
     'Meat and fish',
     'Chicken breast',
@@ -147,7 +147,7 @@ test('7. Repeat last week copies five entries to the same weekdays', async () =>
 
   await pressButton('Repeat last week');
 
-  const mealCounts = listSpokenNames('tab', /January/).map(name => /(\d) meal/.exec(name)?.[1]);
+  const mealCounts = listAccessibleNames('tab', /January/).map(name => /(\d) meal/.exec(name)?.[1]);
   expect(mealCounts).toEqual(['1', '0', '2', '0', '1', '0', '1']);
 });
 
@@ -226,7 +226,7 @@ describe('12. after a switch to German', () => {
 
     await switchToGerman();
 
-    const tabNames = listSpokenNames('tab');
+    const tabNames = listAccessibleNames('tab');
     missingText.restore();
     expect(tabNames).toEqual(['Entdecken', 'Favoriten', 'Plan', 'Grocery', 'Profil']);
   });

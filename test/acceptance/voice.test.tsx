@@ -74,7 +74,7 @@ test('a link that arrives on a new day, before the foreground event, uses that d
   expect(services.speaker.utterances).toMatchObject([{ text: `Lunch: ${SOUVLAKI.titles.en}.` }]);
 });
 
-test('a link does not discard typed text without a question', async () => {
+test('a link does not discard typed text without confirmation', async () => {
   const services = await launchOnTab('Plan', buildSubscriber());
   await choosePlanOption('Quick entry');
   await typeText('Name', 'Pizza');

@@ -10,7 +10,7 @@ import {
   getHeading,
   getTextAfter,
   launchOnTab,
-  listSpokenNames,
+  listAccessibleNames,
   listTexts,
   MONDAY,
   pressButton,
@@ -24,8 +24,8 @@ import {
   typeText,
 } from '../support';
 
-const LOWER = 'Lower your goal by 100 kcal?';
-const RAISE = 'Raise your goal by 100 kcal?';
+const LOWER_GOAL_TITLE = 'Lower your goal by 100 kcal?';
+const RAISE_GOAL_TITLE = 'Raise your goal by 100 kcal?';
 
 /** A weight on each of `daysAgo`, on a line with the slope `kgPerWeek`. */
 function buildTrend(kgPerWeek: number, daysAgo = [14, 7, 4, 2, 0]): Record<number, number> {
@@ -129,7 +129,7 @@ describe('history', () => {
     await typeText('Weight', '79,4');
     await pressButton('Save');
 
-    expect(listSpokenNames('button', /kg/)).toEqual(['79.4 kg, Mon 11 Jan 2027']);
+    expect(listAccessibleNames('button', /kg/)).toEqual(['79.4 kg, Mon 11 Jan 2027']);
   });
 
   test('deleting a weight can be undone', async () => {
@@ -194,13 +194,13 @@ describe('chart', () => {
 describe('suggestion', () => {
   // Multiples of 0.07 kg a week keep every weight at two decimals.
   test.each([
-    ['cut', -1.05, [RAISE]],
-    ['maintain', -1.05, [RAISE]],
+    ['cut', -1.05, [RAISE_GOAL_TITLE]],
+    ['maintain', -1.05, [RAISE_GOAL_TITLE]],
     ['cut', -0.98, []],
     ['cut', -0.28, []],
-    ['cut', -0.21, [LOWER]],
+    ['cut', -0.21, [LOWER_GOAL_TITLE]],
     ['maintain', 0, []],
-    ['bulk', 0.07, [RAISE]],
+    ['bulk', 0.07, [RAISE_GOAL_TITLE]],
     ['bulk', 0.14, []],
   ] as const)('focus %s at %d kg a week gives %j', async (focus, kgPerWeek, expectedTitles) => {
     await launchOnMe(buildTrend(kgPerWeek), { focus });
@@ -232,7 +232,7 @@ describe('suggestion', () => {
     ['Dismiss', 7, () => pressButton('Dismiss')],
     ['a change of focus', 14, changeFocusToBulk],
   ])('after %s there is none for %i days', async (_action, dayCount, runAction) => {
-    // Dates after Tuesday stand for the weights that the user logs during the pause.
+    // Dates after Tuesday represent the weights that the user logs during the pause.
     const weights = Array.from({ length: 29 }, (_, index) => ({
       date: shiftDate(TUESDAY, index - 14),
       kg: 80,

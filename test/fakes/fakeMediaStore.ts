@@ -4,12 +4,10 @@ import type { FetchPhoto } from '../../src/services/photos';
 export const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0xff, 0xd9);
 
 export interface FakeMediaStore {
-  /** Mutable. `hang` never answers, which leaves every photo in its loading state. */
+  /** Mutable. `hang` never responds, which leaves every photo in its loading state. */
   mode: 'succeed' | 'fail' | 'hang';
   /** Mutable: the response body in mode `succeed`. */
   bytes: Uint8Array;
-  /** Mutable. */
-  delayMs: number;
   requestedPhotoKeys: string[];
   fetchPhoto: FetchPhoto;
 }
@@ -18,14 +16,10 @@ export function createFakeMediaStore(mode: FakeMediaStore['mode'] = 'succeed'): 
   const mediaStore: FakeMediaStore = {
     mode,
     bytes: JPEG_BYTES,
-    delayMs: 0,
     requestedPhotoKeys: [],
     async fetchPhoto(photoKey) {
       mediaStore.requestedPhotoKeys.push(photoKey);
       if (mediaStore.mode === 'hang') return new Promise(() => undefined);
-      if (mediaStore.delayMs > 0) {
-        await new Promise<void>(resolve => setTimeout(resolve, mediaStore.delayMs));
-      }
       if (mediaStore.mode === 'fail') throw new Error(`Injected failure for "${photoKey}"`);
       return mediaStore.bytes;
     },

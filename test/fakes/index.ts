@@ -49,7 +49,7 @@ export interface FakeServices extends Services {
   photoFileSystem: MemoryFileSystem;
 }
 
-/** To imitate a restart, pass the same object again: a new one would repeat the random ids. */
+/** To simulate a restart, pass the same object again: a new one would repeat the random ids. */
 export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeServices {
   const {
     clock = createFakeClock(DEFAULT_NOW),

@@ -95,7 +95,7 @@ async function launchWithManualDownloads(
   await renderApp(services);
   await scrollToRow(0);
 
-  /** Answers every running download until none starts. Returns how many ran in each round. */
+  /** Resolves every running download until none starts. Returns how many ran in each round. */
   async function finishDownloads(): Promise<number[]> {
     const downloadCounts: number[] = [];
     while (pendingResponses.length > 0) {

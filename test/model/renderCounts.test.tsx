@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 import { catalogue } from '../../src/data/catalogue';
-import { launchApp, listSpokenNames, pressCheckbox, pressTab } from '../support';
+import { launchApp, listAccessibleNames, pressCheckbox, pressTab } from '../support';
 import { HISTORIES } from './histories';
 
 const TABS = ['Explore', 'Favourites', 'Plan', 'Grocery', 'Me'];
@@ -39,7 +39,7 @@ describe.each(HISTORIES)('with $history', ({ buildData }) => {
   test('A grocery tick renders 3 components: its row, its aisle counter and the summary', async () => {
     await launchApp(buildData());
     await mountAllTabs('Grocery');
-    const [rowName] = listSpokenNames('checkbox');
+    const [rowName] = listAccessibleNames('checkbox');
 
     const renderRoots = await listRenderRoots(() => pressCheckbox(rowName));
 

@@ -24,7 +24,7 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  const messages = takeConsoleErrors();
+  const messages = drainConsoleErrors();
   jest.clearAllTimers();
   consoleError.mockRestore();
   // The recorded calls of React Native's mocks would keep every rendered tree in memory.
@@ -33,7 +33,7 @@ afterEach(() => {
 });
 
 /** Returns and forgets the `console.error` messages so far. Any that remain fail the test. */
-export function takeConsoleErrors(): string[] {
+export function drainConsoleErrors(): string[] {
   const messages = consoleError.mock.calls.map(args => format(...args));
   consoleError.mockClear();
   return messages;

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { Ingredient, IngredientAmount, RecipeRecord } from '../../src/domain/catalogue';
 import type { RecipeEntry } from '../../src/domain/planEntry';
 
-// Expected values come from the raw JSON and the formulas of the specification, not from src/.
+// Expected values come from the raw JSON and independent formulas, not from the code in src/.
 
 const DATA_DIRECTORY = join(__dirname, '../../src/data');
 

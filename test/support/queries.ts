@@ -38,14 +38,14 @@ export function getField(label: string): ReactTestInstance {
 }
 
 /** What a screen reader announces for `element`. */
-export function getSpokenName(element: ReactTestInstance): string {
+export function getAccessibleName(element: ReactTestInstance): string {
   return normalizeSpaces(element.props['aria-label'] ?? element.props.accessibilityLabel ?? '');
 }
 
-export function listSpokenNames(role: string, pattern = /./): string[] {
+export function listAccessibleNames(role: string, pattern = /./): string[] {
   return getTopLayer()
     .queryAllByRole(role)
-    .map(getSpokenName)
+    .map(getAccessibleName)
     .filter(name => pattern.test(name));
 }
 
@@ -83,16 +83,17 @@ export function getTextAfter(label: string): string {
   return texts[index + 1];
 }
 
-/** The spoken names of the mounted meal cards: "<title>, 58 g protein, 592 kcal, 20 min". */
-export const listMealCards = (): string[] => listSpokenNames('button', /, \d+ g .*, \d+ kcal, \d/);
+/** The accessible names of the mounted meal cards: "<title>, 58 g protein, 592 kcal, 20 min". */
+export const listMealCards = (): string[] =>
+  listAccessibleNames('button', /, \d+ g .*, \d+ kcal, \d/);
 
 export const listMealTitles = (): string[] =>
   listMealCards().map(name => name.replace(/, \d+ g .*/, ''));
 
-/** The spoken names of the selected day's entries: "Lunch, <title>, 592 kcal · 58 g protein". */
+/** The accessible names of the day's entries: "Lunch, <title>, 592 kcal · 58 g protein". */
 export const listPlanEntries = (): string[] =>
-  listSpokenNames('button', /^(Breakfast|Lunch|Dinner|Snack), /);
+  listAccessibleNames('button', /^(Breakfast|Lunch|Dinner|Snack), /);
 
-/** The spoken name of a day column: "Tuesday 12 January: 1 meal, 592 of 2,000 kcal, …". */
+/** The accessible name of a day column: "Tuesday 12 January: 1 meal, 592 of 2,000 kcal, …". */
 export const getDaySummary = (weekday: string): string =>
-  getSpokenName(getControl('tab', matchPrefix(`${weekday} `)));
+  getAccessibleName(getControl('tab', matchPrefix(`${weekday} `)));

@@ -6,7 +6,7 @@ import type { Photo } from './photoRules';
 
 const THUMBNAIL_SIZE_PIXELS = 64;
 
-/** Leaves out hidden files, such as `.DS_Store`. */
+/** Omits hidden files, such as `.DS_Store`. */
 export function listFileNames(directory: string): string[] {
   if (!existsSync(directory)) return [];
   return readdirSync(directory).filter(fileName => !fileName.startsWith('.'));

@@ -14,13 +14,17 @@ function getFilePaths(buildFile: PBXBuildFile): string[] {
   return PBXFileReference.is(fileRef) ? [path.relative('.', fileRef.getRealPath())] : [];
 }
 
-function checkBuildPhase(name: string, buildFiles: PBXBuildFile[], expected: string[]): string[] {
-  const listed = buildFiles.flatMap(getFilePaths);
+function checkBuildPhase(
+  name: string,
+  buildFiles: PBXBuildFile[],
+  expectedPaths: string[],
+): string[] {
+  const listedPaths = buildFiles.flatMap(getFilePaths);
   return [
-    ...expected
-      .filter(filePath => !listed.includes(filePath))
+    ...expectedPaths
+      .filter(filePath => !listedPaths.includes(filePath))
       .map(filePath => `${PROJECT_PATH}: ${name} phase omits ${filePath}`),
-    ...listed
+    ...listedPaths
       .filter(filePath => !existsSync(filePath))
       .map(filePath => `${PROJECT_PATH}: ${name} phase lists the missing file ${filePath}`),
   ];

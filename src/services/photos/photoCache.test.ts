@@ -117,7 +117,7 @@ describe('faults', () => {
     expect([...fileSystem.files]).toEqual([['bowl.jpg', JPEG]]);
   });
 
-  test('replaces a target file that exists, although iOS refuses to move onto one', async () => {
+  test('replaces a target file that exists, although iOS rejects a move onto one', async () => {
     const { loadPhoto, fileSystem, fetchPhoto } = createCache();
     fetchPhoto.mockImplementation(async () => {
       fileSystem.files.set('bowl.jpg', Uint8Array.of(0));

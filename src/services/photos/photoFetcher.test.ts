@@ -42,7 +42,7 @@ test('times out when the server never responds', async () => {
 });
 
 test.each<[string, RequestListener]>([
-  ['refuses with status 403', (_, response) => response.writeHead(403).end(JPEG)],
+  ['responds with status 403', (_, response) => response.writeHead(403).end(JPEG)],
   ['resets the connection', request => request.socket.destroy()],
   ['responds with HTML', (_, response) => response.end('<html>Sign in to the Wi-Fi</html>')],
   ['responds with an empty body', (_, response) => response.end()],

@@ -31,7 +31,8 @@ export const DATA_ACTIONS: Record<string, Step> = {
       const { backup, model, store } = simulation;
       if (!backup) throw new Error('simulation.backup is null');
       const result = await readBackupFile(createPickedFile(backup.text));
-      if (result.status !== 'valid') throw new Error(`The import fails: ${JSON.stringify(result)}`);
+      if (result.status !== 'valid')
+        throw new Error(`readBackupFile returned ${JSON.stringify(result)}`);
 
       expect(await store.dispatch(importBackup(result.data))).toBe(true);
       model.facts = cloneFacts(backup.facts);

@@ -23,8 +23,8 @@ export const TIME_ZONES = [
   'Pacific/Pago_Pago',
 ];
 
-/** The cache takes what a reachable store lists. No other answer changes it. */
-function mirrorStoreAnswer({ model, services }: Simulation): void {
+/** The model caches the subscription that a reachable store lists, and ignores other responses. */
+function applyStoreResponse({ model, services }: Simulation): void {
   const { mode, subscription } = services.billing.state;
   if (mode === 'unreachable' || !subscription) return;
   if (Date.parse(subscription.expiresAt) >= model.nowMs) model.cachedEntitlement = subscription;
@@ -39,7 +39,7 @@ function advanceClock(simulation: Simulation, minuteCount: number, timeZone: str
 
 function resumeApp(simulation: Simulation): void {
   simulation.services.device.emitForeground();
-  mirrorStoreAnswer(simulation);
+  applyStoreResponse(simulation);
 }
 
 function isStoreReachable({ services }: Simulation): boolean {
@@ -56,10 +56,10 @@ export const EVENTS: Record<string, Step> = {
       advanceClock(simulation, pickInteger(simulation, 0, 600), model.timeZone);
       Object.assign(simulation, await launchApp(services));
       model.selectedWeek = getMonday(model.today);
-      mirrorStoreAnswer(simulation);
+      applyStoreResponse(simulation);
     },
   },
-  // Only the app's minute timer notices this midnight, and an expiry before it.
+  // Only the app's minute timer detects this midnight, and an expiry before it.
   stayOpenPastMidnight: {
     weight: 5,
     run(simulation) {
@@ -68,7 +68,7 @@ export const EVENTS: Record<string, Step> = {
       jest.advanceTimersByTime(MILLISECONDS_PER_MINUTE);
     },
   },
-  resumeLater: {
+  resumeAfterDelay: {
     weight: 4,
     run(simulation) {
       const maxDayCount = pickItem(simulation, [1, 1, 1, 5]);
@@ -102,10 +102,10 @@ export const EVENTS: Record<string, Step> = {
       const { isTrialEligible } = simulation.services.billing.state;
       const productId = isTrialEligible ? PRODUCT_IDS.yearly : PRODUCT_IDS.monthly;
       expect(await simulation.store.dispatch(purchaseProduct(productId))).toBe('active');
-      mirrorStoreAnswer(simulation);
+      applyStoreResponse(simulation);
     },
   },
-  // The app learns of it at its next launch or return to the foreground.
+  // The app detects the renewal at its next launch or return to the foreground.
   renewInStore: {
     weight: 1,
     run(simulation) {
@@ -122,7 +122,7 @@ export const EVENTS: Record<string, Step> = {
     weight: 0.3,
     run(simulation) {
       simulation.services.billing.refundSubscription();
-      mirrorStoreAnswer(simulation);
+      applyStoreResponse(simulation);
     },
   },
   disconnectStore: {

@@ -41,8 +41,8 @@ export const GROCERY_ACTIONS: Record<string, Step> = {
       );
       facts.ticks = facts.ticks.filter(tick => tick !== oldTick);
       // A tap on a row that says "200 g more" ticks the rest. Otherwise it toggles the tick.
-      const isRestNeeded = !oldTick || roundHalfUp(grams) > roundHalfUp(oldTick.grams);
-      if (isRestNeeded) facts.ticks.push({ weekStart, ingredientId, grams });
+      const isRemainderNeeded = !oldTick || roundHalfUp(grams) > roundHalfUp(oldTick.grams);
+      if (isRemainderNeeded) facts.ticks.push({ weekStart, ingredientId, grams });
     },
   },
   addCustomItem: {

@@ -6,13 +6,13 @@ import { removePlanEntry, repeatLastWeek } from '../../../src/store/thunks/planT
 import { getRecipe, RECIPES } from '../../support/catalogue';
 import { addDays, getMonday, listWeekDates } from '../reference/calendar';
 import { isPro, toggleMember } from '../reference/model';
-import { hasRoom, listWeekEntries } from '../reference/plan';
+import { hasCapacity, listWeekEntries } from '../reference/plan';
 import type { Simulation, Step } from '../simulation';
 import {
   addEntries,
   addToRandomDays,
   createEntry,
-  mirrorEdit,
+  applyEditToModel,
   undoEdit,
   updateEntry,
 } from './planEdits';
@@ -65,7 +65,7 @@ export const PLAN_ACTIONS: Record<string, Step> = {
     run(simulation) {
       const entry = pickVisibleEntry(simulation);
       const result = simulation.store.dispatch(removePlanEntry(entry));
-      mirrorEdit(simulation, { removed: [entry], added: [] }, result);
+      applyEditToModel(simulation, { removed: [entry], added: [] }, result);
     },
   },
   moveEntry: {
@@ -125,7 +125,11 @@ export const PLAN_ACTIONS: Record<string, Step> = {
         removed: listVisibleEntries(simulation),
         added: listCopiesOfLastWeek(simulation),
       };
-      mirrorEdit(simulation, edit, simulation.store.dispatch(repeatLastWeek('replace')).result);
+      applyEditToModel(
+        simulation,
+        edit,
+        simulation.store.dispatch(repeatLastWeek('replace')).result,
+      );
     },
   },
   addLastWeek: {
@@ -135,11 +139,12 @@ export const PLAN_ACTIONS: Record<string, Step> = {
       const copies = listCopiesOfLastWeek(simulation);
       const entries = listVisibleEntries(simulation);
       const added: PlanEntry[] = [];
-      for (const copy of copies) if (hasRoom([...entries, ...added], copy.date)) added.push(copy);
+      for (const copy of copies)
+        if (hasCapacity([...entries, ...added], copy.date)) added.push(copy);
 
       const { result, skippedCount } = simulation.store.dispatch(repeatLastWeek('add'));
       expect(skippedCount).toBe(copies.length - added.length);
-      mirrorEdit(simulation, { removed: [], added }, result);
+      applyEditToModel(simulation, { removed: [], added }, result);
     },
   },
   undoEdit: { weight: 10, isAvailable: ({ undo }) => undo !== null, run: undoEdit },

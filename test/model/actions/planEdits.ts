@@ -6,7 +6,7 @@ import {
 } from '../../../src/store/thunks/planThunks';
 import type { PlanChangeResult } from '../../../src/store/thunks/planThunks';
 import { copyCurrentMark } from '../reference/cooking';
-import { applyEdit, findRefusal } from '../reference/plan';
+import { applyEdit, findRejectionStatus } from '../reference/plan';
 import type { Edit } from '../reference/plan';
 import type { Simulation } from '../simulation';
 import { pickDate, pickInteger, pickSlot } from './randomValues';
@@ -19,12 +19,14 @@ export function createEntry(meal: Meal, { date, slot }: PlanPosition): PlanEntry
 }
 
 /** Applies `edit` to the model, given the `result` of the same edit in the app. */
-export function mirrorEdit(
+export function applyEditToModel(
   simulation: Simulation,
   { removed, added }: Edit,
   result: PlanChangeResult,
 ): void {
-  expect(result.status).toBe(findRefusal(simulation.model, { removed, added }) ?? 'applied');
+  expect(result.status).toBe(
+    findRejectionStatus(simulation.model, { removed, added }) ?? 'applied',
+  );
   simulation.undo = null;
   if (result.status !== 'applied') return;
 
@@ -39,7 +41,11 @@ export function mirrorEdit(
 
 export function addEntries(simulation: Simulation, meals: (Meal & PlanPosition)[]): void {
   const added = meals.map(meal => createEntry(meal, meal));
-  mirrorEdit(simulation, { removed: [], added }, simulation.store.dispatch(addPlanEntries(meals)));
+  applyEditToModel(
+    simulation,
+    { removed: [], added },
+    simulation.store.dispatch(addPlanEntries(meals)),
+  );
 }
 
 /** Adds `meal` to one, two or three days at once. */
@@ -54,7 +60,7 @@ export function addToRandomDays(simulation: Simulation, meal: Meal): void {
 
 export function updateEntry(simulation: Simulation, entry: PlanEntry, newEntry: PlanEntry): void {
   const result = simulation.store.dispatch(updatePlanEntry(entry, newEntry));
-  mirrorEdit(simulation, { removed: [entry], added: [newEntry] }, result);
+  applyEditToModel(simulation, { removed: [entry], added: [newEntry] }, result);
 }
 
 /** Undo reverts the edit alone: a cooked mark that changed since then stays as it is now. */
@@ -66,7 +72,7 @@ export function undoEdit(simulation: Simulation): void {
   const added = undo.edit.removed.map(entry => copyCurrentMark(model.facts, entry));
   const edit = { removed: undo.edit.added, added };
   const { status } = store.dispatch(undoPlanChange(undo.appChange));
-  expect(status).toBe(findRefusal(model, edit) ?? 'applied');
+  expect(status).toBe(findRejectionStatus(model, edit) ?? 'applied');
   if (status !== 'applied') return;
   applyEdit(model.facts, edit);
   model.facts.ticks.push(...undo.droppedTicks);

@@ -20,7 +20,7 @@ import {
   pickVisibleEntry,
 } from './randomValues';
 
-/** A wave of 2 kg over 63 days with noise, whose slope crosses every threshold of the rules. */
+/** A noisy sine (2 kg, 63 days), whose slope crosses every threshold of the rules. */
 function pickKg(simulation: Simulation, date: string): number {
   const waveTenths = Math.round(20 * Math.sin(getDayNumber(date) / 10));
   return (800 + waveTenths + pickInteger(simulation, -2, 2)) / 10;

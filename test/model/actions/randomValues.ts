@@ -70,7 +70,7 @@ export function hasVisibleEntry(simulation: Simulation): boolean {
   return listVisibleEntries(simulation).length > 0;
 }
 
-/** Often one that the toast can undo or that is due soon, because faults hide where steps meet. */
+/** Favours entries that are undoable or due soon, to exercise interactions between steps. */
 export function pickVisibleEntry(simulation: Simulation): PlanEntry {
   const { model, undo } = simulation;
   const entries = listVisibleEntries(simulation);

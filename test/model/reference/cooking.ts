@@ -73,10 +73,10 @@ export function toggleRecipeMark(model: Model, recipeId: string): void {
   }
 }
 
-/** Gives an earlier version of an entry the mark that the same dish has in the plan now. */
+/** Gives an earlier version of an entry the mark that the same recipe has in the plan now. */
 export function copyCurrentMark({ entries }: Facts, oldEntry: PlanEntry): PlanEntry {
-  const getDish = (entry: PlanEntry) => (entry.kind === 'recipe' ? entry.recipeId : null);
+  const getRecipeId = (entry: PlanEntry) => (entry.kind === 'recipe' ? entry.recipeId : null);
   const entry = entries.find(({ id }) => id === oldEntry.id);
-  if (!entry || getDish(entry) !== getDish(oldEntry)) return oldEntry;
+  if (!entry || getRecipeId(entry) !== getRecipeId(oldEntry)) return oldEntry;
   return { ...oldEntry, cooked: entry.cooked, cookLogDate: entry.cookLogDate };
 }

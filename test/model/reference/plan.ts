@@ -34,15 +34,18 @@ export function sumWeekGrams(facts: Facts, monday: string): Record<string, numbe
   return gramsById;
 }
 
-export function hasRoom(entries: PlanEntry[], date: string): boolean {
+export function hasCapacity(entries: PlanEntry[], date: string): boolean {
   return entries.filter(entry => entry.date === date).length < MAX_ENTRIES_PER_DAY;
 }
 
-export function findRefusal(model: Model, { removed, added }: Edit): 'readOnly' | 'dayFull' | null {
+export function findRejectionStatus(
+  model: Model,
+  { removed, added }: Edit,
+): 'readOnly' | 'dayFull' | null {
   if (!isPro(model)) return 'readOnly';
   const entries = model.facts.entries.filter(entry => !removed.some(({ id }) => id === entry.id));
   for (const entry of added) {
-    if (!hasRoom(entries, entry.date)) return 'dayFull';
+    if (!hasCapacity(entries, entry.date)) return 'dayFull';
     entries.push(entry);
   }
   return null;

@@ -21,7 +21,7 @@ import { awaitStoreResponse, createBillingError, getNativeErrorCode } from './st
 const MANAGEMENT_URL = 'https://play.google.com/store/account/subscriptions';
 const PACKAGE_NAME = 'app.gramwise';
 
-/** Play tells the client no expiry date, so each report of ownership grants a lease. */
+/** Play reports no expiry date to the client, so each report of ownership grants a lease. */
 const LEASE_MS = 7 * millisecondsInDay;
 
 /** Values of `BillingClient.BillingResponseCode`. */
@@ -73,7 +73,9 @@ export function createPlayBilling(play: Spec, clock: Clock): Billing {
    * Play refunds a purchase that stays unacknowledged for 3 days. The user has paid, so a failed
    * acknowledgement does not withhold the entitlement: the next query retries it.
    */
-  async function acknowledgeAndGrant(purchases: PlayPurchase[]): Promise<Entitlement | null> {
+  async function acknowledgePurchasesAndGrantLease(
+    purchases: PlayPurchase[],
+  ): Promise<Entitlement | null> {
     const paidPurchases = purchases.filter(({ state }) => state === 'purchased');
     await Promise.allSettled(
       paidPurchases
@@ -101,7 +103,7 @@ export function createPlayBilling(play: Spec, clock: Clock): Billing {
   }
 
   async function getEntitlement(): Promise<Entitlement | null> {
-    return acknowledgeAndGrant(await queryPurchases());
+    return acknowledgePurchasesAndGrantLease(await queryPurchases());
   }
 
   return {
@@ -119,7 +121,7 @@ export function createPlayBilling(play: Spec, clock: Clock): Billing {
       const purchases =
         existingPurchases.length > 0 ? existingPurchases : await runPurchaseFlow(productId);
 
-      const entitlement = await acknowledgeAndGrant(purchases);
+      const entitlement = await acknowledgePurchasesAndGrantLease(purchases);
       if (entitlement) return entitlement;
       const isPending = purchases.some(({ state }) => state === 'pending');
       throw new BillingError(
