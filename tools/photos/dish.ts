@@ -47,7 +47,7 @@ export interface Mix {
   isSaucy?: boolean;
 }
 
-/** Whatever occupies one region of a vessel. */
+/** The contents of one region of a vessel. */
 export type Component = Portion | Puree | Noodles | Mix;
 
 export interface Drizzle {

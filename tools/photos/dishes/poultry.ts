@@ -83,10 +83,9 @@ export const DISHES: DishTable = {
     liquid: { color: '#c8a060', texture: 'broth' },
     pieces: [
       { noodles: 'rice-noodles', color: RICE_NOODLE, width: 0.45, isFlat: true },
-      'pak-choi',
+      { food: 'chicken-breast:strips', scale: 0.85, coating: '#f0dcb8' },
     ],
-    top: [{ food: 'chicken-breast:shredded', coating: '#ecd0a0', scale: 1.3 }],
-    garnish: ['lime', 'coriander', 'chilli'],
+    garnish: ['lime', { food: 'pak-choi', scale: 0.7 }, 'coriander', 'chilli'],
   },
   'harissa-chicken-couscous': {
     style: 'tossed',

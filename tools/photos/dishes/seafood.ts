@@ -108,10 +108,11 @@ export const DISHES: DishTable = {
     garnish: ['basil', 'capers'],
   },
   'cod-crushed-peas-lemon': {
-    style: 'tossed',
-    vessel: 'plate',
-    mix: ['peas'],
-    top: { food: 'cod', scale: 1.15 },
+    style: 'stew',
+    vessel: 'shallowBowl',
+    liquid: { color: '#7c9c30', texture: 'chunky', flecks: ['#3c641a'] },
+    pieces: [{ food: 'peas', scale: 0.9 }],
+    top: ['cod'],
     garnish: ['lemon', 'mint'],
   },
   'goan-coconut-fish-curry': {
@@ -141,7 +142,8 @@ export const DISHES: DishTable = {
   },
   'steamed-fish-ginger-soy': {
     style: 'plate',
-    main: { food: 'pollock:chunks', scale: 1.25 },
+    main: { food: 'pollock:chunks', scale: 0.95 },
+    drizzle: { color: '#b87434' },
     sides: [
       { food: 'pak-choi', share: 0.5, scale: 0.75 },
       { food: 'basmati-rice', share: 1.5 },

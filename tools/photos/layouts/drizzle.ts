@@ -45,9 +45,9 @@ function computeCoverage(support: HeightField, path: Vector2[], width: number): 
     const halfWidth = (width / 2) * Math.exp(0.5 * sampleFractal([x, y, 0], 0.26, 3, 1) + pooling);
     const u = HeightField.convertToCell(x);
     const v = HeightField.convertToCell(y);
-    const reach = Math.ceil(halfWidth / CELL_SIZE);
-    for (let row = Math.round(v) - reach; row <= v + reach; row++)
-      for (let column = Math.round(u) - reach; column <= u + reach; column++) {
+    const cellRadius = Math.ceil(halfWidth / CELL_SIZE);
+    for (let row = Math.round(v) - cellRadius; row <= v + cellRadius; row++)
+      for (let column = Math.round(u) - cellRadius; column <= u + cellRadius; column++) {
         const distance = (getLength(column - u, row - v) * CELL_SIZE) / halfWidth;
         const cell = column + row * SIZE;
         coverage.heights[cell] = Math.max(
@@ -104,7 +104,7 @@ export function addDrizzle(
     if (coverage[cell] < (drizzle.isOpaque ? 0.1 : 0.02)) continue;
     const corners = [cell, cell + 1, cell + SIZE + 1, cell + SIZE];
     const cornerHeights = corners.map(corner => heights[corner]);
-    // The stream breaks at a cliff; otherwise it would hang there as a curtain.
+    // The stream is cut at a height discontinuity, which would stretch it vertically.
     if (Math.max(...cornerHeights) - Math.min(...cornerHeights) > 0.55) continue;
     mesh.quads.push(...corners.map(corner => vertexIndices.get(corner) ?? addVertex(corner)));
   }

@@ -33,21 +33,21 @@ export function embedPieces(
   const { scene, random } = context;
   const support = scene.heightField.createCopy(0.5);
   const circles: Circle[] = [];
-  const ordered = pieces
+  const orderedPieces = pieces
     .map(piece => ({ piece, order: piece.serving.radius * random.sampleUniform(0.7, 1.3) }))
     .sort((a, b) => b.order - a.order);
-  for (const { piece } of ordered) {
+  for (const { piece } of orderedPieces) {
     const { serving } = piece;
     const { position } = Array.from({ length: CANDIDATE_COUNT }, () =>
       samplePoint(region, random, serving.radius * 0.8),
     )
       .map(candidate => ({ position: candidate, gap: getGap(circles, candidate) }))
       .reduce((best, next) => (next.gap > best.gap ? next : best));
-    const initial = confinePose(scene, piece, samplePose(serving, position, random));
+    const initialPose = confinePose(scene, piece, samplePose(serving, position, random));
     const { pose, height } = settlePose(
       support,
       piece,
-      initial,
+      initialPose,
       serving.food.kind === 'piece' ? 30 : 14,
       random,
     );

@@ -1,4 +1,4 @@
-// What goes on last: a dollop, a drizzle and the garnish.
+// The final layer: a dollop, a drizzle and the garnish.
 import type { DishBase } from '../dish';
 import { DEGREE, clampValue } from '../math';
 import type { PlatingContext } from '../plating';

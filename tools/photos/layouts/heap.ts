@@ -45,8 +45,8 @@ function addPieceHeap(
   }
   const pieceRadius = Math.max(...servings.map(({ radius }) => radius));
   const inset = Math.min(pieceRadius, 1.3);
-  const hasRoomForFiller = getMinorRadius(region) > pieceRadius * 2.2;
-  if (hasRoomForFiller) {
+  const canFitFiller = getMinorRadius(region) > pieceRadius * 2.2;
+  if (canFitFiller) {
     const color = scaleVector(
       mixColors(getMeanColor(servings), sauce ?? getMeanColor(servings), 0.7),
       0.5,
@@ -60,16 +60,16 @@ function addPieceHeap(
   }
   embedPieces(
     context,
-    selectPieces(servings, area * (hasRoomForFiller ? 1.25 : 1)),
+    selectPieces(servings, area * (canFitFiller ? 1.25 : 1)),
     region,
     [0.2, 0.45],
   );
   // A second layer of large pieces would show far more of them than the recipe makes.
-  if (!hasRoomForFiller && pieceRadius > 1.3 && getCoveredArea(servings) < area * 1.2) return;
+  if (!canFitFiller && pieceRadius > 1.3 && getCoveredArea(servings) < area * 1.2) return;
   const topRegion = growRegion(region, -inset * 0.4);
   pilePieces(
     context,
-    selectPieces(servings, getArea(topRegion) * (hasRoomForFiller ? 0.8 : 0.5)),
+    selectPieces(servings, getArea(topRegion) * (canFitFiller ? 0.8 : 0.5)),
     topRegion,
   );
 }

@@ -8,7 +8,7 @@ import type { Serving } from './portion';
 import { type Region, getArea, getMinorRadius, growRegion } from './region';
 
 const LAYER_COUNT = 3;
-/** The fraction of a layer's height that supports whatever is laid on it. */
+/** The fraction of a layer's height that supports later layers. */
 const FIRMNESS = 0.45;
 
 export function addLeafBed(
@@ -20,7 +20,7 @@ export function addLeafBed(
   const { heights } = context.scene.heightField;
   const inset = Math.min(1.2, getMinorRadius(region) * 0.4);
   addFiller(context, growRegion(region, -inset), height, scaleVector(servings[0].meanColor, 0.6));
-  // A bed is airy, so a thin shred counts with the whole circle around it.
+  // A bed has low density, so a thin shred counts with the whole circle around it.
   const looseServings = servings.map(serving => ({ ...serving, solidity: 1 }));
   for (let layer = 0; layer < LAYER_COUNT; layer++) {
     const previous = heights.slice();

@@ -24,11 +24,11 @@ export function addFilling(
 ): Mesh {
   const seed = random.sampleUniform(0, 50);
   const [spiralX, spiralY] = [random.sampleSigned(1.5), random.sampleUniform(-2.2, -0.5)];
-  const mesh = buildRegionMesh(growRegion(region, 0.15), VERTEX_SPACING, (x, y, inwardness) => {
+  const mesh = buildRegionMesh(growRegion(region, 0.15), VERTEX_SPACING, (x, y, inwardFraction) => {
     const surface = sampleLiquid(liquid, x - spiralX, y - spiralY, seed);
     return {
       ...surface,
-      position: [x, y, level + surface.height * smoothStep(-0.04, 0.1, inwardness)],
+      position: [x, y, level + surface.height * smoothStep(-0.04, 0.1, inwardFraction)],
     };
   });
   scene.addInstance({ mesh, material: getMaterial(liquid) });
@@ -76,7 +76,7 @@ export function addMeniscus({ scene }: PlatingContext, filling: Mesh): void {
   scene.heightField.rasterizeMesh(filling, createRotation(0, 0, 0), [0, 0, 0]);
 }
 
-/** A soft mound on whatever is in `region`: mash, hummus or a spoonful of yoghurt. */
+/** A soft mound on the height field in `region`: mash, hummus or a spoonful of yoghurt. */
 export function addPuree(
   { scene, random }: PlatingContext,
   liquid: Liquid,
@@ -91,14 +91,14 @@ export function addPuree(
   const mesh = buildRegionMesh(
     region,
     VERTEX_SPACING,
-    (regularX, regularY, inwardness) => {
-      const wobble = 1 + 0.07 * sampleFractal([regularX, regularY, seed], 0.9 / radius, 1, 2);
-      const x = centerX + (regularX - centerX) * wobble;
-      const y = centerY + (regularY - centerY) * wobble;
+    (regularX, regularY, inwardFraction) => {
+      const radialNoise = 1 + 0.07 * sampleFractal([regularX, regularY, seed], 0.9 / radius, 1, 2);
+      const x = centerX + (regularX - centerX) * radialNoise;
+      const y = centerY + (regularY - centerY) * radialNoise;
       const surface = sampleLiquid(liquid, (x - centerX) * detail, (y - centerY) * detail, seed);
-      const relief = (surface.height / detail) * smoothStep(0, 0.2, inwardness);
+      const relief = (surface.height / detail) * smoothStep(0, 0.2, inwardFraction);
       const elevation =
-        (height + 0.3) * getDomeHeight(inwardness) ** (height < 0.5 ? 0.3 : 0.6) - 0.3 + relief;
+        (height + 0.3) * getDomeHeight(inwardFraction) ** (height < 0.5 ? 0.3 : 0.6) - 0.3 + relief;
       return { ...surface, position: [x, y, support.getHeight(x, y) + elevation] };
     },
     0.4,
@@ -117,9 +117,9 @@ export function addPooledSauce(
   const [red, , blue] = parseColor(color);
   const isPale = blue > 0.15 && red > 0.45;
   const liquid: Liquid = { color, texture: isPale ? 'creamy' : 'chunky', flecks: ['#3a3414'] };
-  const mesh = buildRegionMesh(region, 0.05, (x, y, inwardness) => {
+  const mesh = buildRegionMesh(region, 0.05, (x, y, inwardFraction) => {
     const surface = sampleLiquid(liquid, x, y, seed);
-    const depth = 0.14 + 0.9 * smoothStep(0.45, 0, inwardness);
+    const depth = 0.14 + 0.9 * smoothStep(0.45, 0, inwardFraction);
     const height = Math.max(
       support.getHeight(x, y) + surface.height * 0.8 - depth,
       scene.vesselHeightField.getHeight(x, y) - 0.1,

@@ -87,7 +87,7 @@ const TEXTURES: Record<Liquid['texture'], Texture> = {
   },
 };
 
-/** The turn of a wobbly spiral around the origin that the point lies on. */
+/** The turn of a noise-perturbed spiral around the origin that the point lies on. */
 function getSpiralPhase(x: number, y: number, seed: number): number {
   const dx = x + 0.7 * sampleNoise(x * 0.15, y * 0.15, seed + 1);
   const dy = y + 0.7 * sampleNoise(x * 0.15, y * 0.15, seed + 5);

@@ -5,13 +5,13 @@ import type { PlatingContext } from '../plating';
 import { type Region, getOutlineDistance } from './region';
 
 /**
- * A polar mesh with vertices about `spacing` apart. `inwardness` runs from 0 on the outline to 1
+ * A polar mesh with vertices about `spacing` apart. `inwardFraction` runs from 0 on the outline to 1
  * at the centre. `rounding` is the angle in radians over which corners of the outline are smoothed.
  */
 export function buildRegionMesh(
   region: Region,
   spacing: number,
-  getVertex: (x: number, y: number, inwardness: number) => Vertex,
+  getVertex: (x: number, y: number, inwardFraction: number) => Vertex,
   rounding = 0,
 ): Mesh {
   const radius = Math.max(...region.radii);
@@ -36,10 +36,10 @@ export function buildRegionMesh(
 }
 
 /** Height of a unit dome. */
-export const getDomeHeight = (inwardness: number): number =>
-  1 - (1 - clampValue(inwardness)) ** 2.2;
+export const getDomeHeight = (inwardFraction: number): number =>
+  1 - (1 - clampValue(inwardFraction)) ** 2.2;
 
-/** The filler has the colour of the food on it, so that it reads as more food through any gap. */
+/** The filler has the colour of the food on it, so that it looks like more food through any gap. */
 export function addFiller(
   { scene }: PlatingContext,
   region: Region,
@@ -50,11 +50,11 @@ export function addFiller(
   const mesh = buildRegionMesh(
     region,
     0.12,
-    (x, y, inwardness) => {
+    (x, y, inwardFraction) => {
       const lumps = sampleFractal([x, y, 0], 0.4, 2, 2);
       const grit = sampleFractal([x, y, 0], 2, 5, 1);
       const elevation =
-        (height * (1 + 0.14 * lumps) + 0.1 + 0.08 * grit) * getDomeHeight(inwardness);
+        (height * (1 + 0.14 * lumps) + 0.1 + 0.08 * grit) * getDomeHeight(inwardFraction);
       return {
         position: [x, y, support.getHeight(x, y) + elevation - 0.04],
         color: scaleVector(color, 0.8 + 0.2 * grit),

@@ -35,7 +35,7 @@ function tracePath(region: Region, random: Random): Vector2[] {
   const curvature =
     turn / clampValue(random.sampleUniform(0.3, 0.8) * getMinorRadius(region), 1.5, 6);
   return Array.from({ length: POINT_COUNT }, (_, index) => {
-    const urgency = smoothStep(
+    const steeringWeight = smoothStep(
       0.7,
       -0.3,
       getDepth(region, x + Math.cos(heading) * 0.8, y + Math.sin(heading) * 0.8),
@@ -43,8 +43,9 @@ function tracePath(region: Region, random: Random): Vector2[] {
     const side = Math.sign(
       Math.sin(Math.atan2(region.center[1] - y, region.center[0] - x) - heading),
     );
-    const wander = curvature + 0.4 * sampleFractal([index * STEP_LENGTH, seed, 0], 0.13, 0, 1);
-    heading += STEP_LENGTH * (wander * (1 - urgency) + side * urgency * 1.1);
+    const noisyCurvature =
+      curvature + 0.4 * sampleFractal([index * STEP_LENGTH, seed, 0], 0.13, 0, 1);
+    heading += STEP_LENGTH * (noisyCurvature * (1 - steeringWeight) + side * steeringWeight * 1.1);
     x += Math.cos(heading) * STEP_LENGTH;
     y += Math.sin(heading) * STEP_LENGTH;
     return [x, y];
@@ -66,7 +67,7 @@ function smoothValues(values: number[], radius: number): number[] {
   });
 }
 
-/** Stands in for the light that scatters through a strand, without which pasta looks grey. */
+/** Approximates the light that scatters through a strand, without which pasta looks grey. */
 const warmStrandColor = ([red, green, blue]: Color): Color => [
   red,
   green * (green / red) ** 0.3,
@@ -108,7 +109,7 @@ function buildStrand(
   });
 }
 
-/** Lays strands on whatever is in `region`. `coverage` is their area divided by the region's. */
+/** Lays strands on the height field in `region`. `coverage` is their area divided by the region's. */
 export function addStrands(
   { scene, random }: PlatingContext,
   noodles: Noodles,

@@ -76,8 +76,8 @@ function releasePiece(world: RAPIER.World, { points, matrix, candidates }: Rigid
   return body;
 }
 
-/** Returns the rotation of the quaternion applied after `initial`. */
-function rotateMatrix({ x, y, z, w }: RAPIER.Rotation, initial: Matrix3): Matrix3 {
+/** Returns the rotation of the quaternion applied after `initialMatrix`. */
+function rotateMatrix({ x, y, z, w }: RAPIER.Rotation, initialMatrix: Matrix3): Matrix3 {
   const rotation = [
     [1 - 2 * (y * y + z * z), 2 * (x * y - z * w), 2 * (x * z + y * w)],
     [2 * (x * y + z * w), 1 - 2 * (x * x + z * z), 2 * (y * z - x * w)],
@@ -86,7 +86,9 @@ function rotateMatrix({ x, y, z, w }: RAPIER.Rotation, initial: Matrix3): Matrix
   return rotation.flatMap(row =>
     [0, 1, 2].map(
       column =>
-        row[0] * initial[column] + row[1] * initial[column + 3] + row[2] * initial[column + 6],
+        row[0] * initialMatrix[column] +
+        row[1] * initialMatrix[column + 3] +
+        row[2] * initialMatrix[column + 6],
     ),
   );
 }

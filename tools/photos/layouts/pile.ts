@@ -59,21 +59,21 @@ export function pilePieces(
   yawDegrees?: number,
 ): void {
   const { scene, random } = context;
-  const rigid = pieces
+  const largePieces = pieces
     .filter(({ serving }) => serving.radius >= MINIMUM_RIGID_RADIUS)
     .map(piece => ({ piece, order: random.sampleUniform() }))
     .sort((a, b) => a.order - b.order)
     .map(({ piece }) => piece);
   const poses = simulateRigidBodies(
     scene,
-    rigid.map(piece => createRigidPiece(context, piece, region, yawDegrees)),
+    largePieces.map(piece => createRigidPiece(context, piece, region, yawDegrees)),
   );
   poses.forEach(({ matrix, translation }, index) => {
     const [x, y, z] = translation;
     const isInVessel =
       z > scene.vesselHeightField.getHeight(x, y) &&
-      getRimClearance(scene, rigid[index], matrix, x, y) > -0.1;
-    if (isInVessel) addPieceInstance(context, rigid[index], matrix, translation);
+      getRimClearance(scene, largePieces[index], matrix, x, y) > -0.1;
+    if (isInVessel) addPieceInstance(context, largePieces[index], matrix, translation);
   });
   const smallServings = pieces
     .map(({ serving }) => serving)

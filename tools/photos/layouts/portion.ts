@@ -39,13 +39,13 @@ export function createServing(
   coating?: string,
   coatingFactor = 1,
 ): Serving {
-  const typical = getVariant(food, food.kind === 'carved' ? food.variantCount >> 1 : 0);
+  const typicalVariant = getVariant(food, food.kind === 'carved' ? food.variantCount >> 1 : 0);
   const [minimumScale, maximumScale] = food.scaleRange ?? [1, 1];
   const meanScale = (scale * (minimumScale + maximumScale)) / 2;
-  const size = scaleVector(typical.size, meanScale);
+  const size = scaleVector(typicalVariant.size, meanScale);
   const [longest, middle] = [...size].sort((a, b) => b - a);
   const strength = coating
-    ? getCoatingStrength(typical.meanColor, coating) *
+    ? getCoatingStrength(typicalVariant.meanColor, coating) *
       coatingFactor *
       (food.kind === 'whole' ? 0.55 : 1)
     : 0;
@@ -58,13 +58,13 @@ export function createServing(
     size,
     radius: Math.sqrt(longest * middle) / 2,
     solidity: clampValue(
-      (typical.projectedArea * meanScale ** 2) / ((Math.PI * longest * middle) / 4),
+      (typicalVariant.projectedArea * meanScale ** 2) / ((Math.PI * longest * middle) / 4),
       food.kind === 'leaf' ? 0.25 : 0.45,
       1,
     ),
     meanColor: coating
-      ? coatColor(typical.meanColor, typical.meanColor, coating, strength)
-      : typical.meanColor,
+      ? coatColor(typicalVariant.meanColor, typicalVariant.meanColor, coating, strength)
+      : typicalVariant.meanColor,
     coating,
     getMesh: variantIndex => {
       const { mesh, meanColor } = getVariant(food, variantIndex);

@@ -71,23 +71,26 @@ export function computeRestHeight(support: HeightField, piece: Piece, pose: Pose
 export function settlePose(
   support: HeightField,
   piece: Piece,
-  initial: Pose,
+  initialPose: Pose,
   maximumDegrees: number,
   random: Random,
 ): { pose: Pose; height: number } {
   const maximumAngle = maximumDegrees * DEGREE;
-  let best = { pose: initial, height: computeRestHeight(support, piece, initial) };
+  let bestCandidate = { pose: initialPose, height: computeRestHeight(support, piece, initialPose) };
   for (let iteration = 0; maximumAngle > 0 && iteration < 16; iteration++) {
     const step = maximumAngle * (1 - iteration / 18) * 0.6;
-    const pitch = best.pose.pitch + random.sampleSigned(step);
-    const roll = best.pose.roll + random.sampleSigned(step);
-    if (Math.max(Math.abs(pitch - initial.pitch), Math.abs(roll - initial.roll)) > maximumAngle)
+    const pitch = bestCandidate.pose.pitch + random.sampleSigned(step);
+    const roll = bestCandidate.pose.roll + random.sampleSigned(step);
+    if (
+      Math.max(Math.abs(pitch - initialPose.pitch), Math.abs(roll - initialPose.roll)) >
+      maximumAngle
+    )
       continue;
-    const pose = { ...initial, pitch, roll };
+    const pose = { ...initialPose, pitch, roll };
     const height = computeRestHeight(support, piece, pose);
-    if (height < best.height) best = { pose, height };
+    if (height < bestCandidate.height) bestCandidate = { pose, height };
   }
-  return best;
+  return bestCandidate;
 }
 
 /** Distance from the piece to the vessel's rim; negative if the piece overhangs. */

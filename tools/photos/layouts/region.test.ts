@@ -18,7 +18,7 @@ test('a region built from an outline has the centre and area of that outline', (
 });
 
 test('an empty outline is rejected', () => {
-  expect(() => createRegion(() => -1)).toThrow('positive nowhere');
+  expect(() => createRegion(() => -1)).toThrow('<= 0 for every point');
 });
 
 test('a sector excludes directions outside its span', () => {

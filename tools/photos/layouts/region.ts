@@ -55,7 +55,7 @@ export function createRegion(getOutlineDepth: (x: number, y: number) => number):
   for (let y = -18; y <= 18; y += 0.2)
     for (let x = -18; x <= 18; x += 0.2) if (getOutlineDepth(x, y) > 0) points.push([x, y]);
   if (points.length === 0)
-    throw new Error('getOutlineDepth is positive nowhere within 18 cm of the origin');
+    throw new Error('getOutlineDepth(x, y) <= 0 for every point within 18 cm of the origin');
   const getMean = (getValue: (point: Vector2) => number) =>
     points.reduce((sum, point) => sum + getValue(point), 0) / points.length;
   const center: Vector2 = [getMean(([x]) => x), getMean(([, y]) => y)];

@@ -43,7 +43,7 @@ function addRow(
     const across = row.offset + (curvature * (along * along - 4)) / 2 + random.sampleSigned(0.16);
     const [x, y] = getRegionPoint(region, along, across);
     const piece = { serving, variantIndex };
-    const initial: Pose = {
+    const initialPose: Pose = {
       x,
       y,
       yaw: angle + Math.atan(curvature * along) + random.sampleSigned(0.08),
@@ -51,7 +51,7 @@ function addRow(
       roll: random.sampleSigned(0.05),
       scale: row.scale * random.sampleUniform(0.97, 1.03),
     };
-    const pose = confinePose(scene, piece, initial, 0.6);
+    const pose = confinePose(scene, piece, initialPose, 0.6);
     addPiece(
       context,
       piece,
@@ -93,9 +93,9 @@ export function addSliceRows(context: PlatingContext, serving: Serving, area: Re
   );
   const rowCount = clampValue(Math.round((region.radii[1] * 2) / width), 1, 4);
   const support = context.scene.heightField.createCopy(0.7);
-  // Slices tuck into a taller neighbour instead of climbing it.
-  const ceiling = support.getHeight(...region.center) + 0.8;
-  support.heights.set(support.heights.map(height => Math.min(height, ceiling)));
+  // Slices intersect a taller neighbour instead of resting on it.
+  const maximumHeight = support.getHeight(...region.center) + 0.8;
+  support.heights.set(support.heights.map(height => Math.min(height, maximumHeight)));
   for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
     const offset = (rowIndex - (rowCount - 1) / 2) * width * 0.86;
     const chord =

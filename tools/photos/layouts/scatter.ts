@@ -1,4 +1,4 @@
-// Drops small pieces onto whatever is already there.
+// Drops small pieces onto the height field.
 import { getLength } from '../math';
 import type { PlatingContext } from '../plating';
 import type { Serving } from './portion';
@@ -36,8 +36,14 @@ export function scatterPieces(
   };
   for (const piece of createPieces(serving, count)) {
     const candidates = Array.from({ length: candidateCount }, () => {
-      const initial = confinePose(scene, piece, samplePose(serving, samplePosition(), random));
-      const { pose, height } = settlePose(scene.heightField, piece, initial, settleAngle, random);
+      const initialPose = confinePose(scene, piece, samplePose(serving, samplePosition(), random));
+      const { pose, height } = settlePose(
+        scene.heightField,
+        piece,
+        initialPose,
+        settleAngle,
+        random,
+      );
       return { pose, height, cost: height - reference.getHeight(pose.x, pose.y) };
     });
     const { pose, height } = candidates.reduce((best, next) =>

@@ -84,12 +84,12 @@ export function addWholePieces(
     const yaw = (yawDegrees + random.sampleSigned(isElongated || count === 1 ? 5 : 50)) * DEGREE;
     return { x, y, yaw, pitch: 0, roll: 0, scale: serving.scale * fit };
   });
-  (isElongated ? shiftIntoVessel(scene, pieces, poses) : poses).forEach((initial, index) => {
+  (isElongated ? shiftIntoVessel(scene, pieces, poses) : poses).forEach((initialPose, index) => {
     const piece = pieces[index];
     const { pose, height } = settlePose(
       support,
       piece,
-      confinePose(scene, piece, initial, RIM_CLEARANCE),
+      confinePose(scene, piece, initialPose, RIM_CLEARANCE),
       14,
       random,
     );

@@ -2,7 +2,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { encode } from 'blurhash';
 import sharp from 'sharp';
-import { runExclusively } from './lock';
+import { runWithLock } from './lock';
 
 const SAMPLE_SIZE = 32;
 const COMPONENT_COUNT = 4;
@@ -35,7 +35,7 @@ export async function updateBlurhash(
   photoPath: string,
 ): Promise<void> {
   const blurhash = await computeBlurhash(photoPath);
-  await runExclusively('recipes', () => {
+  await runWithLock('recipes', () => {
     const text = readFileSync(recipePath, 'utf8');
     const updatedText = replaceBlurhash(text, photoKey, blurhash);
     if (updatedText !== text) writeFileSync(recipePath, updatedText);

@@ -1,4 +1,4 @@
-// The fingerprint of everything that one picture depends on.
+// The hash of everything that one picture depends on.
 import { createHash } from 'node:crypto';
 import { getIngredientId, lookUpFood } from '../foodReference';
 import { RENDERER_VERSION } from './quality';

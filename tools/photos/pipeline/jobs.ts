@@ -37,7 +37,7 @@ export function readJobs(): Job[] {
 /** A selector is a recipe ID or the name of a recipe file. No selector selects every job. */
 export function selectJobs(jobs: Job[], selectors: string[]): Job[] {
   if (selectors.length === 0) return jobs;
-  const selected = selectors.flatMap(selector => {
+  const selectedJobs = selectors.flatMap(selector => {
     const matches = jobs.filter(
       ({ id, recipePath }) =>
         id === selector || basename(recipePath, '.json') === basename(selector, '.json'),
@@ -46,5 +46,5 @@ export function selectJobs(jobs: Job[], selectors: string[]): Job[] {
       throw new Error(`"${selector}" is neither a recipe ID nor a recipe file name`);
     return matches;
   });
-  return [...new Set(selected)];
+  return [...new Set(selectedJobs)];
 }

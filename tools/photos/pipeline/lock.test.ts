@@ -1,17 +1,17 @@
-import { tryLock } from './lock';
+import { tryAcquireLock } from './lock';
 
 const lockName = `test-${process.pid}`;
 
 test('a held lock cannot be taken', () => {
-  const release = tryLock(lockName);
-  const secondAttempt = tryLock(lockName);
+  const release = tryAcquireLock(lockName);
+  const secondRelease = tryAcquireLock(lockName);
   release?.();
-  expect(secondAttempt).toBeUndefined();
+  expect(secondRelease).toBeUndefined();
 });
 
 test('a released lock can be taken again', () => {
-  tryLock(lockName)?.();
-  const release = tryLock(lockName);
+  tryAcquireLock(lockName)?.();
+  const release = tryAcquireLock(lockName);
   release?.();
   expect(release).toBeDefined();
 });

@@ -15,7 +15,7 @@ function isProcessRunning(processId: number): boolean {
 }
 
 /** Returns the function that releases the lock, or undefined if a running process holds it. */
-export function tryLock(name: string): (() => void) | undefined {
+export function tryAcquireLock(name: string): (() => void) | undefined {
   const lockPath = join(LOCK_DIRECTORY, name);
   mkdirSync(LOCK_DIRECTORY, { recursive: true });
   try {
@@ -28,7 +28,7 @@ export function tryLock(name: string): (() => void) | undefined {
   const ownerId = readOwnerId(lockPath);
   if (ownerId !== undefined && isProcessRunning(ownerId)) return undefined;
   if (ownerId !== undefined) unlinkSync(lockPath);
-  return tryLock(name);
+  return tryAcquireLock(name);
 }
 
 /** Undefined if the lock was released in the meantime. */
@@ -40,11 +40,11 @@ function readOwnerId(lockPath: string): number | undefined {
   }
 }
 
-export async function runExclusively(name: string, action: () => void): Promise<void> {
-  let release = tryLock(name);
+export async function runWithLock(name: string, action: () => void): Promise<void> {
+  let release = tryAcquireLock(name);
   while (!release) {
     await sleep(RETRY_INTERVAL_MS);
-    release = tryLock(name);
+    release = tryAcquireLock(name);
   }
   try {
     action();

@@ -1,6 +1,6 @@
 // manifest.json: recipe ID → the input hash of its picture, or "photograph".
 import { readFileSync, renameSync, writeFileSync } from 'node:fs';
-import { runExclusively } from './lock';
+import { runWithLock } from './lock';
 import { MANIFEST_PATH } from './paths';
 
 /** The entry of a picture that the renderer must never overwrite. */
@@ -11,7 +11,7 @@ export function readManifest(): Record<string, string | undefined> {
 }
 
 export function writeManifestEntry(recipeId: string, inputHash: string): Promise<void> {
-  return runExclusively('manifest', () => {
+  return runWithLock('manifest', () => {
     const entries = Object.entries({ ...readManifest(), [recipeId]: inputHash }).sort(([a], [b]) =>
       a < b ? -1 : 1,
     );

@@ -107,5 +107,7 @@ export async function encodePicture(
     const jpeg = await image.clone().jpeg({ quality, mozjpeg: true }).toBuffer();
     if (jpeg.length <= MAXIMUM_FILE_BYTES) return jpeg;
   }
-  throw new Error(`The picture exceeds ${MAXIMUM_FILE_BYTES} bytes at every JPEG quality`);
+  throw new Error(
+    `The JPEG exceeds MAXIMUM_FILE_BYTES (${MAXIMUM_FILE_BYTES}) at quality ${Math.min(...JPEG_QUALITIES)}`,
+  );
 }

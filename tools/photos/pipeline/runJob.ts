@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { updateBlurhash } from './blurhash';
 import { computeInputHash } from './inputHash';
 import type { Job } from './jobs';
-import { tryLock } from './lock';
+import { tryAcquireLock } from './lock';
 import { PHOTOGRAPH, readManifest, writeManifestEntry } from './manifest';
 import { PHOTO_DIRECTORY } from './paths';
 import type { QualityName } from './quality';
@@ -26,7 +26,7 @@ function getInput({ id, dish, grams }: Job): DishInput {
   return { id, dish, grams };
 }
 
-export function needsRendering(job: Job, { outputDirectory, isForced }: RunOptions): boolean {
+export function shouldRenderJob(job: Job, { outputDirectory, isForced }: RunOptions): boolean {
   if (outputDirectory !== PHOTO_DIRECTORY) return true;
   const entry = readManifest()[job.id];
   if (entry === PHOTOGRAPH) return false;
@@ -42,10 +42,10 @@ export async function runJob(job: Job, options: RunOptions): Promise<boolean> {
     await renderDish(input, options.quality, path, options.threadCount);
     return true;
   }
-  const release = tryLock(`dish-${job.id}`);
+  const release = tryAcquireLock(`dish-${job.id}`);
   if (!release) return false;
   try {
-    if (!needsRendering(job, options)) return false;
+    if (!shouldRenderJob(job, options)) return false;
     await renderDish(input, options.quality, path, options.threadCount);
     await updateBlurhash(job.recipePath, job.photoKey, path);
     await writeManifestEntry(job.id, computeInputHash(input));

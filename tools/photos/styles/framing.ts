@@ -10,7 +10,7 @@ const MINIMUM_BOWL_HEIGHT = 3.5;
 export const isDeep = ({ height }: Vessel): boolean => height >= MINIMUM_BOWL_HEIGHT;
 
 /**
- * Returns the region that food may cover. A deep vessel gets a false floor in its own glaze, so
+ * Returns the region that food may cover. A deep vessel gets a raised floor in its own glaze, so
  * that the food reaches the rim without pieces that the camera would never see.
  */
 export function prepareFloor({ scene, glaze }: PlatingContext, vessel: Vessel): Region {

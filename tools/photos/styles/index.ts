@@ -5,7 +5,7 @@ import { plateCream } from './cream';
 import { plateMainAndSides } from './plate';
 import { plateSectors } from './sectors';
 import { plateStew } from './stew';
-import { plateTossed } from './tossed';
+import { plateTossedDish } from './tossed';
 
 export const plateDish: PlatingStyle<Dish> = (context, dish) => {
   switch (dish.style) {
@@ -14,7 +14,7 @@ export const plateDish: PlatingStyle<Dish> = (context, dish) => {
     case 'plate':
       return plateMainAndSides(context, dish);
     case 'tossed':
-      return plateTossed(context, dish);
+      return plateTossedDish(context, dish);
     case 'stew':
       return plateStew(context, dish);
     case 'cream':

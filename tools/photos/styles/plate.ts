@@ -19,7 +19,7 @@ const SAUCE_DEPTH = 0.4;
 /** Degrees by which the sides reach around each end of a solid main component. */
 const SIDE_EXTENSION = 16;
 
-/** Lays a fillet or the like flat on the plate, then the sides in the area that it leaves free. */
+/** Lays a solid main component flat on the plate, then the sides in the area that it leaves free. */
 function addAroundSolidMain(
   context: PlatingContext,
   [main, ...sides]: Sector[],

@@ -38,23 +38,28 @@ function addSunkPieces(context: PlatingContext, { liquid, pieces, top }: StewDis
     .map(portion => resolvePortion(context, portion, isBroth ? undefined : liquid.color, 0.68));
   if (servings.length === 0) return;
   const isFine = ({ radius }: { radius: number }) => radius < 0.4;
-  const fine = servings.filter(isFine);
-  const coarse = servings.filter(serving => !isFine(serving));
+  const fineServings = servings.filter(isFine);
+  const coarseServings = servings.filter(serving => !isFine(serving));
   const area = getArea(region);
   // Lentils and rice are too small to share a count limit with the other pieces.
-  for (let layer = 0; layer < 3 && fine.length > 0; layer++)
-    embedPieces(context, selectPieces(fine, area * 0.16), region, [0.1, 0.7]);
-  if (coarse.length === 0) return;
+  for (let layer = 0; layer < 3 && fineServings.length > 0; layer++)
+    embedPieces(context, selectPieces(fineServings, area * 0.16), region, [0.1, 0.7]);
+  if (coarseServings.length === 0) return;
   const coverage =
-    isBroth || top ? 0.55 : clampValue((1.2 * getCoveredArea(coarse)) / area, 0.6, 0.8);
+    isBroth || top ? 0.55 : clampValue((1.2 * getCoveredArea(coarseServings)) / area, 0.6, 0.8);
   embedPieces(
     context,
-    selectPieces(coarse, area * coverage),
+    selectPieces(coarseServings, area * coverage),
     region,
     isBroth ? [0.15, 0.5] : [0.42, 0.75],
   );
   if (!top && !isBroth)
-    embedPieces(context, selectPieces(coarse, area * 0.1), growRegion(region, -1.5), [0.5, 0.7]);
+    embedPieces(
+      context,
+      selectPieces(coarseServings, area * 0.1),
+      growRegion(region, -1.5),
+      [0.5, 0.7],
+    );
 }
 
 function addTop(context: PlatingContext, serving: Serving, region: Region) {

@@ -24,7 +24,7 @@ function addTop(context: PlatingContext, top: Component, floor: Region) {
   );
 }
 
-export const plateTossed: PlatingStyle<TossedDish> = (context, dish) => {
+export const plateTossedDish: PlatingStyle<TossedDish> = (context, dish) => {
   const vessel = addVessel(context, dish.vessel ?? 'shallowBowl');
   const floor = prepareFloor(context, vessel);
   const height = (isDeep(vessel) ? 2 : 1.3) * (dish.top ? 0.55 : 1);
