@@ -94,7 +94,12 @@ export const DISHES: DishTable = {
   },
   'tempeh-quinoa-bowl': {
     style: 'sectors',
-    sectors: ['tempeh:slices', 'quinoa', 'broccoli', 'sweet-potato'],
+    sectors: [
+      { food: 'tempeh:slices', share: 0.75 },
+      'quinoa',
+      'broccoli',
+      { food: 'sweet-potato', scale: 0.85, share: 0.8 },
+    ],
     drizzle: { color: '#e8d4a8', isOpaque: true },
   },
   'dan-dan-noodles': {

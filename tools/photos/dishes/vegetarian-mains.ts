@@ -22,7 +22,7 @@ export const DISHES: DishTable = {
     style: 'stew',
     liquid: { color: '#e0a434', texture: 'porridge', flecks: ['#c8541c', '#f0c460', '#7c5424'] },
     pieces: ['red-lentils'],
-    top: [{ food: 'tomato', scale: 0.8, coating: '#d05820' }, 'egg:halves'],
+    top: ['egg:halves'],
     dollop: HERB_YOGHURT,
   },
   'creamy-tomato-cottage-cheese-penne': {
@@ -35,15 +35,8 @@ export const DISHES: DishTable = {
   },
   'jacket-potato-herb-quark': {
     style: 'plate',
-    main: 'potato:quarkFilled',
-    sides: [
-      {
-        mix: [
-          { food: 'radishes', share: 1.5 },
-          { food: 'cucumber', share: 1.5 },
-        ],
-      },
-    ],
+    main: { food: 'potato:quarkFilled', scale: 0.88 },
+    sides: [{ mix: ['radishes', 'cucumber:halfMoons'] }],
     garnish: ['chives', 'pumpkin-seeds'],
   },
   'halloumi-lentil-beetroot-salad': {
