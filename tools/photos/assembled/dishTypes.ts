@@ -64,8 +64,10 @@ export interface PotDish extends ToppedDish {
 }
 
 /** Scoops of ice cream or dough in a small bowl. */
-export interface ScoopDish extends ToppedDish {
+export interface ScoopDish extends DishBase {
   style: 'scoops';
+  /** Laid in the hollows between the scoops. */
+  toppings?: Portion[];
   paste: Paste;
 }
 

@@ -25,6 +25,7 @@ export const PASTES = {
   chocolateOats: { colors: ['#a8805c', '#7c5438', '#583420'], texture: 'oats' },
   coffeeOats: { colors: ['#b8905c', '#8c6034', '#5c381c'], texture: 'oats' },
   ricePudding: { colors: ['#f4e8cc', '#e8d6ac'], texture: 'oats' },
+  quinoaPorridge: { colors: ['#f0e0b8', '#dcc08c', '#b08c54'], texture: 'grains' },
   chiaPudding: {
     colors: ['#eee8d6', '#dcd2b8'],
     texture: 'aerated',

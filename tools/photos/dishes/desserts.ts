@@ -47,17 +47,16 @@ export const DISHES: DishTable = {
   'mango-frozen-yoghurt': {
     style: 'scoops',
     paste: PASTES.mangoIce,
-    toppings: ['mango'],
-    garnish: ['lime:zest'],
+    toppings: [{ food: 'mango', scale: 0.75 }],
   },
   'vanilla-rice-pudding': {
     style: 'pot',
     pot: 'bowl',
     filling: PASTES.ricePudding,
-    pieces: [{ food: 'short-grain-rice', coating: '#f4e8cc', scale: 1.3 }],
-    pieceCoverage: 0.9,
+    pieces: [{ food: 'short-grain-rice', coating: '#f4e8cc', scale: 0.85 }],
+    pieceCoverage: 0.5,
     spoonful: PASTES.cherryCompote,
-    toppings: ['cherries'],
+    toppings: [{ food: 'cherries', scale: 0.85 }],
   },
   'baked-apple-cinnamon-quark': {
     style: 'pot',
@@ -71,7 +70,7 @@ export const DISHES: DishTable = {
     style: 'pot',
     pot: 'bowl',
     filling: PASTES.yoghurt,
-    toppings: [{ food: 'peach:grilledHalves', scale: 0.85 }],
+    toppings: [{ food: 'peach:grilledHalves', scale: 0.72 }],
     drizzle: HONEY,
     garnish: ['almonds:chopped', 'thyme'],
   },
@@ -93,7 +92,7 @@ export const DISHES: DishTable = {
   'peanut-butter-banana-ice-cream': {
     style: 'scoops',
     paste: PASTES.bananaIce,
-    toppings: ['banana'],
+    toppings: [{ food: 'banana', scale: 0.85 }],
     drizzle: PEANUT_BUTTER,
   },
   'chocolate-mug-cake': {
@@ -111,13 +110,15 @@ export const DISHES: DishTable = {
   },
   'pina-colada-cream': {
     style: 'glass',
-    glass: 'tulip',
+    glass: 'tumbler',
+    seed: 1,
     layers: [
-      [PASTES.pineappleCompote, 2],
-      [PASTES.yoghurt, 3],
+      [PASTES.yoghurt, 2],
+      [PASTES.pineappleCompote, 1.6],
+      [PASTES.yoghurt, 2],
     ],
-    toppings: ['pineapple'],
-    garnish: ['desiccated-coconut', 'lime:zest'],
+    toppings: [{ food: 'pineapple', scale: 0.62 }],
+    garnish: [{ food: 'desiccated-coconut', coating: '#e0b878' }],
     loosePieces: ['lime'],
   },
   'spiced-orange-date-yoghurt': {
@@ -187,11 +188,11 @@ export const DISHES: DishTable = {
   'silken-tofu-ginger-syrup': {
     style: 'stew',
     vessel: 'smallBowl',
-    liquid: { color: '#ead4a8', texture: 'creamy', swirl: '#cc9448' },
+    liquid: { color: '#d8a860', texture: 'broth', swirl: '#eee0c0' },
     pieces: [],
-    top: ['silken-tofu:block'],
+    top: [{ food: 'silken-tofu:block', share: 0.5, scale: 1.15 }],
     drizzle: MAPLE_SYRUP,
-    garnish: ['ginger', 'sesame-seeds'],
+    garnish: [{ food: 'ginger', scale: 0.8 }, 'sesame-seeds'],
   },
   'cookie-dough-chickpea-pot': {
     style: 'scoops',

@@ -70,15 +70,18 @@ export const DISHES: DishTable = {
   },
   'savoury-miso-oats': {
     style: 'cream',
+    vessel: 'bowl',
     cream: { color: '#dcc494', texture: 'porridge' },
-    toppings: ['edamame', 'egg:halves'],
-    drizzle: { color: '#ecc078' },
+    toppings: ['edamame', { food: 'egg:halves', scale: 0.85 }],
     garnish: ['spring-onion'],
   },
   'masala-egg-bhurji': {
     style: 'plate',
     main: {
-      mix: [{ food: 'egg:scrambled', coating: '#ecb440', share: 2.4 }, 'tomato', 'onion:diced'],
+      mix: [
+        { food: 'egg:scrambled', coating: '#ecb440', share: 3 },
+        { food: 'tomato', share: 0.25, scale: 0.75 },
+      ],
     },
     sides: ['pitta'],
     garnish: ['coriander', 'chilli'],
@@ -95,19 +98,22 @@ export const DISHES: DishTable = {
     garnish: ['chives'],
   },
   'smoky-beans-poached-eggs': {
-    style: 'tossed',
+    style: 'plate',
     vessel: 'shallowBowl',
-    mix: ['white-beans', 'onion:diced'],
-    sauce: '#c4542a',
-    isSaucy: true,
-    top: 'egg:poached',
+    main: { food: 'egg:poached', scale: 1.15 },
+    sides: [{ mix: ['white-beans'], sauce: '#bc5028', isSaucy: true }, 'cottage-cheese'],
     garnish: ['smoked-paprika'],
   },
   'turkey-sweet-potato-breakfast-pan': {
     style: 'tossed',
     vessel: 'skillet',
-    mix: ['turkey-mince', { food: 'sweet-potato', scale: 0.8 }, 'red-onion', 'spinach:wilted'],
-    top: 'egg:fried',
+    mix: [
+      { food: 'turkey-mince', share: 2, scale: 1.3 },
+      { food: 'sweet-potato', scale: 0.8, share: 0.6 },
+      { food: 'red-onion:roasted', share: 0.5 },
+      'spinach:wilted',
+    ],
+    top: { food: 'egg:fried', scale: 0.85 },
     garnish: ['thyme'],
   },
   'smoked-mackerel-kedgeree': {
@@ -123,12 +129,13 @@ export const DISHES: DishTable = {
     garnish: ['mint', 'spring-onion'],
   },
   'chicken-ginger-congee': {
-    style: 'cream',
-    vessel: 'bowl',
-    cream: { color: '#eee6d0', texture: 'porridge' },
-    toppings: ['chicken-breast:shredded'],
-    drizzle: { color: '#a86030' },
-    garnish: ['spring-onion', 'ginger'],
+    style: 'pot',
+    pot: 'bowl',
+    seed: 1,
+    filling: PASTES.ricePudding,
+    toppings: [{ food: 'chicken-breast:shredded', coating: '#d09c58', scale: 0.8 }],
+    sprinkles: 'spring-onion',
+    garnish: [{ food: 'ginger', scale: 0.7 }, 'spring-onion'],
   },
   'turmeric-tofu-scramble': {
     style: 'platter',
@@ -147,11 +154,18 @@ export const DISHES: DishTable = {
   'maple-tempeh-tomatoes-beans': {
     style: 'plate',
     main: { food: 'tempeh:slices', coating: '#a05824' },
-    sides: ['white-beans', 'cherry-tomatoes:roasted', 'mushrooms'],
+    sides: [
+      { mix: [{ food: 'white-beans', coating: '#d8b078' }, 'cherry-tomatoes:halves', 'mushrooms'] },
+    ],
   },
   'smoked-tofu-potato-breakfast-hash': {
     style: 'tossed',
-    mix: ['smoked-tofu', { food: 'potato:cubes', scale: 0.8 }, 'red-pepper:diced', 'onion:diced'],
+    vessel: 'skillet',
+    mix: [
+      'smoked-tofu',
+      { food: 'potato:cubes', scale: 0.8 },
+      { food: 'red-pepper:chunks', scale: 0.7 },
+    ],
     garnish: ['parsley'],
   },
 };

@@ -21,7 +21,7 @@ export const DISHES: DishTable = {
   },
   'devilled-eggs-smoked-paprika': {
     style: 'bites',
-    bites: { food: 'egg:devilled', scale: 1.1 },
+    bites: { food: 'egg:devilled', scale: 0.95 },
     plateRadius: 8.4,
     garnish: ['smoked-paprika', 'chives'],
   },
@@ -36,7 +36,7 @@ export const DISHES: DishTable = {
     style: 'pot',
     pot: 'bowl',
     filling: PASTES.cottageCheese,
-    toppings: [{ food: 'pineapple', scale: 0.85 }],
+    toppings: [{ food: 'pineapple', scale: 0.68 }],
     garnish: ['mint'],
   },
   'apple-slices-peanut-yoghurt-dip': {
@@ -85,7 +85,9 @@ export const DISHES: DishTable = {
   'crispy-sesame-tofu-bites': {
     style: 'tossed',
     vessel: 'smallBowl',
-    mix: [{ food: 'tofu', coating: '#c88838' }],
+    seed: 2,
+    mix: [{ food: 'tofu', scale: 0.85 }, 'sesame-seeds'],
+    drizzle: { color: '#b87434' },
     garnish: ['sesame-seeds'],
   },
   'cocoa-date-protein-balls': {
@@ -132,10 +134,11 @@ export const DISHES: DishTable = {
   'chilled-tofu-ginger-soy': {
     style: 'stew',
     vessel: 'smallBowl',
-    liquid: { color: '#54280f', texture: 'broth' },
+    liquid: { color: '#6c3814', texture: 'broth' },
     pieces: ['edamame'],
-    top: ['silken-tofu:block'],
-    garnish: ['spring-onion', 'ginger'],
+    top: [{ food: 'silken-tofu:block', share: 0.5, scale: 1.15 }],
+    drizzle: { color: '#b87434' },
+    garnish: ['spring-onion', { food: 'ginger', scale: 0.6 }],
   },
   'mussels-tomato-vinaigrette': {
     style: 'tossed',
@@ -152,8 +155,12 @@ export const DISHES: DishTable = {
   'chicken-sweetcorn-egg-drop-soup': {
     style: 'stew',
     vessel: 'smallBowl',
-    liquid: { color: '#e4c878', texture: 'broth', swirl: '#f6e8b4' },
-    pieces: ['chicken-breast:shredded', 'sweetcorn'],
+    liquid: { color: '#d8bc7c', texture: 'broth', swirl: '#f4e8c0' },
+    pieces: [
+      { food: 'chicken-breast:shredded', scale: 0.75 },
+      'sweetcorn',
+      { food: 'egg:scrambled', scale: 0.6 },
+    ],
     garnish: ['spring-onion'],
   },
   'banana-cinnamon-soya-shake': {

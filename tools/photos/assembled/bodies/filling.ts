@@ -1,4 +1,4 @@
-// The visible top of whatever fills a container.
+// The visible top of the contents of a container.
 import { getLength, sampleFractal, smoothStep } from '../../math';
 import type { Mesh } from '../../mesh';
 import type { Outline } from '../geometry/outlines';

@@ -62,7 +62,7 @@ export function buildContentsMesh(
     const looseness = smoothStep(0, 0.7, sampleFractal(point, 0.3, seed + 9, 1));
     const airPocket =
       looseness * Math.max(isDrink ? 0 : crease, samplePores(point, 2.6, seed) ** 2);
-    // A vertical wall mirrors no lamp, so its highlights and its shading are painted.
+    // A vertical wall reflects no light source, so highlights are baked into the vertex colours.
     const cosine = x / getLength(x, y);
     const highlight =
       0.13 * smoothStep(0.075, 0.05, Math.abs(cosine + 0.7)) +

@@ -41,11 +41,11 @@ function getSyrupSurface(color: string, depth: number): Surface {
 function getCoverage([x, y, z]: Vector3, { radius, topHeight }: SyrupFlow, seed: number): number {
   const distance = getLength(x, y);
   const direction = Math.atan2(y, x);
-  const wobble = sampleFractal([x, y, z], 0.35, seed, 2);
+  const noiseOffset = sampleFractal([x, y, z], 0.35, seed, 2);
   const descent = Math.max(0, topHeight - z) / topHeight;
-  const pool = z > topHeight - 0.6 ? 0.8 * (radius * 0.7 + 0.45 * wobble - distance) : -1;
+  const pool = z > topHeight - 0.6 ? 0.8 * (radius * 0.7 + 0.45 * noiseOffset - distance) : -1;
   const streams = STREAMS.map(([angle, halfWidth, length]) => {
-    const offset = Math.abs((direction - angle * DEGREE) * distance + 0.16 * wobble);
+    const offset = Math.abs((direction - angle * DEGREE) * distance + 0.16 * noiseOffset);
     const width = halfWidth * (1 + 1.4 * evaluateGaussian(distance - radius * 0.6, radius * 0.25));
     const tip = Math.sqrt(smoothStep(length, length - 0.14, descent));
     return (tip * width - offset) / halfWidth;

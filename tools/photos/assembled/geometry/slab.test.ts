@@ -31,7 +31,7 @@ test('the normals of the top face point upwards', () => {
   expect(Math.min(...topSamples.map(({ normal }) => normal[2]))).toBeCloseTo(1);
 });
 
-test('relief raises the top face and leaves the bottom edge in place', () => {
+test('relief raises the top face and does not move the bottom edge', () => {
   const heights = collectSamples({ ...DISC, getRelief: () => 0.5 }).map(({ point }) => point[2]);
 
   expect([Math.min(...heights), Math.max(...heights)]).toEqual([0, 1.5]);

@@ -57,14 +57,15 @@ export const plateGlass: PlatingStyle<GlassDish> = (context, dish) => {
     material: 'glassContents',
   });
   const top = buildCreamTopMesh(
-    createSuperellipse(radius - 0.07),
+    createSuperellipse(radius - (isDrink ? 0.07 : 0.03)),
     layers[layers.length - 1][0],
     isDrink ? 0.12 : 1,
     seed,
   );
   // The underside narrows, so that it stays behind the wall of a tapered glass.
+  const [narrowingStart, narrowingEnd] = isDrink ? [FILLING_THICKNESS - 0.06, 0.2] : [0.2, 0];
   top.mapPositions(([x, y, z]) => {
-    const factor = 1 - 0.08 * smoothStep(FILLING_THICKNESS - 0.06, 0.2, z);
+    const factor = 1 - 0.08 * smoothStep(narrowingStart, narrowingEnd, z);
     return [x * factor, y * factor, z];
   });
   scene.addInstance({

@@ -87,12 +87,12 @@ function addRoll(context: PlatingContext, paste: Paste, translation: Vector3) {
 export const plateHamRolls: PlatingStyle<RollDish> = (context, dish) => {
   addFlatPlate(context, 9.4);
   for (const [offset, layer] of POSITIONS) {
-    const local: Vector3 = [
+    const localPosition: Vector3 = [
       context.random.sampleSigned(0.4) - 0.8 - 0.5 * layer,
       offset * OUTER_RADIUS * 2,
       PLATE_HEIGHT + OUTER_RADIUS * (1 + 1.68 * layer),
     ];
-    addRoll(context, dish.paste, transformVector(createRotation(YAW, 0, 0), local));
+    addRoll(context, dish.paste, transformVector(createRotation(YAW, 0, 0), localPosition));
   }
   addLoosePieces(context, dish.loosePieces ?? [], [createEllipse(2.6, -5.8, 4, 1.5, 28)]);
   addFinish(context, dish, createEllipse(0, 0.8, 4));

@@ -30,10 +30,10 @@ function addStack(
       thickness,
       inclusions,
     };
-    const drift = index === count - 1 ? 0 : 0.36;
+    const lateralOffset = index === count - 1 ? 0 : 0.36;
     const offset: Vector3 = [
-      random.sampleSigned(drift),
-      random.sampleSigned(drift),
+      random.sampleSigned(lateralOffset),
+      random.sampleSigned(lateralOffset),
       PLATE_HEIGHT + index * pitch,
     ];
     const mesh = buildPancakeMesh(shape, sampleSeed(context)).mapPositions(position =>

@@ -5,7 +5,7 @@ import type { PlatingStyle } from '../../plating';
 import { addVessel } from '../../setting/vessel';
 import { buildScoopMesh } from '../bodies/scoop';
 import type { ScoopDish } from '../dishTypes';
-import { addLoosePieces, addTablePieces, sampleSeed } from './toppings';
+import { embedPortions, sampleSeed } from './toppings';
 
 const BOWL = { radius: 6.6, height: 3.8, baseFraction: 0.3 };
 const SCOOP_RADIUS = 2.7;
@@ -14,6 +14,12 @@ const SCOOP_CENTERS: Vector3[] = [
   [2.7, -1.4, 3.6],
   [-0.2, 3, 3.6],
   [0, 0.5, 6.3],
+];
+/** The hollows between the lower scoops. */
+const GAPS = [
+  createEllipse(0.2, -4.4, 2.2, 1.3),
+  createEllipse(4.1, 2.4, 1.8, 1.2, 120),
+  createEllipse(-4.3, 2, 1.8, 1.2, 60),
 ];
 
 export const plateScoops: PlatingStyle<ScoopDish> = (context, dish) => {
@@ -32,13 +38,7 @@ export const plateScoops: PlatingStyle<ScoopDish> = (context, dish) => {
       translation,
     });
   }
-  addLoosePieces(context, dish.toppings ?? [], [
-    createEllipse(0.2, -4.7, 1.9, 1.1),
-    createEllipse(4.1, 2.6, 1.8, 1.2, 120),
-    createEllipse(-4.3, 2.2, 1.8, 1.2, 60),
-  ]);
+  for (const gap of GAPS) embedPortions(context, dish.toppings ?? [], gap, 0.9, [0.2, 0.4]);
   addFinish(context, dish, createEllipse(0, -0.4, 4.6));
-  addTablePieces(context, dish.loosePieces ?? [], BOWL.radius + 0.3);
-  scene.vesselRadius += 2.5;
   return { target: [0, 0, 4.2], frameWidth: 14.6, elevation: 42, focusOffset: 2.4 };
 };

@@ -1,4 +1,4 @@
-// Lays pieces next to each other without intersections; those that find no room are left out.
+// Lays pieces next to each other without intersections; those that do not fit are left out.
 import { type Piece, addPiece, confinePose, samplePose, settlePose } from '../../layouts/pose';
 import { type Region, samplePoint } from '../../layouts/region';
 import { getLength } from '../../math';
@@ -21,10 +21,12 @@ export function spacePieces(
   const support = scene.heightField.createCopy(0.3);
   const floorHeight = support.getHeight(...region.center);
   const circles: { x: number; y: number; radius: number }[] = [];
-  const ordered = [...pieces].sort((first, second) => first.variantIndex - second.variantIndex);
-  for (const piece of ordered) {
+  const orderedPieces = [...pieces].sort(
+    (first, second) => first.variantIndex - second.variantIndex,
+  );
+  for (const piece of orderedPieces) {
     const { serving } = piece;
-    const [initial] = Array.from({ length: ATTEMPT_COUNT }, () =>
+    const [candidate] = Array.from({ length: ATTEMPT_COUNT }, () =>
       samplePose(serving, samplePoint(region, random, serving.radius * 0.3), random),
     )
       .map(pose => ({
@@ -38,11 +40,11 @@ export function spacePieces(
       }))
       .filter(({ separation }) => separation >= MINIMUM_SEPARATION)
       .sort((first, second) => (serving.radius > 0.55 ? first.separation - second.separation : 0));
-    if (!initial) continue;
+    if (!candidate) continue;
     const { pose, height } = settlePose(
       support,
       piece,
-      confinePose(scene, piece, initial.pose, 0.1),
+      confinePose(scene, piece, candidate.pose, 0.1),
       35,
       random,
     );

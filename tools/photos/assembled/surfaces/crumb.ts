@@ -16,12 +16,12 @@ export interface Crumb {
 export function samplePores(point: Vector3, frequency: number, seed: number): number {
   const warp = (0.22 / frequency) * sampleFractal(point, frequency * 0.8, seed, 2);
   const warped: Vector3 = [point[0] + warp, (point[1] - warp) * 0.8, point[2] + warp];
-  const large = sampleCells(warped, frequency, seed);
-  const small = sampleCells(warped, frequency * 2.9, seed + 1);
-  const radius = 0.12 + 0.5 * large.value ** 2;
+  const largeCell = sampleCells(warped, frequency, seed);
+  const smallCell = sampleCells(warped, frequency * 2.9, seed + 1);
+  const radius = 0.12 + 0.5 * largeCell.value ** 2;
   return Math.max(
-    smoothStep(radius, radius * 0.45, large.distance),
-    0.42 * smoothStep(0.3 + 0.35 * small.value, 0.18, small.distance),
+    smoothStep(radius, radius * 0.45, largeCell.distance),
+    0.42 * smoothStep(0.3 + 0.35 * smallCell.value, 0.18, smallCell.distance),
   );
 }
 

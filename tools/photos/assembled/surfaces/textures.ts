@@ -73,6 +73,16 @@ export const TEXTURES = {
       roughness: 0.3 + 0.15 * flake,
     };
   },
+  grains: (point, seed) => {
+    const cell = sampleCells(point, 3.8, seed);
+    const grain = smoothStep(0.7, 0.2, cell.distance);
+    const clump = sampleFractal(point, 0.8, seed, 2);
+    return {
+      height: 0.11 * grain + 0.09 * clump,
+      tone: 1.4 * grain - 0.9 * cell.value,
+      roughness: 0.3,
+    };
+  },
   crumbs: (point, seed) => {
     const clump = sampleCells(warpPoint(point, 0.14, 1.6, seed), 1.5, seed);
     const grain = sampleFractal(point, 3.6, seed, 2, 0.8);
