@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { ListRenderItem, ViewToken } from 'react-native';
@@ -19,7 +19,7 @@ interface MealGridProps extends MealCardActions {
   recipes: readonly Recipe[];
   header?: ReactElement;
   emptyState: ReactElement;
-  /** The grid scrolls to its top when this value changes. */
+  /** The grid starts again from its top when this value changes. */
   scrollResetKey?: string;
 }
 
@@ -46,10 +46,6 @@ export function MealGrid({
   const listRef = useRef<FlatList<Recipe>>(null);
   useScrollToTop(listRef);
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetKey]);
-
   const prioritizeVisiblePhotos = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<Recipe>[] }) =>
       photoCache.prioritizePhotos(viewableItems.map(({ item }) => item.photoKey)),
@@ -62,8 +58,8 @@ export function MealGrid({
 
   return (
     <FlatList
-      // FlatList cannot change `numColumns` in place.
-      key={columnCount}
+      // FlatList cannot change `numColumns` in place. A new list also renders only its first rows.
+      key={`${columnCount}/${scrollResetKey}`}
       ref={listRef}
       data={recipes}
       renderItem={renderCard}
