@@ -77,10 +77,12 @@ export const DISHES: DishTable = {
   'lemon-skyr-cream': {
     style: 'glass',
     glass: 'tulip',
-    layers: [[PASTES.lemonCream, 1]],
+    layers: [
+      [PASTES.lemonCream, 6],
+      [PASTES.blueberryCompote, 0.9],
+    ],
     toppings: ['blueberries'],
-    garnish: ['lemon:zest'],
-    loosePieces: ['lemon:wedge'],
+    loosePieces: [{ food: 'lemon:wedge', scale: 0.75 }],
   },
   'raspberry-ripple-fool': {
     style: 'glass',
@@ -124,8 +126,12 @@ export const DISHES: DishTable = {
   'spiced-orange-date-yoghurt': {
     style: 'cream',
     cream: YOGHURT,
-    toppings: ['orange', 'dates'],
-    garnish: ['pumpkin-seeds', 'cinnamon'],
+    toppings: [{ food: 'orange', share: 0.75, scale: 0.85 }],
+    garnish: [
+      { food: 'dates', scale: 0.65, coating: '#54280f' },
+      { food: 'pumpkin-seeds', scale: 0.75 },
+      'cinnamon',
+    ],
   },
   'warm-berry-crumble': {
     style: 'pot',
@@ -188,11 +194,13 @@ export const DISHES: DishTable = {
   'silken-tofu-ginger-syrup': {
     style: 'stew',
     vessel: 'smallBowl',
-    liquid: { color: '#d8a860', texture: 'broth', swirl: '#eee0c0' },
+    liquid: { color: '#b47c3c', texture: 'broth' },
     pieces: [],
     top: [{ food: 'silken-tofu:block', share: 0.5, scale: 1.15 }],
-    drizzle: MAPLE_SYRUP,
-    garnish: [{ food: 'ginger', scale: 0.8 }, 'sesame-seeds'],
+    garnish: [
+      { food: 'ginger', scale: 0.7, coating: '#c88838' },
+      { food: 'sesame-seeds', coating: '#c89858' },
+    ],
   },
   'cookie-dough-chickpea-pot': {
     style: 'scoops',

@@ -143,14 +143,18 @@ export const DISHES: DishTable = {
   'mussels-tomato-vinaigrette': {
     style: 'tossed',
     vessel: 'smallBowl',
-    mix: ['mussels', 'tomato', 'red-pepper:diced', 'red-onion:diced'],
+    mix: [
+      { food: 'mussels', scale: 0.85, coating: '#e08c40' },
+      { food: 'tomato', scale: 0.55 },
+      { food: 'red-pepper:diced', scale: 0.55 },
+      { food: 'red-onion:diced', scale: 0.55, coating: '#c88498' },
+    ],
   },
   'smoked-mackerel-pate-rye': {
     style: 'toast',
     bread: 'rye',
     spread: PASTES.mackerelPate,
     toppings: [{ food: 'radishes', scale: 1.15 }],
-    garnish: ['lemon:zest'],
   },
   'chicken-sweetcorn-egg-drop-soup': {
     style: 'stew',

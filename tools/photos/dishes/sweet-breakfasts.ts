@@ -2,7 +2,7 @@ import { PASTES } from '../assembled/pasteLibrary';
 import { BATTERS } from '../assembled/surfaces/batters';
 import type { Paste } from '../assembled/surfaces/pastes';
 import type { DishTable } from '../dish';
-import { CHOCOLATE_SHAVINGS, HONEY, MAPLE_SYRUP, PEANUT_BUTTER } from './toppings';
+import { CHOCOLATE_SHAVINGS, HONEY, MAPLE_SYRUP } from './toppings';
 import { YOGHURT } from './colors';
 
 const SEEDED_OATS: Paste = { ...PASTES.oats, inclusions: ['scatteredChia'] };
@@ -30,8 +30,8 @@ export const DISHES: DishTable = {
       [PASTES.nutButter, 1.1],
       [SEEDED_OATS, 3],
     ],
-    toppings: ['banana'],
-    drizzle: PEANUT_BUTTER,
+    toppings: [{ food: 'banana', scale: 0.85 }],
+    spoonful: PASTES.nutButter,
     loosePieces: ['oats'],
   },
   'bircher-muesli-grated-apple': {
@@ -47,8 +47,8 @@ export const DISHES: DishTable = {
     pot: 'bowl',
     filling: { ...PASTES.spicedOats, inclusions: ['carrot'] },
     pieces: [
-      { food: 'dates', scale: 0.8 },
-      { food: 'carrot:grated', share: 0.3, scale: 0.7 },
+      { food: 'dates', share: 0.3, scale: 0.55, coating: '#54280f' },
+      { food: 'carrot:grated', share: 0.5, scale: 0.5 },
     ],
     pieceCoverage: 0.3,
     spoonful: PASTES.yoghurt,
@@ -154,7 +154,6 @@ export const DISHES: DishTable = {
       [PASTES.lemonCream, 2],
     ],
     toppings: ['blueberries'],
-    garnish: ['lemon:zest'],
     loosePieces: ['blueberries'],
   },
   'cinnamon-french-toast': {
@@ -167,8 +166,9 @@ export const DISHES: DishTable = {
     garnish: ['cinnamon'],
   },
   'chocolate-banana-soya-porridge': {
-    style: 'cream',
-    cream: { color: '#84583c', texture: 'porridge' },
+    style: 'pot',
+    pot: 'bowl',
+    filling: PASTES.chocolateOats,
     toppings: ['banana'],
     drizzle: MAPLE_SYRUP,
     garnish: ['oats'],
@@ -200,7 +200,6 @@ export const DISHES: DishTable = {
     pot: 'bowl',
     filling: { ...PASTES.quinoaPorridge, inclusions: ['blueberry'] },
     toppings: ['blueberries'],
-    drizzle: MAPLE_SYRUP,
     garnish: ['pumpkin-seeds'],
   },
 };
