@@ -54,18 +54,22 @@ export const DISHES: DishTable = {
     seed: 2,
     mix: ['rocket'],
     top: { food: 'beef-steak', scale: 1.08 },
-    garnish: ['parmesan:shavings'],
+    garnish: [{ food: 'parmesan', scale: 1.5 }],
   },
   'beef-stroganoff-noodles': {
     style: 'sectors',
     vessel: 'shallowBowl',
     sectors: [
       {
-        mix: ['beef-steak:strips', { food: 'mushrooms', share: 0.5 }, 'gherkins'],
+        mix: [
+          { food: 'beef-steak:strips', scale: 0.85 },
+          { food: 'mushrooms', share: 0.5, scale: 0.8, coating: '#a87438' },
+          { food: 'gherkins', share: 0.4, scale: 0.6 },
+        ],
         sauce: '#dcb478',
         isSaucy: true,
       },
-      { noodles: 'egg-noodles', color: EGG_NOODLE, width: 0.6, isFlat: true },
+      { noodles: 'egg-noodles', color: EGG_NOODLE, width: 0.3 },
     ],
     garnish: ['smoked-paprika'],
   },
@@ -120,10 +124,17 @@ export const DISHES: DishTable = {
     vessel: 'skillet',
     mix: [
       { food: 'basmati-rice', coating: '#d87c40' },
-      { food: 'beef-mince', share: 6, scale: 1.2 },
-      { food: 'white-cabbage', scale: 0.7, share: 0.6 },
-      { food: 'chopped-tomatoes', scale: 1.3 },
+      { food: 'beef-mince', share: 6, scale: 1.1, coating: '#94481c' },
+      { food: 'white-cabbage', share: 0.6, scale: 0.7, coating: '#e0b060' },
+      { food: 'chopped-tomatoes', share: 2 },
     ],
+    top: {
+      mix: [
+        { food: 'beef-mince', share: 2, coating: '#94481c' },
+        { food: 'white-cabbage', scale: 0.75, coating: '#e0c078' },
+        { food: 'chopped-tomatoes', share: 0.5 },
+      ],
+    },
     garnish: ['dill'],
   },
   'pork-medallions-apple-mustard': {
@@ -147,10 +158,10 @@ export const DISHES: DishTable = {
     ],
   },
   'pork-larb-lettuce-cups': {
-    style: 'plate',
-    main: 'romaine:porkCups',
-    sides: ['cucumber'],
-    garnish: ['lime', 'red-onion', 'mint', 'chilli-flakes'],
+    style: 'sectors',
+    vessel: 'plate',
+    sectors: ['romaine:porkCups', { food: 'cucumber', scale: 0.85 }],
+    garnish: [{ food: 'red-onion', scale: 0.7 }, 'mint', 'chilli-flakes'],
   },
   'miso-pork-ramen': {
     style: 'stew',

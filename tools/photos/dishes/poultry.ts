@@ -157,7 +157,7 @@ export const DISHES: DishTable = {
       'bulgur',
       'tomato',
     ],
-    drizzle: { color: '#eee0c0', isOpaque: true },
+    dollop: { color: '#eee0c0', texture: 'whipped' },
   },
   'chicken-mushroom-risotto': {
     style: 'tossed',
@@ -192,12 +192,12 @@ export const DISHES: DishTable = {
     garnish: ['lime', 'spring-onion', 'chilli'],
   },
   'balsamic-chicken-tomatoes': {
-    style: 'tossed',
+    style: 'stew',
     vessel: 'skillet',
-    mix: ['cherry-tomatoes:roasted'],
-    top: { food: 'chicken-breast:whole', coating: '#8c4c1c', share: 2, scale: 0.85 },
-    drizzle: { color: '#70381c' },
-    garnish: [{ food: 'mozzarella:melted', scale: 0.7 }],
+    liquid: { color: '#7c3414', texture: 'chunky', flecks: ['#3c1c0c'] },
+    pieces: [{ food: 'cherry-tomatoes:roasted', scale: 0.85 }],
+    top: [{ food: 'chicken-breast:whole', coating: '#a85420', share: 2, scale: 0.8 }],
+    garnish: [{ food: 'mozzarella:torn', scale: 0.8 }],
   },
   'turkey-meatballs-tomato-orzo': {
     style: 'tossed',

@@ -124,10 +124,14 @@ export const DISHES: DishTable = {
   },
   'fish-tacos-lime-slaw': {
     style: 'tacos',
-    layers: ['red-cabbage', { food: 'pollock:chunks', coating: PAPRIKA_RUB }],
+    layers: [
+      { food: 'red-cabbage', share: 2, scale: 0.75 },
+      { food: 'red-cabbage', scale: 0.75 },
+      { food: 'pollock:chunks', coating: PAPRIKA_RUB, scale: 0.75 },
+    ],
     drizzle: YOGHURT_DRIZZLE,
     garnish: ['coriander'],
-    loosePieces: ['lime'],
+    loosePieces: [{ food: 'lime', share: 0.5 }],
   },
   'fish-sweetcorn-chowder': {
     style: 'stew',
@@ -142,13 +146,12 @@ export const DISHES: DishTable = {
   },
   'steamed-fish-ginger-soy': {
     style: 'plate',
-    main: { food: 'pollock:chunks', scale: 0.95 },
-    drizzle: { color: '#b87434' },
+    main: { food: 'pollock', coating: '#f4eee0' },
     sides: [
       { food: 'pak-choi', share: 0.5, scale: 0.75 },
       { food: 'basmati-rice', share: 1.5 },
     ],
-    sauce: { color: '#6c3a14', texture: 'creamy' },
+    sauce: { color: '#6c3a14', texture: 'broth' },
     garnish: ['spring-onion', 'ginger'],
   },
   'herb-crusted-pollock-carrots': {
