@@ -1,6 +1,6 @@
 import { BATTERS } from '../assembled/surfaces/batters';
 import type { DishTable } from '../dish';
-import { EGG_NOODLE, PAPRIKA_RUB, SPAGHETTI, TOMATO_SAUCE, YOGHURT_DRIZZLE } from './colors';
+import { EGG_NOODLE, PAPRIKA_RUB, SPAGHETTI, TOMATO_SAUCE, YOGHURT } from './colors';
 
 export const DISHES: DishTable = {
   'beef-tomato-penne': {
@@ -95,12 +95,12 @@ export const DISHES: DishTable = {
     style: 'tossed',
     mix: [
       { food: 'basmati-rice', coating: '#dcb068' },
-      'lamb-leg',
+      { food: 'lamb-leg', scale: 0.8 },
       { food: 'chickpeas', share: 0.4 },
       { food: 'carrot:diced', share: 0.3 },
       'dates',
     ],
-    drizzle: YOGHURT_DRIZZLE,
+    dollop: YOGHURT,
   },
   'honey-soy-salmon': {
     style: 'sectors',
@@ -116,9 +116,13 @@ export const DISHES: DishTable = {
     style: 'pot',
     pot: 'ovalDish',
     filling: BATTERS.gratin,
-    pieces: ['penne', 'tinned-tuna', 'sweetcorn'],
+    pieces: [
+      { food: 'penne', coating: '#e0a448', scale: 0.8, share: 2.4 },
+      { food: 'tinned-tuna', coating: '#c89868', scale: 0.8 },
+      'sweetcorn',
+    ],
     pieceCoverage: 0.9,
-    garnish: ['cheddar:melted', 'cheddar', 'spring-onion'],
+    garnish: ['spring-onion'],
   },
   'nasi-goreng-prawns-egg': {
     style: 'plate',
@@ -128,9 +132,13 @@ export const DISHES: DishTable = {
   },
   'halloumi-chickpea-couscous': {
     style: 'tossed',
-    mix: ['couscous', { food: 'chickpeas', coating: '#dc9c50' }, 'red-pepper:chunks', 'courgette'],
-    top: { food: 'halloumi', share: 2, coating: '#e0a858' },
-    garnish: ['lemon'],
+    mix: [
+      'couscous',
+      { food: 'chickpeas', coating: '#dc9c50' },
+      'red-pepper:diced',
+      { food: 'courgette', scale: 0.8 },
+    ],
+    top: { food: 'halloumi', share: 1.4 },
   },
   'tempeh-rendang-rice': {
     style: 'sectors',

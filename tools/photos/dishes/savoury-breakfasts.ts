@@ -40,8 +40,12 @@ export const DISHES: DishTable = {
   'ham-potato-hash': {
     style: 'tossed',
     vessel: 'skillet',
-    mix: [{ food: 'potato:cubes', scale: 0.8 }, 'ham:diced', 'red-pepper:diced', 'onion:diced'],
-    top: 'egg:fried',
+    mix: [
+      { food: 'potato:cubes', scale: 0.6 },
+      { food: 'ham:diced', coating: '#b86448', scale: 0.85, share: 0.6 },
+      { food: 'red-pepper:diced', share: 0.6 },
+    ],
+    top: { food: 'egg:fried', scale: 0.75 },
     garnish: ['chives'],
   },
   'mexican-black-beans': {
@@ -98,10 +102,11 @@ export const DISHES: DishTable = {
     garnish: ['chives'],
   },
   'smoky-beans-poached-eggs': {
-    style: 'plate',
-    vessel: 'shallowBowl',
-    main: { food: 'egg:poached', scale: 1.15 },
-    sides: [{ mix: ['white-beans'], sauce: '#bc5028', isSaucy: true }, 'cottage-cheese'],
+    style: 'tossed',
+    mix: ['white-beans'],
+    sauce: '#bc5028',
+    isSaucy: true,
+    top: 'egg:poached',
     garnish: ['smoked-paprika'],
   },
   'turkey-sweet-potato-breakfast-pan': {

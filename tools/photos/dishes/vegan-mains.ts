@@ -121,21 +121,23 @@ export const DISHES: DishTable = {
   'gado-gado-salad-tempeh': {
     style: 'sectors',
     sectors: [
-      'tempeh:cubes',
-      'green-beans',
-      'potato:boiled',
+      { food: 'tempeh:cubes', scale: 0.8, share: 0.75 },
+      'green-beans:pieces',
+      { food: 'potato:boiled', scale: 0.75 },
       'cucumber',
+      { puree: 'peanut-butter', color: '#d4a060', texture: 'whipped' },
       { food: 'white-cabbage', share: 0.5 },
     ],
-    drizzle: { color: '#c88844', isOpaque: true },
-    garnish: ['lime'],
   },
   'harissa-tofu-roast-vegetables': {
-    style: 'plate',
-    main: { food: 'tofu:cubes', coating: '#d4843c', share: 0.75 },
-    sides: ['couscous', { mix: ['courgette', 'red-pepper:chunks'] }],
-    drizzle: { color: '#d85420' },
-    garnish: ['lemon', 'mint'],
+    style: 'tossed',
+    mix: [
+      'couscous',
+      { food: 'tofu:cubes', coating: '#c4602c', scale: 0.85 },
+      { food: 'courgette', scale: 0.85 },
+      { food: 'red-pepper:chunks', scale: 0.8 },
+    ],
+    garnish: ['mint'],
   },
   'silken-tofu-alfredo': {
     style: 'tossed',
@@ -152,7 +154,6 @@ export const DISHES: DishTable = {
     liquid: { color: '#e08c34', texture: 'creamy', flecks: ['#f0b458', '#c05c1c'] },
     pieces: [],
     top: [{ food: 'smoked-tofu:cubes', scale: 0.85, share: 1.3 }],
-    drizzle: { color: '#e8c850' },
-    garnish: ['lemon'],
+    garnish: ['lemon', 'cumin'],
   },
 };

@@ -1,7 +1,7 @@
 import { BATTERS } from '../assembled/surfaces/batters';
 import type { DishTable, Liquid } from '../dish';
 
-import { EGG_NOODLE, HERB_FLECK, SOY_GLAZE, YOGHURT, YOGHURT_DRIZZLE } from './colors';
+import { EGG_NOODLE, HERB_FLECK, SOY_GLAZE, YOGHURT } from './colors';
 
 const HERB_YOGHURT: Liquid = { ...YOGHURT, flecks: ['#88ac50', HERB_FLECK] };
 
@@ -44,7 +44,6 @@ export const DISHES: DishTable = {
     mix: ['green-lentils', { food: 'rocket', share: 3 }, 'beetroot'],
     top: { food: 'halloumi:slices', share: 1.4 },
     seed: 2,
-    drizzle: YOGHURT_DRIZZLE,
     garnish: ['mint'],
   },
   'egg-fried-rice': {
@@ -75,16 +74,11 @@ export const DISHES: DishTable = {
     side: 'tomato:slices',
   },
   'mushroom-seitan-paprikash': {
-    style: 'tossed',
-    mix: [{ noodles: 'egg-noodles', color: EGG_NOODLE, width: 0.6, isFlat: true }],
-    top: {
-      mix: [
-        { food: 'seitan:strips', scale: 0.8 },
-        { food: 'mushrooms', coating: '#c88848' },
-      ],
-      sauce: '#c8602c',
-      isSaucy: true,
-    },
+    style: 'stew',
+    liquid: { color: '#c86c30', texture: 'creamy', flecks: ['#8c3414'] },
+    pieces: [{ food: 'seitan:chunks', scale: 0.85, coating: '#a85828' }],
+    top: [{ food: 'mushrooms', scale: 0.75, share: 0.25, coating: '#c07434' }],
+    side: { noodles: 'egg-noodles', color: EGG_NOODLE },
     garnish: ['parsley'],
   },
   'broccoli-cheddar-macaroni-pan': {
