@@ -1,7 +1,7 @@
 // The contract between the food library (foods/) and the code that arranges food.
 import type { MaterialName } from './materials';
-import type { Random } from './math';
-import type { Mesh } from './mesh';
+import { Random } from './random';
+import { Mesh } from './mesh';
 
 /** Selects the layout and the piece count of a food. */
 export type FoodKind =

@@ -1,6 +1,8 @@
 // The height of the highest surface above each point of the table, on a regular grid.
-import { type Matrix3, type Vector3, clampValue, mixValues } from './math';
-import { type Mesh, blurGrid } from './mesh';
+import { clampValue, mixValues } from './math';
+import type { Matrix3, Vector3 } from './vector';
+import { blurGrid } from './isosurface';
+import { Mesh } from './mesh';
 
 export class HeightField {
   static readonly SIZE = 800;

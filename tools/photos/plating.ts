@@ -1,5 +1,6 @@
 // The contract between the pipeline and a plating style.
-import type { Random, Vector3 } from './math';
+import { Random } from './random';
+import type { Vector3 } from './vector';
 import type { Scene } from './scene';
 
 export interface PlatingContext {

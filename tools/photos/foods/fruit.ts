@@ -1,6 +1,6 @@
 // Fresh, frozen and dried fruit.
 import type { Food, FoodLibrary } from '../food';
-import type { Vector3 } from '../math';
+import type { Vector3 } from '../vector';
 import { defineAggregateBerry, defineBerry } from '../shapes/berry';
 import { defineCitrus } from '../shapes/citrus';
 import { defineCoredSlice } from '../shapes/coredSlice';
@@ -12,14 +12,7 @@ import { defineOvoid } from '../shapes/ovoid';
 import { definePatty } from '../shapes/patty';
 import { definePulse } from '../shapes/pulse';
 import { defineRoundSlice } from '../shapes/roundSlice';
-import {
-  FACE_UP,
-  createPiece,
-  createSlice,
-  createSmallPiece,
-  createSprinkle,
-  createWholeFood,
-} from './foodKinds';
+import { FACE_UP, createPiece, createSlice, createSmallPiece, createWholeFood } from './foodKinds';
 
 const LEMON = {
   peelColor: '#e8bc22',
@@ -65,12 +58,6 @@ const bananaSlice = {
   edgeColor: '#e2c78c',
 };
 const fruitSlice = { size: [5.8, 1.8, 0.75] as Vector3, bendRadius: 4, taper: 0.95, wedge: 0.7 };
-const createZest = (colors: string[]): Food =>
-  createSprinkle(
-    'cheese',
-    0.5,
-    defineCrescent({ size: [1, 0.1, 0.06], bendRadius: 0.9, colors, taper: 0.6 }),
-  );
 
 export const FRUIT: FoodLibrary = {
   apple: {
@@ -182,7 +169,6 @@ export const FRUIT: FoodLibrary = {
       defineCitrus({ ...LEMON, radius: 2.4, depth: 0.8, isHalved: true }),
       { settleAngle: 25 },
     ),
-    zest: createZest(['#f0cc30', '#f4dc60']),
   },
   lime: {
     wedge: createWholeFood(

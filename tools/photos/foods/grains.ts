@@ -1,6 +1,6 @@
 // Rice, grains, short pasta and pieces of bread. Grains and pasta are weighed dry.
 import type { Food, FoodLibrary } from '../food';
-import { parseColor } from '../math';
+import { parseColor } from '../color';
 import { defineChunk } from '../shapes/chunk';
 import { defineCluster } from '../shapes/cluster';
 import { defineCube } from '../shapes/cube';

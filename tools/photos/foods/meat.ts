@@ -1,6 +1,6 @@
 // Cooked meat. Weights are raw.
 import type { Food, FoodLibrary } from '../food';
-import type { Vector3 } from '../math';
+import type { Vector3 } from '../vector';
 import { defineChunk } from '../shapes/chunk';
 import { defineCube } from '../shapes/cube';
 import { defineSpeckledFace } from '../shapes/cutFaces';

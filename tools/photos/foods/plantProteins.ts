@@ -1,6 +1,6 @@
 // Soya, seitan and pulses. Beans are weighed drained; lentils and soya mince are weighed dry.
 import type { Food, FoodLibrary } from '../food';
-import type { Vector3 } from '../math';
+import type { Vector3 } from '../vector';
 import { defineChunk } from '../shapes/chunk';
 import { type CubeOptions, defineCube } from '../shapes/cube';
 import { defineGrain } from '../shapes/grain';

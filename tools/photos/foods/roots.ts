@@ -1,6 +1,6 @@
 // Roots, squash and the onion family.
 import type { FoodLibrary } from '../food';
-import type { Vector3 } from '../math';
+import type { Vector3 } from '../vector';
 import { defineCrescent } from '../shapes/crescent';
 import { defineCube } from '../shapes/cube';
 import { defineRadialFace } from '../shapes/cutFaces';

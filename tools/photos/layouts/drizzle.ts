@@ -1,17 +1,11 @@
 // A thin stream of honey, oil or sauce poured in a zigzag.
 import type { Drizzle } from '../dish';
 import { HeightField } from '../heightField';
-import {
-  type Color,
-  type Random,
-  type Vector2,
-  getLength,
-  mixValues,
-  parseColor,
-  sampleFractal,
-  smoothMaximum,
-  smoothStep,
-} from '../math';
+import { type Color, parseColor } from '../color';
+import { mixValues, smoothMaximum, smoothStep } from '../math';
+import { sampleFractal } from '../noise';
+import { Random } from '../random';
+import { type Vector2, getLength } from '../vector';
 import { Mesh, type Surface } from '../mesh';
 import type { PlatingContext } from '../plating';
 import { type Region, getMinorRadius, getRegionPoint } from './region';

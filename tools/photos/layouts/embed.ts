@@ -1,5 +1,5 @@
 // Spreads pieces evenly over a surface and sinks them into it.
-import { type Vector2, getLength } from '../math';
+import { type Vector2, getLength } from '../vector';
 import type { PlatingContext } from '../plating';
 import { type Piece, addPiece, confinePose, samplePose, settlePose } from './pose';
 import { type Region, samplePoint } from './region';

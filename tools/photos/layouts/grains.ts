@@ -1,6 +1,8 @@
 // A mound of rice or another grain: a filler covered with clumps and single grains.
 import type { HeightField } from '../heightField';
-import { type Vector2, mixColors, sampleFractal } from '../math';
+import { mixColors } from '../color';
+import { sampleFractal } from '../noise';
+import type { Vector2 } from '../vector';
 import type { PlatingContext } from '../plating';
 import { addFiller } from './mound';
 import { type Serving, createServing, getFootprint } from './portion';

@@ -1,7 +1,9 @@
 // A heap of one or several foods. Grains, noodles or leaves form its body when there are any.
 import type { Mix, Noodles, Portion } from '../dish';
 import type { FoodKind } from '../food';
-import { type Color, addVectors, clampValue, mixColors, scaleVector } from '../math';
+import { type Color, mixColors } from '../color';
+import { clampValue } from '../math';
+import { addVectors, scaleVector } from '../vector';
 import type { PlatingContext } from '../plating';
 import { getCoveredArea, selectPieces } from './coverage';
 import { embedPieces } from './embed';

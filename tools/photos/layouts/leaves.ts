@@ -1,5 +1,6 @@
 // A loose bed of leaves or shreds.
-import { mixValues, scaleVector } from '../math';
+import { mixValues } from '../math';
+import { scaleVector } from '../vector';
 import type { PlatingContext } from '../plating';
 import { selectPieces } from './coverage';
 import { embedPieces } from './embed';

@@ -2,8 +2,11 @@
 import type { Liquid } from '../dish';
 import { HeightField } from '../heightField';
 import type { MaterialName } from '../materials';
-import { createRotation, parseColor, sampleFractal, sampleSpecks, smoothStep } from '../math';
-import type { Mesh } from '../mesh';
+import { parseColor } from '../color';
+import { smoothStep } from '../math';
+import { sampleFractal, sampleSpecks } from '../noise';
+import { createRotation } from '../vector';
+import { Mesh } from '../mesh';
 import type { PlatingContext } from '../plating';
 import { sampleLiquid } from './liquidSurface';
 import { buildRegionMesh, getDomeHeight } from './mound';

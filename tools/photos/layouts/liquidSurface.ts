@@ -1,20 +1,9 @@
 // Colour and relief of soups, sauces, porridge, mash and yoghurt.
 import type { Liquid } from '../dish';
-import {
-  type Color,
-  TAU,
-  type Vector3,
-  getFraction,
-  getLength,
-  mixColors,
-  parseColor,
-  sampleCells,
-  sampleFractal,
-  sampleNoise,
-  sampleSpecks,
-  scaleVector,
-  smoothStep,
-} from '../math';
+import { type Color, mixColors, parseColor } from '../color';
+import { TAU, getFraction, smoothStep } from '../math';
+import { sampleCells, sampleFractal, sampleNoise, sampleSpecks } from '../noise';
+import { type Vector3, getLength, scaleVector } from '../vector';
 import type { Surface } from '../mesh';
 
 interface Texture {

@@ -1,6 +1,9 @@
 // Continuous surfaces over a region, and the filler mound that supports a heap from inside.
-import { type Color, TAU, clampValue, sampleFractal, scaleVector } from '../math';
-import { type Mesh, type Vertex, buildParametricMesh } from '../mesh';
+import type { Color } from '../color';
+import { TAU, clampValue } from '../math';
+import { sampleFractal } from '../noise';
+import { scaleVector } from '../vector';
+import { Mesh, type Vertex, buildParametricMesh } from '../mesh';
 import type { PlatingContext } from '../plating';
 import { type Region, getOutlineDistance } from './region';
 

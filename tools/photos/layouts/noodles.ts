@@ -1,19 +1,11 @@
 // Noodles: bundles of parallel strands that curl over a mound.
 import type { Noodles } from '../dish';
-import {
-  type Color,
-  type Random,
-  TAU,
-  type Vector2,
-  type Vector3,
-  clampValue,
-  getLength,
-  mixColors,
-  sampleFractal,
-  scaleVector,
-  smoothStep,
-} from '../math';
-import { type Mesh, buildParametricMesh } from '../mesh';
+import { type Color, mixColors } from '../color';
+import { TAU, clampValue, smoothStep } from '../math';
+import { sampleFractal } from '../noise';
+import { Random } from '../random';
+import { type Vector2, type Vector3, getLength, scaleVector } from '../vector';
+import { Mesh, buildParametricMesh } from '../mesh';
 import type { PlatingContext } from '../plating';
 import { addFiller } from './mound';
 import { type Region, getArea, getDepth, getMinorRadius, growRegion, samplePoint } from './region';

@@ -1,6 +1,6 @@
 // Rigid-body piling with Rapier. Pieces are convex hulls; the existing scene is a static triangle mesh.
 import RAPIER from '@dimforge/rapier3d-compat';
-import { type Matrix3, type Vector3, transformVector } from '../math';
+import { type Matrix3, type Vector3, transformVector } from '../vector';
 import type { Scene } from '../scene';
 
 export interface RigidPiece {

@@ -1,5 +1,6 @@
 // Piles pieces by rigid-body simulation.
-import { DEGREE, type Vector3, getLength } from '../math';
+import { DEGREE } from '../math';
+import { type Vector3, getLength } from '../vector';
 import type { PlatingContext } from '../plating';
 import { type RigidPiece, simulateRigidBodies } from './physics';
 import {

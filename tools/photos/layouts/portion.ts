@@ -2,8 +2,10 @@
 import type { Portion, PortionOptions } from '../dish';
 import type { Food } from '../food';
 import { findFood, getIngredientId } from '../foodReference';
-import { type Color, type Vector3, clampValue, scaleVector } from '../math';
-import type { Mesh } from '../mesh';
+import type { Color } from '../color';
+import { clampValue } from '../math';
+import { type Vector3, scaleVector } from '../vector';
+import { Mesh } from '../mesh';
 import type { PlatingContext } from '../plating';
 import { coatColor, coatMesh, getCoatingStrength } from './coating';
 import { getVariant } from './variants';

@@ -1,14 +1,8 @@
 // Positions one piece on a height field.
 import type { HeightField } from '../heightField';
-import {
-  DEGREE,
-  type Matrix3,
-  type Random,
-  TAU,
-  type Vector2,
-  type Vector3,
-  createRotation,
-} from '../math';
+import { DEGREE, TAU } from '../math';
+import { Random } from '../random';
+import { type Matrix3, type Vector2, type Vector3, createRotation } from '../vector';
 import type { PlatingContext } from '../plating';
 import type { Scene } from '../scene';
 import type { Serving } from './portion';

@@ -1,4 +1,4 @@
-import { Random } from '../math';
+import { Random } from '../random';
 import {
   createEllipse,
   createRegion,

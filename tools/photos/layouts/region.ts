@@ -1,5 +1,7 @@
 // Areas of the table plane that a layout fills.
-import { DEGREE, type Random, type Vector2, clampValue, getLength } from '../math';
+import { DEGREE, clampValue } from '../math';
+import { Random } from '../random';
+import { type Vector2, getLength } from '../vector';
 
 /** An ellipse, or any star-shaped area with the ellipse that approximates it. */
 export interface Region {

@@ -1,5 +1,5 @@
 // Drops small pieces onto the height field.
-import { getLength } from '../math';
+import { getLength } from '../vector';
 import type { PlatingContext } from '../plating';
 import type { Serving } from './portion';
 import { addPiece, confinePose, createPieces, samplePose, settlePose } from './pose';

@@ -1,13 +1,7 @@
 // Large pieces such as fillets and eggs, laid one by one with their presentation side up.
-import {
-  DEGREE,
-  type Random,
-  type Vector2,
-  type Vector3,
-  clampValue,
-  getLength,
-  scaleVector,
-} from '../math';
+import { DEGREE, clampValue } from '../math';
+import { Random } from '../random';
+import { type Vector2, type Vector3, getLength, scaleVector } from '../vector';
 import type { PlatingContext } from '../plating';
 import type { Scene } from '../scene';
 import { type Serving, getFootprint } from './portion';

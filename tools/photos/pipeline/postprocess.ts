@@ -2,8 +2,9 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { Random, clampValue, mixValues, smoothStep } from '../math';
-import { blurGrid } from '../mesh';
+import { clampValue, mixValues, smoothStep } from '../math';
+import { Random } from '../random';
+import { blurGrid } from '../isosurface';
 import { MAXIMUM_FILE_BYTES } from './quality';
 
 const SHOULDER_START = 0.6;

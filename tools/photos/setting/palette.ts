@@ -1,5 +1,5 @@
 // The glazes, table surfaces and cloths that pictures rotate through.
-import { Random, hashString } from '../math';
+import { Random, hashString } from '../random';
 import type { PlatingContext } from '../plating';
 
 export interface TableSurface {

@@ -1,19 +1,10 @@
 // The table top and the cloth under the vessel.
-import {
-  DEGREE,
-  type Vector3,
-  createRotation,
-  evaluateGaussian,
-  getLength,
-  hashToUnit,
-  mixColors,
-  sampleFractal,
-  sampleNoise,
-  sampleRamp,
-  scaleVector,
-  smoothStep,
-} from '../math';
-import { type Mesh, buildParametricMesh } from '../mesh';
+import { mixColors, sampleRamp } from '../color';
+import { DEGREE, evaluateGaussian, smoothStep } from '../math';
+import { sampleFractal, sampleNoise } from '../noise';
+import { hashToUnit } from '../random';
+import { type Vector3, createRotation, getLength, scaleVector } from '../vector';
+import { Mesh, buildParametricMesh } from '../mesh';
 import type { Scene } from '../scene';
 import type { TableSetting, TableSurface } from './palette';
 

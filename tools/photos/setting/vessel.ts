@@ -1,22 +1,11 @@
 // Bowls, plates, the skillet and the baking tray.
 import type { VesselKind } from '../dish';
 import { type Region, createRegion } from '../layouts/region';
-import {
-  DEGREE,
-  TAU,
-  type Vector3,
-  createRotation,
-  evaluateGaussian,
-  getLength,
-  mixColors,
-  mixValues,
-  parseColor,
-  sampleFractal,
-  sampleNoise,
-  scaleVector,
-  smoothStep,
-} from '../math';
-import { type Mesh, buildParametricMesh } from '../mesh';
+import { mixColors, parseColor } from '../color';
+import { DEGREE, TAU, evaluateGaussian, mixValues, smoothStep } from '../math';
+import { sampleFractal, sampleNoise } from '../noise';
+import { type Vector3, createRotation, getLength, scaleVector } from '../vector';
+import { Mesh, buildParametricMesh } from '../mesh';
 import type { PlatingContext } from '../plating';
 
 export interface VesselShape {

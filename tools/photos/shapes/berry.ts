@@ -1,18 +1,7 @@
-import {
-  TAU,
-  type Vector3,
-  addVectors,
-  clampValue,
-  createAlignment,
-  evaluateGaussian,
-  mixValues,
-  mixVectors,
-  normalizeVector,
-  parseColor,
-  sampleFractal,
-  sampleRamp,
-  smoothStep,
-} from '../math';
+import { parseColor, sampleRamp } from '../color';
+import { TAU, clampValue, evaluateGaussian, mixValues, smoothStep } from '../math';
+import { sampleFractal } from '../noise';
+import { type Vector3, addVectors, createAlignment, mixVectors, normalizeVector } from '../vector';
 import { Mesh, buildParametricMesh, buildSphericalMesh, buildSweptMesh } from '../mesh';
 import { getLatticeDirection } from './geometry';
 import type { ShapeGenerator } from './shapeGenerator';

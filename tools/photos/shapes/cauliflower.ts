@@ -1,15 +1,7 @@
-import {
-  type Vector3,
-  addVectors,
-  getDistance,
-  getLength,
-  sampleCells,
-  sampleFractal,
-  sampleRamp,
-  scaleVector,
-  smoothMinimum,
-  smoothStep,
-} from '../math';
+import { sampleRamp } from '../color';
+import { smoothMinimum, smoothStep } from '../math';
+import { sampleCells, sampleFractal } from '../noise';
+import { type Vector3, addVectors, getDistance, getLength, scaleVector } from '../vector';
 import { buildCenteredMesh, getLatticeDirection, getSegmentDistance } from './geometry';
 import type { ShapeGenerator } from './shapeGenerator';
 

@@ -1,15 +1,8 @@
-import {
-  type Vector3,
-  getDistance,
-  getLength,
-  mixColors,
-  sampleFractal,
-  sampleRamp,
-  scaleVector,
-  smoothMinimum,
-  smoothStep,
-} from '../math';
-import { buildImplicitMesh } from '../mesh';
+import { mixColors, sampleRamp } from '../color';
+import { smoothMinimum, smoothStep } from '../math';
+import { sampleFractal } from '../noise';
+import { type Vector3, getDistance, getLength, scaleVector } from '../vector';
+import { buildImplicitMesh } from '../isosurface';
 import type { ShapeGenerator } from './shapeGenerator';
 
 /** Union of noisy lobes: mince, crumbs, cooked tomato, crumbled cheese. */

@@ -1,4 +1,4 @@
-import { createRotation, scaleVector } from '../math';
+import { createRotation, scaleVector } from '../vector';
 import { Mesh } from '../mesh';
 import type { ShapeGenerator } from './shapeGenerator';
 

@@ -1,14 +1,8 @@
-import {
-  evaluateGaussian,
-  getLength,
-  mixColors,
-  sampleFractal,
-  sampleNoise,
-  sampleRamp,
-  smoothMaximum,
-  smoothStep,
-} from '../math';
-import { buildImplicitMesh } from '../mesh';
+import { mixColors, sampleRamp } from '../color';
+import { evaluateGaussian, smoothMaximum, smoothStep } from '../math';
+import { sampleFractal, sampleNoise } from '../noise';
+import { getLength } from '../vector';
+import { buildImplicitMesh } from '../isosurface';
 import type { ShapeGenerator } from './shapeGenerator';
 
 /** Cross-section with a three-lobed core and seeds: banana, cucumber, courgette. */

@@ -1,14 +1,7 @@
-import {
-  TAU,
-  type Vector3,
-  clampValue,
-  mixColors,
-  mixValues,
-  sampleFractal,
-  sampleNoise,
-  sampleRamp,
-  smoothStep,
-} from '../math';
+import { mixColors, sampleRamp } from '../color';
+import { TAU, clampValue, mixValues, smoothStep } from '../math';
+import { sampleFractal, sampleNoise } from '../noise';
+import type { Vector3 } from '../vector';
 import { buildParametricMesh } from '../mesh';
 import { bendPoint, getSuperellipsePoint, warpPoint } from './geometry';
 import { applyBrowning } from './seasoning';

@@ -1,15 +1,7 @@
-import {
-  type Vector3,
-  addVectors,
-  clampValue,
-  evaluateGaussian,
-  mixColors,
-  sampleCells,
-  sampleFractal,
-  sampleRamp,
-  smoothMaximum,
-  smoothStep,
-} from '../math';
+import { mixColors, sampleRamp } from '../color';
+import { clampValue, evaluateGaussian, smoothMaximum, smoothStep } from '../math';
+import { sampleCells, sampleFractal } from '../noise';
+import { type Vector3, addVectors } from '../vector';
 import { buildCenteredMesh } from './geometry';
 import { applySeasoning, sampleGrillMarks } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';

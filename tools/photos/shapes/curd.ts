@@ -1,4 +1,7 @@
-import { type Vector3, sampleFractal, sampleRamp, scaleVector, smoothStep } from '../math';
+import { sampleRamp } from '../color';
+import { smoothStep } from '../math';
+import { sampleFractal } from '../noise';
+import { type Vector3, scaleVector } from '../vector';
 import { buildCenteredMesh, getSuperellipsoidDistance, warpPoint } from './geometry';
 import { applySeasoning } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';

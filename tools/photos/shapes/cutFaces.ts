@@ -1,22 +1,9 @@
 // Patterns of cut faces, shared by round slices and halves.
-import {
-  TAU,
-  type Vector3,
-  evaluateGaussian,
-  getFraction,
-  getLength,
-  hashToUnit,
-  mixColors,
-  mixValues,
-  sampleCells,
-  sampleFractal,
-  sampleNoise,
-  sampleRamp,
-  sampleSpecks,
-  scaleVector,
-  smoothMinimum,
-  smoothStep,
-} from '../math';
+import { mixColors, sampleRamp } from '../color';
+import { TAU, evaluateGaussian, getFraction, mixValues, smoothMinimum, smoothStep } from '../math';
+import { sampleCells, sampleFractal, sampleNoise, sampleSpecks } from '../noise';
+import { hashToUnit } from '../random';
+import { type Vector3, getLength, scaleVector } from '../vector';
 import type { Surface } from '../mesh';
 import { applyBrowning, sampleGrillMarks } from './seasoning';
 

@@ -1,16 +1,7 @@
-import {
-  TAU,
-  clampValue,
-  getFraction,
-  getLength,
-  mixColors,
-  sampleCells,
-  sampleFractal,
-  sampleNoise,
-  sampleRamp,
-  sampleSpecks,
-  smoothStep,
-} from '../math';
+import { mixColors, sampleRamp } from '../color';
+import { TAU, clampValue, getFraction, smoothStep } from '../math';
+import { sampleCells, sampleFractal, sampleNoise, sampleSpecks } from '../noise';
+import { getLength } from '../vector';
 import { buildSphericalMesh } from '../mesh';
 import { applyBrowning } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';

@@ -1,16 +1,9 @@
-import {
-  type Vector3,
-  evaluateGaussian,
-  getLength,
-  hashToUnit,
-  mixColors,
-  sampleFractal,
-  sampleNoise,
-  sampleRamp,
-  smoothMaximum,
-  smoothStep,
-} from '../math';
-import { buildImplicitMesh } from '../mesh';
+import { mixColors, sampleRamp } from '../color';
+import { evaluateGaussian, smoothMaximum, smoothStep } from '../math';
+import { sampleFractal, sampleNoise } from '../noise';
+import { hashToUnit } from '../random';
+import { type Vector3, getLength } from '../vector';
+import { buildImplicitMesh } from '../isosurface';
 import { applySeasoning } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';
 

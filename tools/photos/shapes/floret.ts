@@ -1,19 +1,17 @@
+import { mixColors, sampleRamp } from '../color';
+import { smoothMaximum, smoothMinimum, smoothStep } from '../math';
+import { sampleFractal } from '../noise';
 import {
   type Vector3,
   addVectors,
   createAlignment,
   getDistance,
-  mixColors,
   mixVectors,
   normalizeVector,
-  sampleFractal,
-  sampleRamp,
   scaleVector,
-  smoothMaximum,
-  smoothMinimum,
-  smoothStep,
-} from '../math';
-import { Mesh, buildImplicitMesh, buildSphericalMesh } from '../mesh';
+} from '../vector';
+import { buildImplicitMesh } from '../isosurface';
+import { Mesh, buildSphericalMesh } from '../mesh';
 import { getLatticeDirection, getSegmentDistance } from './geometry';
 import type { ShapeGenerator } from './shapeGenerator';
 

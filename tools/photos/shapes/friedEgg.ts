@@ -1,15 +1,7 @@
-import {
-  TAU,
-  type Vector3,
-  getDistance,
-  mixColors,
-  mixValues,
-  sampleCells,
-  sampleFractal,
-  sampleRamp,
-  scaleVector,
-  smoothStep,
-} from '../math';
+import { mixColors, sampleRamp } from '../color';
+import { TAU, mixValues, smoothStep } from '../math';
+import { sampleCells, sampleFractal } from '../noise';
+import { type Vector3, getDistance, scaleVector } from '../vector';
 import { buildParametricMesh } from '../mesh';
 import { applyBrowning, applySeasoning } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';

@@ -1,14 +1,15 @@
+import { clampValue } from '../math';
+import { sampleNoise } from '../noise';
 import {
   type Vector2,
   type Vector3,
   addVectors,
-  clampValue,
   getDistance,
   getLength,
-  sampleNoise,
   scaleVector,
-} from '../math';
-import { Mesh, buildImplicitMesh } from '../mesh';
+} from '../vector';
+import { buildImplicitMesh } from '../isosurface';
+import { Mesh } from '../mesh';
 import type { ShapeGenerator } from './shapeGenerator';
 
 /** Point `index` of a Fibonacci lattice that covers the sphere from z = 1 down to z = `minimumZ`. */

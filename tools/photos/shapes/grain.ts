@@ -1,11 +1,7 @@
-import {
-  type Vector3,
-  evaluateGaussian,
-  mixColors,
-  sampleFractal,
-  sampleNoise,
-  sampleRamp,
-} from '../math';
+import { mixColors, sampleRamp } from '../color';
+import { evaluateGaussian } from '../math';
+import { sampleFractal, sampleNoise } from '../noise';
+import type { Vector3 } from '../vector';
 import { buildSphericalMesh } from '../mesh';
 import type { ShapeGenerator } from './shapeGenerator';
 

@@ -1,14 +1,7 @@
-import {
-  type Vector3,
-  createRotation,
-  evaluateGaussian,
-  getFraction,
-  mixColors,
-  sampleFractal,
-  sampleNoise,
-  sampleRamp,
-  smoothStep,
-} from '../math';
+import { mixColors, sampleRamp } from '../color';
+import { evaluateGaussian, getFraction, smoothStep } from '../math';
+import { sampleFractal, sampleNoise } from '../noise';
+import { type Vector3, createRotation } from '../vector';
 import { Mesh, buildParametricMesh } from '../mesh';
 import type { ShapeGenerator } from './shapeGenerator';
 

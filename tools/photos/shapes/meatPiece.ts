@@ -1,13 +1,7 @@
-import {
-  type Vector3,
-  clampValue,
-  evaluateGaussian,
-  sampleFractal,
-  sampleNoise,
-  sampleRamp,
-  scaleVector,
-  smoothStep,
-} from '../math';
+import { sampleRamp } from '../color';
+import { clampValue, evaluateGaussian, smoothStep } from '../math';
+import { sampleFractal, sampleNoise } from '../noise';
+import { type Vector3, scaleVector } from '../vector';
 import { buildCenteredMesh, getSuperellipsoidDistance, warpPoint } from './geometry';
 import { applySeasoning, sampleGrillMarks } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';

@@ -1,19 +1,16 @@
+import { mixColors, parseColor, sampleRamp } from '../color';
 import {
-  Random,
-  type Vector3,
   clampValue,
   evaluateGaussian,
   getFraction,
-  hashToUnit,
-  mixColors,
   mixValues,
-  parseColor,
-  sampleFractal,
-  sampleRamp,
   smoothMaximum,
   smoothStep,
 } from '../math';
-import { buildImplicitMesh } from '../mesh';
+import { sampleFractal } from '../noise';
+import { Random, hashToUnit } from '../random';
+import type { Vector3 } from '../vector';
+import { buildImplicitMesh } from '../isosurface';
 import { applySeasoning } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';
 

@@ -1,12 +1,7 @@
-import {
-  evaluateGaussian,
-  getLength,
-  mixColors,
-  sampleFractal,
-  sampleRamp,
-  smoothMaximum,
-  smoothStep,
-} from '../math';
+import { mixColors, sampleRamp } from '../color';
+import { evaluateGaussian, smoothMaximum, smoothStep } from '../math';
+import { sampleFractal } from '../noise';
+import { getLength } from '../vector';
 import { buildCenteredMesh, warpPoint } from './geometry';
 import { applySeasoning } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';

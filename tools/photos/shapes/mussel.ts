@@ -1,4 +1,6 @@
-import { evaluateGaussian, mixColors, sampleFractal, sampleRamp, smoothStep } from '../math';
+import { mixColors, sampleRamp } from '../color';
+import { evaluateGaussian, smoothStep } from '../math';
+import { sampleFractal } from '../noise';
 import { buildSphericalMesh } from '../mesh';
 import type { ShapeGenerator } from './shapeGenerator';
 

@@ -1,15 +1,7 @@
-import {
-  type Vector3,
-  clampValue,
-  evaluateGaussian,
-  getLength,
-  mixColors,
-  sampleCells,
-  sampleFractal,
-  sampleRamp,
-  smoothMaximum,
-  smoothStep,
-} from '../math';
+import { mixColors, sampleRamp } from '../color';
+import { clampValue, evaluateGaussian, smoothMaximum, smoothStep } from '../math';
+import { sampleCells, sampleFractal } from '../noise';
+import { type Vector3, getLength } from '../vector';
 import type { Surface } from '../mesh';
 import type { CutFace } from './cutFaces';
 import { buildCenteredMesh } from './geometry';

@@ -1,13 +1,7 @@
-import {
-  type Vector3,
-  getLength,
-  mixColors,
-  sampleCells,
-  sampleFractal,
-  sampleRamp,
-  scaleVector,
-  smoothStep,
-} from '../math';
+import { mixColors, sampleRamp } from '../color';
+import { smoothStep } from '../math';
+import { sampleCells, sampleFractal } from '../noise';
+import { type Vector3, getLength, scaleVector } from '../vector';
 import { buildCenteredMesh, warpPoint } from './geometry';
 import { applySeasoning, sampleGrillMarks } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';

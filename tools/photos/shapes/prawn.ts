@@ -1,14 +1,7 @@
-import {
-  TAU,
-  type Vector3,
-  createRotation,
-  evaluateGaussian,
-  getFraction,
-  mixValues,
-  sampleFractal,
-  sampleRamp,
-  smoothStep,
-} from '../math';
+import { sampleRamp } from '../color';
+import { TAU, evaluateGaussian, getFraction, mixValues, smoothStep } from '../math';
+import { sampleFractal } from '../noise';
+import { type Vector3, createRotation } from '../vector';
 import { buildParametricMesh, buildSphericalMesh } from '../mesh';
 import { warpPoint } from './geometry';
 import { applyBrowning, applySeasoning } from './seasoning';

@@ -1,13 +1,7 @@
-import {
-  type Vector3,
-  clampValue,
-  evaluateGaussian,
-  getDistance,
-  mixColors,
-  sampleFractal,
-  sampleRamp,
-  smoothStep,
-} from '../math';
+import { mixColors, sampleRamp } from '../color';
+import { clampValue, evaluateGaussian, smoothStep } from '../math';
+import { sampleFractal } from '../noise';
+import { type Vector3, getDistance } from '../vector';
 import { buildSphericalMesh } from '../mesh';
 import { applyBrowning } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';

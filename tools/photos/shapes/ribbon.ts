@@ -1,15 +1,7 @@
-import {
-  TAU,
-  type Vector3,
-  clampValue,
-  evaluateGaussian,
-  getFraction,
-  mixColors,
-  sampleFractal,
-  sampleNoise,
-  sampleRamp,
-  smoothStep,
-} from '../math';
+import { mixColors, sampleRamp } from '../color';
+import { TAU, clampValue, evaluateGaussian, getFraction, smoothStep } from '../math';
+import { sampleFractal, sampleNoise } from '../noise';
+import type { Vector3 } from '../vector';
 import { buildParametricMesh } from '../mesh';
 import { bendPoint } from './geometry';
 import type { ShapeGenerator } from './shapeGenerator';

@@ -1,14 +1,7 @@
-import {
-  clampValue,
-  evaluateGaussian,
-  getLength,
-  mixColors,
-  sampleFractal,
-  sampleNoise,
-  sampleRamp,
-  smoothMaximum,
-  smoothStep,
-} from '../math';
+import { mixColors, sampleRamp } from '../color';
+import { clampValue, evaluateGaussian, smoothMaximum, smoothStep } from '../math';
+import { sampleFractal, sampleNoise } from '../noise';
+import { getLength } from '../vector';
 import type { CutFace } from './cutFaces';
 import { buildCenteredMesh } from './geometry';
 import { applyBrowning, applySeasoning, sampleGrillMarks } from './seasoning';

@@ -1,14 +1,7 @@
-import {
-  type Vector3,
-  clampValue,
-  evaluateGaussian,
-  getFraction,
-  mixColors,
-  sampleFractal,
-  sampleNoise,
-  sampleRamp,
-  smoothStep,
-} from '../math';
+import { mixColors, sampleRamp } from '../color';
+import { clampValue, evaluateGaussian, getFraction, smoothStep } from '../math';
+import { sampleFractal, sampleNoise } from '../noise';
+import type { Vector3 } from '../vector';
 import { buildParametricMesh } from '../mesh';
 import { warpPoint } from './geometry';
 import type { ShapeGenerator } from './shapeGenerator';

@@ -1,13 +1,7 @@
-import {
-  type Color,
-  type Vector3,
-  getFraction,
-  mixColors,
-  sampleFractal,
-  sampleRamp,
-  sampleSpecks,
-  smoothStep,
-} from '../math';
+import { type Color, mixColors, sampleRamp } from '../color';
+import { getFraction, smoothStep } from '../math';
+import { sampleFractal, sampleSpecks } from '../noise';
+import type { Vector3 } from '../vector';
 import type { Surface } from '../mesh';
 
 /** Adds ground pepper, paprika and dried herb specks; `amount` 1 is a dense rub. */

@@ -1,4 +1,4 @@
-import { Random } from '../math';
+import { Random } from '../random';
 import { Mesh } from '../mesh';
 
 /** Builds one variant. `variantIndex` matters only to ordered variants such as slices. */

@@ -1,4 +1,6 @@
-import { createRotation, sampleRamp, smoothStep } from '../math';
+import { sampleRamp } from '../color';
+import { smoothStep } from '../math';
+import { createRotation } from '../vector';
 import { buildSweptMesh } from '../mesh';
 import type { ShapeGenerator } from './shapeGenerator';
 

@@ -1,12 +1,7 @@
-import {
-  type Vector3,
-  addVectors,
-  createRotation,
-  evaluateGaussian,
-  sampleFractal,
-  sampleRamp,
-  smoothStep,
-} from '../math';
+import { sampleRamp } from '../color';
+import { evaluateGaussian, smoothStep } from '../math';
+import { sampleFractal } from '../noise';
+import { type Vector3, addVectors, createRotation } from '../vector';
 import { buildSphericalMesh, buildSweptMesh } from '../mesh';
 import { applyBrowning } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';

@@ -1,4 +1,5 @@
-import { type Vector3, addVectors, sampleRamp } from '../math';
+import { sampleRamp } from '../color';
+import { type Vector3, addVectors } from '../vector';
 import { Mesh, buildSweptMesh } from '../mesh';
 import type { ShapeGenerator } from './shapeGenerator';
 

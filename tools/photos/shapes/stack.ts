@@ -1,4 +1,4 @@
-import { type Vector3, addVectors, createAlignment, createRotation } from '../math';
+import { type Vector3, addVectors, createAlignment, createRotation } from '../vector';
 import { Mesh } from '../mesh';
 import type { ShapeGenerator } from './shapeGenerator';
 

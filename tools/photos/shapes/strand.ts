@@ -1,12 +1,6 @@
-import {
-  evaluateGaussian,
-  mixColors,
-  mixValues,
-  sampleFractal,
-  sampleNoise,
-  sampleRamp,
-  smoothStep,
-} from '../math';
+import { mixColors, sampleRamp } from '../color';
+import { evaluateGaussian, mixValues, smoothStep } from '../math';
+import { sampleFractal, sampleNoise } from '../noise';
 import { buildSweptMesh } from '../mesh';
 import type { ShapeGenerator } from './shapeGenerator';
 

@@ -1,15 +1,7 @@
-import {
-  TAU,
-  type Vector3,
-  addVectors,
-  mixColors,
-  normalizeVector,
-  sampleFractal,
-  sampleNoise,
-  sampleRamp,
-  sampleSpecks,
-  smoothStep,
-} from '../math';
+import { mixColors, sampleRamp } from '../color';
+import { TAU, smoothStep } from '../math';
+import { sampleFractal, sampleNoise, sampleSpecks } from '../noise';
+import { type Vector3, addVectors, normalizeVector } from '../vector';
 import { buildParametricMesh } from '../mesh';
 import type { ShapeGenerator } from './shapeGenerator';
 

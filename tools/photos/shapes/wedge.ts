@@ -1,18 +1,8 @@
-import {
-  type Vector3,
-  clampValue,
-  evaluateGaussian,
-  getLength,
-  mixColors,
-  mixValues,
-  sampleCells,
-  sampleFractal,
-  sampleNoise,
-  sampleRamp,
-  smoothMaximum,
-  smoothStep,
-} from '../math';
-import { buildImplicitMesh } from '../mesh';
+import { mixColors, sampleRamp } from '../color';
+import { clampValue, evaluateGaussian, mixValues, smoothMaximum, smoothStep } from '../math';
+import { sampleCells, sampleFractal, sampleNoise } from '../noise';
+import { type Vector3, getLength } from '../vector';
+import { buildImplicitMesh } from '../isosurface';
 import { applySeasoning } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';
 

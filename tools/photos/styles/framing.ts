@@ -1,7 +1,8 @@
 // Serving level and camera framing that the plating styles share.
 import { buildRegionMesh } from '../layouts/mound';
 import { type Region, growRegion } from '../layouts/region';
-import { parseColor, smoothMaximum } from '../math';
+import { parseColor } from '../color';
+import { smoothMaximum } from '../math';
 import type { Framing, PlatingContext } from '../plating';
 import type { Vessel } from '../setting/vessel';
 

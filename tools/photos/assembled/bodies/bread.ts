@@ -1,6 +1,8 @@
 // Slices of bread.
-import { mixColors, sampleFractal, sampleRamp, smoothStep } from '../../math';
-import type { Mesh } from '../../mesh';
+import { mixColors, sampleRamp } from '../../color';
+import { smoothStep } from '../../math';
+import { sampleFractal } from '../../noise';
+import { Mesh } from '../../mesh';
 import { type Outline, createSuperellipse, perturbOutline } from '../geometry/outlines';
 import { buildSlabMesh } from '../geometry/slab';
 import { selectSurface } from '../surfaces/blend';

@@ -1,15 +1,9 @@
 // Straight-sided ovenware: ramekins, mugs and baking dishes.
-import {
-  TAU,
-  type Vector2,
-  evaluateGaussian,
-  mixColors,
-  parseColor,
-  sampleFractal,
-  scaleVector,
-  smoothStep,
-} from '../../math';
-import { type Mesh, buildParametricMesh } from '../../mesh';
+import { mixColors, parseColor } from '../../color';
+import { TAU, evaluateGaussian, smoothStep } from '../../math';
+import { sampleFractal } from '../../noise';
+import { type Vector2, scaleVector } from '../../vector';
+import { Mesh, buildParametricMesh } from '../../mesh';
 import type { PlatingContext } from '../../plating';
 import { createArc, createSuperellipse } from '../geometry/outlines';
 import { type WallProfile, buildWallMesh } from '../geometry/wall';

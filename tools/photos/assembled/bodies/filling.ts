@@ -1,6 +1,8 @@
 // The visible top of the contents of a container.
-import { getLength, sampleFractal, smoothStep } from '../../math';
-import type { Mesh } from '../../mesh';
+import { smoothStep } from '../../math';
+import { sampleFractal } from '../../noise';
+import { getLength } from '../../vector';
+import { Mesh } from '../../mesh';
 import type { Outline } from '../geometry/outlines';
 import { buildSlabMesh } from '../geometry/slab';
 import { type Batter, sampleBatter } from '../surfaces/batters';

@@ -1,13 +1,7 @@
 // Jars and drinking glasses as thin shells.
-import {
-  DEGREE,
-  TAU,
-  type Vector2,
-  evaluateGaussian,
-  mixColors,
-  mixValues,
-  smoothStep,
-} from '../../math';
+import { mixColors } from '../../color';
+import { DEGREE, TAU, evaluateGaussian, mixValues, smoothStep } from '../../math';
+import type { Vector2 } from '../../vector';
 import { Mesh, buildParametricMesh } from '../../mesh';
 import { createArc, createSuperellipse } from '../geometry/outlines';
 import { type WallProfile, buildWallMesh } from '../geometry/wall';

@@ -1,14 +1,9 @@
 // The layers that show through the wall of a glass.
-import {
-  type Color,
-  type Vector3,
-  evaluateGaussian,
-  getLength,
-  mixValues,
-  sampleFractal,
-  smoothStep,
-} from '../../math';
-import type { Mesh, Surface } from '../../mesh';
+import type { Color } from '../../color';
+import { evaluateGaussian, mixValues, smoothStep } from '../../math';
+import { sampleFractal } from '../../noise';
+import { type Vector3, getLength } from '../../vector';
+import { Mesh, type Surface } from '../../mesh';
 import type { GlassDish } from '../dishTypes';
 import { createSuperellipse } from '../geometry/outlines';
 import { type WallProfile, buildWallMesh } from '../geometry/wall';

@@ -1,5 +1,7 @@
-import { evaluateGaussian, sampleFractal, sampleRamp, smoothStep } from '../../math';
-import type { Mesh } from '../../mesh';
+import { sampleRamp } from '../../color';
+import { evaluateGaussian, smoothStep } from '../../math';
+import { sampleFractal } from '../../noise';
+import { Mesh } from '../../mesh';
 import { createSuperellipse, perturbOutline } from '../geometry/outlines';
 import { buildSlabMesh } from '../geometry/slab';
 import { mixSurfaces } from '../surfaces/blend';

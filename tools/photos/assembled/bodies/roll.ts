@@ -1,6 +1,7 @@
 // A slice of ham rolled along Z, centred on the origin.
-import { TAU, sampleFractal, sampleNoise, smoothStep } from '../../math';
-import { type Mesh, buildParametricMesh } from '../../mesh';
+import { TAU, smoothStep } from '../../math';
+import { sampleFractal, sampleNoise } from '../../noise';
+import { Mesh, buildParametricMesh } from '../../mesh';
 import { sampleHam } from '../surfaces/sheets';
 
 const TURN_COUNT = 2.2;

@@ -1,5 +1,8 @@
-import { evaluateGaussian, mixColors, sampleFractal, scaleVector, smoothStep } from '../../math';
-import { type Mesh, buildSphericalMesh } from '../../mesh';
+import { mixColors } from '../../color';
+import { evaluateGaussian, smoothStep } from '../../math';
+import { sampleFractal } from '../../noise';
+import { scaleVector } from '../../vector';
+import { Mesh, buildSphericalMesh } from '../../mesh';
 import { type Paste, samplePaste } from '../surfaces/pastes';
 
 /** A ball with the torn ridges that a scoop leaves, and a ragged skirt below its equator. */

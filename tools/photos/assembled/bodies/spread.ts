@@ -1,6 +1,7 @@
 // Layers and spoonfuls of a paste.
-import { type Vector2, getLength, smoothStep } from '../../math';
-import type { Mesh } from '../../mesh';
+import { smoothStep } from '../../math';
+import { type Vector2, getLength } from '../../vector';
+import { Mesh } from '../../mesh';
 import { type Outline, createSuperellipse, perturbOutline } from '../geometry/outlines';
 import { buildSlabMesh } from '../geometry/slab';
 import { type Paste, samplePaste } from '../surfaces/pastes';

@@ -1,15 +1,9 @@
 // Syrup that pools on a round body, runs down its sides and collects on the plate.
-import {
-  type Color,
-  DEGREE,
-  type Vector3,
-  evaluateGaussian,
-  getLength,
-  parseColor,
-  sampleFractal,
-  smoothStep,
-} from '../../math';
-import type { Mesh, Surface } from '../../mesh';
+import { type Color, parseColor } from '../../color';
+import { DEGREE, evaluateGaussian, smoothStep } from '../../math';
+import { sampleFractal } from '../../noise';
+import { type Vector3, getLength } from '../../vector';
+import { Mesh, type Surface } from '../../mesh';
 import { buildCoatingMesh } from '../geometry/coating';
 import { createSuperellipse, perturbOutline } from '../geometry/outlines';
 import { buildSlabMesh } from '../geometry/slab';

@@ -1,4 +1,4 @@
-import type { Vector3 } from '../../math';
+import type { Vector3 } from '../../vector';
 import { Mesh, type Surface } from '../../mesh';
 
 /** Copies the quads of `source` where `getCoverage` is positive and shades them as a coating. */

@@ -1,5 +1,7 @@
 // Closed, counter-clockwise outlines that are star-shaped about the origin.
-import { TAU, type Vector2, getLength, mixValues, sampleFractal } from '../../math';
+import { TAU, mixValues } from '../../math';
+import { sampleFractal } from '../../noise';
+import { type Vector2, getLength } from '../../vector';
 
 export type Outline = Vector2[];
 

@@ -1,6 +1,6 @@
 // An outline extruded upwards with rounded edges: the body of most baked and spread food.
-import { type Vector3, getLength } from '../../math';
-import { type Mesh, type Surface, buildParametricMesh } from '../../mesh';
+import { type Vector3, getLength } from '../../vector';
+import { Mesh, type Surface, buildParametricMesh } from '../../mesh';
 import { type Outline, getPerimeter, resampleOutline } from './outlines';
 
 export interface SlabShape {

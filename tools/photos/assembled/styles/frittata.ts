@@ -1,16 +1,10 @@
 import { addComponent } from '../../layouts/component';
 import { addFinish } from '../../layouts/finish';
 import { createEllipse } from '../../layouts/region';
-import {
-  DEGREE,
-  TAU,
-  type Vector2,
-  createRotation,
-  getLength,
-  sampleFractal,
-  smoothStep,
-} from '../../math';
-import type { Mesh } from '../../mesh';
+import { DEGREE, TAU, smoothStep } from '../../math';
+import { sampleFractal } from '../../noise';
+import { type Vector2, createRotation, getLength } from '../../vector';
+import { Mesh } from '../../mesh';
 import type { PlatingStyle } from '../../plating';
 import type { FrittataDish } from '../dishTypes';
 import { WEDGE_TIP_FRACTION, createWedge, perturbOutline } from '../geometry/outlines';

@@ -1,6 +1,8 @@
 import { createEllipse } from '../../layouts/region';
-import { TAU, type Vector3, addVectors, parseColor, smoothStep } from '../../math';
-import { type Mesh, buildSweptMesh } from '../../mesh';
+import { parseColor } from '../../color';
+import { TAU, smoothStep } from '../../math';
+import { type Vector3, addVectors } from '../../vector';
+import { Mesh, buildSweptMesh } from '../../mesh';
 import type { PlatingStyle } from '../../plating';
 import type { Scene } from '../../scene';
 import { FILLING_THICKNESS, buildCreamTopMesh } from '../bodies/filling';

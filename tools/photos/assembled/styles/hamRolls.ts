@@ -1,16 +1,10 @@
 import { addFinish } from '../../layouts/finish';
 import { createEllipse } from '../../layouts/region';
-import {
-  DEGREE,
-  type Vector3,
-  addVectors,
-  createRotation,
-  sampleFractal,
-  sampleRamp,
-  smoothStep,
-  transformVector,
-} from '../../math';
-import type { Mesh } from '../../mesh';
+import { sampleRamp } from '../../color';
+import { DEGREE, smoothStep } from '../../math';
+import { sampleFractal } from '../../noise';
+import { type Vector3, addVectors, createRotation, transformVector } from '../../vector';
+import { Mesh } from '../../mesh';
 import type { PlatingContext, PlatingStyle } from '../../plating';
 import { buildHamRollMesh } from '../bodies/roll';
 import type { RollDish } from '../dishTypes';

@@ -1,7 +1,9 @@
 import { addFinish } from '../../layouts/finish';
 import { createEllipse } from '../../layouts/region';
-import { type Vector2, sampleFractal, smoothStep } from '../../math';
-import type { Mesh } from '../../mesh';
+import { smoothStep } from '../../math';
+import { sampleFractal } from '../../noise';
+import type { Vector2 } from '../../vector';
+import { Mesh } from '../../mesh';
 import type { PlatingStyle } from '../../plating';
 import type { MuffinDish } from '../dishTypes';
 import { createSuperellipse, perturbOutline } from '../geometry/outlines';

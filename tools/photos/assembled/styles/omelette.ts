@@ -1,15 +1,9 @@
 import { addFinish } from '../../layouts/finish';
 import { createEllipse, createRegion } from '../../layouts/region';
-import {
-  DEGREE,
-  type Vector3,
-  createRotation,
-  getLength,
-  sampleFractal,
-  smoothStep,
-  transformVector,
-} from '../../math';
-import type { Mesh } from '../../mesh';
+import { DEGREE, smoothStep } from '../../math';
+import { sampleFractal } from '../../noise';
+import { type Vector3, createRotation, getLength, transformVector } from '../../vector';
+import { Mesh } from '../../mesh';
 import type { PlatingStyle } from '../../plating';
 import type { OmeletteDish } from '../dishTypes';
 import { createArc, createRoundedPolygon, perturbOutline } from '../geometry/outlines';

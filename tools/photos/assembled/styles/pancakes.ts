@@ -1,5 +1,5 @@
 import { createEllipse } from '../../layouts/region';
-import { type Vector3, addVectors } from '../../math';
+import { type Vector3, addVectors } from '../../vector';
 import type { PlatingContext, PlatingStyle } from '../../plating';
 import { buildPancakeMesh } from '../bodies/pancake';
 import { buildPuddleMesh, buildSyrupMesh } from '../bodies/syrup';

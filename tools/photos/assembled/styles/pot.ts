@@ -1,5 +1,6 @@
 import { createEllipse } from '../../layouts/region';
-import { DEGREE, type Vector2, createRotation } from '../../math';
+import { DEGREE } from '../../math';
+import { type Vector2, createRotation } from '../../vector';
 import type { PlatingContext, PlatingStyle } from '../../plating';
 import { addVessel } from '../../setting/vessel';
 import { CERAMIC_DISHES, buildCeramicDishMesh } from '../bodies/ceramicDish';

@@ -1,6 +1,6 @@
 import { addFinish } from '../../layouts/finish';
 import { createEllipse } from '../../layouts/region';
-import { type Vector3, createRotation } from '../../math';
+import { type Vector3, createRotation } from '../../vector';
 import type { PlatingStyle } from '../../plating';
 import { addVessel } from '../../setting/vessel';
 import { buildScoopMesh } from '../bodies/scoop';

@@ -1,7 +1,7 @@
 // Lays pieces next to each other without intersections; those that do not fit are left out.
 import { type Piece, addPiece, confinePose, samplePose, settlePose } from '../../layouts/pose';
 import { type Region, samplePoint } from '../../layouts/region';
-import { getLength } from '../../math';
+import { getLength } from '../../vector';
 import type { PlatingContext } from '../../plating';
 
 const ATTEMPT_COUNT = 90;

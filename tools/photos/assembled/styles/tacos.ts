@@ -1,7 +1,9 @@
 import { addFinish } from '../../layouts/finish';
 import { createEllipse } from '../../layouts/region';
-import { DEGREE, createRotation, sampleFractal } from '../../math';
-import type { Mesh } from '../../mesh';
+import { DEGREE } from '../../math';
+import { sampleFractal } from '../../noise';
+import { createRotation } from '../../vector';
+import { Mesh } from '../../mesh';
 import type { PlatingStyle } from '../../plating';
 import type { TacoDish } from '../dishTypes';
 import { createSuperellipse, perturbOutline } from '../geometry/outlines';

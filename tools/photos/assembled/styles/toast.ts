@@ -1,5 +1,6 @@
 import { createEllipse } from '../../layouts/region';
-import { DEGREE, createRotation } from '../../math';
+import { DEGREE } from '../../math';
+import { createRotation } from '../../vector';
 import type { PlatingContext, PlatingStyle } from '../../plating';
 import { BREADS, type Bread, buildBreadMesh, createBreadOutline } from '../bodies/bread';
 import { buildSpreadMesh } from '../bodies/spread';

@@ -13,7 +13,8 @@ import {
   getMinorRadius,
   growRegion,
 } from '../../layouts/region';
-import { type Vector2, clampValue } from '../../math';
+import { clampValue } from '../../math';
+import type { Vector2 } from '../../vector';
 import type { PlatingContext } from '../../plating';
 import { buildDollopMesh } from '../bodies/spread';
 import type { ToppedDish } from '../dishTypes';

@@ -1,5 +1,8 @@
 // Baked mixtures: a browned top crust over a crumb.
-import { type Vector3, evaluateGaussian, sampleFractal, sampleRamp, smoothStep } from '../../math';
+import { sampleRamp } from '../../color';
+import { evaluateGaussian, smoothStep } from '../../math';
+import { sampleFractal } from '../../noise';
+import type { Vector3 } from '../../vector';
 import type { Surface } from '../../mesh';
 import { selectSurface } from './blend';
 import { type Crumb, sampleCrumb } from './crumb';

@@ -1,4 +1,5 @@
-import { mixColors, mixValues } from '../../math';
+import { mixColors } from '../../color';
+import { mixValues } from '../../math';
 import type { Surface } from '../../mesh';
 
 export function mixSurfaces(from: Surface, to: Surface, weight: number): Surface {

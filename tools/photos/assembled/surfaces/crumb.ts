@@ -1,5 +1,8 @@
 // Porous interior of bread, cake and set egg.
-import { type Vector3, sampleCells, sampleFractal, sampleRamp, smoothStep } from '../../math';
+import { sampleRamp } from '../../color';
+import { smoothStep } from '../../math';
+import { sampleCells, sampleFractal } from '../../noise';
+import type { Vector3 } from '../../vector';
 import type { Surface } from '../../mesh';
 
 export interface Crumb {

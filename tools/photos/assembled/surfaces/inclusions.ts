@@ -1,13 +1,8 @@
 // Pieces that are mixed into a batter or a cream, drawn as relief and colour on its surface.
-import {
-  type Vector3,
-  mixColors,
-  sampleCells,
-  sampleFractal,
-  sampleNoise,
-  sampleRamp,
-  smoothStep,
-} from '../../math';
+import { mixColors, sampleRamp } from '../../color';
+import { smoothStep } from '../../math';
+import { sampleCells, sampleFractal, sampleNoise } from '../../noise';
+import type { Vector3 } from '../../vector';
 import type { Surface } from '../../mesh';
 import { mixSurfaces } from './blend';
 

@@ -1,12 +1,8 @@
 // Soft food without a shape of its own: creams, spreads, soaked oats and compotes.
-import {
-  type Vector3,
-  evaluateGaussian,
-  getLength,
-  mixColors,
-  sampleFractal,
-  sampleRamp,
-} from '../../math';
+import { mixColors, sampleRamp } from '../../color';
+import { evaluateGaussian } from '../../math';
+import { sampleFractal } from '../../noise';
+import { type Vector3, getLength } from '../../vector';
 import type { Surface } from '../../mesh';
 import { type InclusionName, applyInclusions } from './inclusions';
 import { TEXTURES, type TextureName } from './textures';

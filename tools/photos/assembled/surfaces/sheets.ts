@@ -1,13 +1,8 @@
 // Thin food that can be folded or rolled.
-import {
-  type Vector3,
-  evaluateGaussian,
-  mixColors,
-  sampleFractal,
-  sampleRamp,
-  sampleSpecks,
-  smoothStep,
-} from '../../math';
+import { mixColors, sampleRamp } from '../../color';
+import { evaluateGaussian, smoothStep } from '../../math';
+import { sampleFractal, sampleSpecks } from '../../noise';
+import type { Vector3 } from '../../vector';
 import type { Surface } from '../../mesh';
 import { samplePores } from './crumb';
 

@@ -1,4 +1,6 @@
-import { TAU, getFraction, getLength, sampleFractal, sampleNoise, smoothStep } from '../../math';
+import { TAU, getFraction, smoothStep } from '../../math';
+import { sampleFractal, sampleNoise } from '../../noise';
+import { getLength } from '../../vector';
 
 /** Height, about -0.3..0.6, of spiral spoon marks that are `pitch` centimetres apart. */
 export function sampleSwirl(x: number, y: number, pitch: number, seed: number): number {

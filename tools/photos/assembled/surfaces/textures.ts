@@ -1,5 +1,7 @@
 // Small-scale relief of soft food. Each texture returns a height and a tone in -1..1.
-import { type Vector3, sampleCells, sampleFractal, smoothStep } from '../../math';
+import { smoothStep } from '../../math';
+import { sampleCells, sampleFractal } from '../../noise';
+import type { Vector3 } from '../../vector';
 
 export interface TextureSample {
   height: number;
