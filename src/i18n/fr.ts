@@ -135,7 +135,7 @@ export const fr: Translation = {
     resultCount: 'Recettes\u00a0: {{shown}} sur {{total}}',
     search: 'Rechercher',
     closeSearch: 'Fermer la recherche',
-    searchPlaceholder: 'Recette ou ingrédient',
+    searchPlaceholder: 'Plat ou ingrédient',
     clearSearch: 'Effacer la recherche',
     random: 'Recette au hasard',
     bulkTitle: 'Prise de masse',

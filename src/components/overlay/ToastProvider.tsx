@@ -19,8 +19,9 @@ import { Row } from '../Flex';
 
 const TOAST_DURATION_MS = 4000;
 const UNDO_TOAST_DURATION_MS = 8000;
-// Clears the raised tab button and a screen's footer.
+// Clears the raised tab button and a screen's footer, whose buttons stack at large text sizes.
 const BOTTOM_CLEARANCE = 88;
+const LARGE_TEXT_BOTTOM_CLEARANCE = 140;
 
 const TONE_ICONS = {
   success: { name: 'checkmark-circle', color: 'onSummaryAccent' },
@@ -33,6 +34,7 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void }): Rea
   const { t } = useFormatter();
   const { isLargeText } = useLayout();
   const { bottom } = useSafeAreaInsets();
+  const clearance = isLargeText ? LARGE_TEXT_BOTTOM_CLEARANCE : BOTTOM_CLEARANCE;
   const opacity = useAnimatedNumber(1, 0);
   useAnnouncement(toast.onUndo ? `${toast.message}, ${t('common.undo')}` : toast.message);
   const undoAction = useSingleCall(() => {
@@ -44,10 +46,7 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void }): Rea
   );
 
   return (
-    <View
-      pointerEvents="box-none"
-      style={[styles.container, { bottom: bottom + BOTTOM_CLEARANCE }]}
-    >
+    <View pointerEvents="box-none" style={[styles.container, { bottom: bottom + clearance }]}>
       <Animated.View
         role="alert"
         pointerEvents={toast.onUndo ? 'auto' : 'none'}
