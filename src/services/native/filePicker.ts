@@ -1,4 +1,3 @@
-import { readFile } from '@dr.pogodin/react-native-fs';
 import { MAX_BACKUP_BYTES } from '../../storage/backup';
 import type { FilePicker } from '../types';
 import { NativeFilePicker } from './specs/NativeFilePicker';
@@ -9,7 +8,7 @@ export const nativeFilePicker: FilePicker = {
     if (!document) return null;
     return {
       sizeBytes: document.sizeBytes,
-      readText: () => readFile(document.location, 'utf8'),
+      readText: () => NativeFilePicker.readDocument(document.location),
     };
   },
 };

@@ -1,6 +1,7 @@
 import { CachesDirectoryPath, exists, mkdir, unlink, writeFile } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 import type { Sharing } from '../types';
+import { encodeTextAsBase64 } from './base64';
 
 /** On Android, react-native-share's file provider exposes only the cache directory. */
 const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
@@ -21,7 +22,7 @@ export const nativeSharing: Sharing = {
     const path = `${EXPORT_DIRECTORY}/${fileName}`;
     await deleteSharedFiles();
     await mkdir(EXPORT_DIRECTORY);
-    await writeFile(path, contents, 'utf8');
+    await writeFile(path, encodeTextAsBase64(contents), 'base64');
     const url = encodeURI(`file://${path}`);
     await Share.open({ url, type: 'application/json', failOnCancel: false });
   },

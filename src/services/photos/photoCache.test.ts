@@ -62,7 +62,7 @@ describe('caching', () => {
     expect(fileSystem.files.get('bowl.jpg')).toEqual(JPEG);
   });
 
-  test('remembers the last URI of a loaded photo', async () => {
+  test('returns the last URI of a loaded photo', async () => {
     const { cache, loadPhoto } = createCache();
     const uri = await loadPhoto('bowl');
     expect(cache.getLastUri('bowl')).toBe(uri);

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { setTimeout } from 'node:timers/promises';
 import { createMemoryFileSystem } from '../../../dev/memoryFileSystem';
 import { createPhotoCache, createPhotoFetcher } from '.';
 
@@ -36,12 +37,33 @@ test('caches the exact bytes at <baseUrl>/<photoKey>.jpg', async () => {
   expect(files.get('bowl.jpg')).toEqual(JPEG);
 });
 
+test('caches a photo that arrives one byte at a time', async () => {
+  const { files, loadPhoto } = await startMediaStore(async (_, response) => {
+    for (const byte of JPEG) {
+      response.write(Uint8Array.of(byte));
+      await setTimeout(5);
+    }
+    response.end();
+  });
+  await loadPhoto();
+  expect(files.get('bowl.jpg')).toEqual(JPEG);
+});
+
 test('times out when the server never responds', async () => {
   const { loadPhoto } = await startMediaStore(() => undefined, 50);
   await expect(loadPhoto()).rejects.toThrow(/timeout/);
 });
 
-test.each<[string, RequestListener]>([
+test('caches nothing when the server stalls in the middle of the body', async () => {
+  const { files, loadPhoto } = await startMediaStore(
+    (_, response) => response.write(TRUNCATED_JPEG),
+    50,
+  );
+  await expect(loadPhoto()).rejects.toThrow();
+  expect(files.size).toBe(0);
+});
+
+describe.each<[string, RequestListener]>([
   ['responds with status 403', (_, response) => response.writeHead(403).end(JPEG)],
   ['resets the connection', request => request.socket.destroy()],
   ['responds with HTML', (_, response) => response.end('<html>Sign in to the Wi-Fi</html>')],
@@ -54,8 +76,20 @@ test.each<[string, RequestListener]>([
       response.write(TRUNCATED_JPEG, () => response.destroy());
     },
   ],
-])('caches nothing when the server %s', async (_, listener) => {
-  const { files, loadPhoto } = await startMediaStore(listener);
-  await expect(loadPhoto()).rejects.toThrow();
-  expect(files.size).toBe(0);
+])('when the server %s', (_, faultyListener) => {
+  test('caches nothing', async () => {
+    const { files, loadPhoto } = await startMediaStore(faultyListener);
+    await expect(loadPhoto()).rejects.toThrow();
+    expect(files.size).toBe(0);
+  });
+
+  test('caches the photo once the server recovers', async () => {
+    const listener = jest
+      .fn<void, Parameters<RequestListener>>((_request, response) => response.end(JPEG))
+      .mockImplementationOnce(faultyListener);
+    const { files, loadPhoto } = await startMediaStore(listener);
+    await expect(loadPhoto()).rejects.toThrow();
+    await loadPhoto();
+    expect([...files]).toEqual([['bowl.jpg', JPEG]]);
+  });
 });

@@ -1,7 +1,7 @@
 import { TurboModuleRegistry, type TurboModule } from 'react-native';
 
 export type PickedDocument = {
-  /** A file path on iOS and a `content://` URI on Android. react-native-fs reads both. */
+  /** A file path on iOS and a `content://` URI on Android. */
   location: string;
   /** Exact up to `maxBytes`. For a larger file, some value above `maxBytes`. */
   sizeBytes: number;
@@ -13,6 +13,8 @@ export interface Spec extends TurboModule {
    * counts the bytes and stops once they exceed `maxBytes`.
    */
   pickDocument(maxBytes: number): Promise<PickedDocument | null>;
+  /** Decodes the file at `location` as UTF-8, with U+FFFD for each invalid sequence. */
+  readDocument(location: string): Promise<string>;
 }
 
 export const NativeFilePicker = TurboModuleRegistry.getEnforcing<Spec>('NativeFilePicker');
