@@ -26,10 +26,13 @@
         android:usesCleartextTraffic="${usesCleartextTraffic}"
         tools:replace="android:supportsRtl">
 
-        <!-- react-native-keyboard-controller requires adjustResize. -->
+        <!--
+            react-native-keyboard-controller requires adjustResize.
+            configChanges omits fontScale, fontWeightAdjustment and density (docs/native.md).
+        -->
         <activity
             android:name=".MainActivity"
-            android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+            android:configChanges="keyboard|keyboardHidden|layoutDirection|locale|mcc|mnc|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:exported="true"
             android:launchMode="singleTask"
             android:screenOrientation="portrait"
