@@ -3,7 +3,7 @@ import { PROPERTY_OPTIONS } from '../../test/arbitraries';
 import { buildEntry, buildQuickEntry } from '../../test/support/builders';
 import { getRecipe, RECIPES, RICE_BOWL, sumCostEur } from '../../test/support/catalogue';
 import { catalogue } from '../data/catalogue';
-import { buildGroceryRows, estimateTotalEur, getMissingGrams } from './grocery';
+import { buildGroceryRows, getMissingGrams, partitionGroceryRows } from './grocery';
 import type { RecipeEntry } from './planEntry';
 
 const entries = fc.constantFrom(...RECIPES).chain(recipe =>
@@ -62,10 +62,19 @@ it('rounds the total to the nearest 10 cents', () => {
   fc.assert(
     fc.property(weeks, week => {
       const expected = Math.round(sumCostEur(listAmounts(week)) * 10 + 1e-9) / 10;
-      expect(estimateTotalEur(buildGroceryRows(week, catalogue))).toBe(expected);
+      expect(partitionGroceryRows(buildGroceryRows(week, catalogue), []).totalEur).toBe(expected);
     }),
     PROPERTY_OPTIONS,
   );
+});
+
+it('omits an ingredient that is always at home from the rows to buy and the total', () => {
+  const [atHomeRow, ...rowsToBuy] = buildGroceryRows([buildEntry(RICE_BOWL)], catalogue);
+  expect(partitionGroceryRows([atHomeRow, ...rowsToBuy], [atHomeRow.ingredientId])).toEqual({
+    rowsToBuy,
+    atHomeRows: [atHomeRow],
+    totalEur: Math.round(sumCostEur(rowsToBuy) * 10) / 10,
+  });
 });
 
 it('has no row for a quick entry', () => {

@@ -10,6 +10,13 @@ export interface GroceryRow extends IngredientAmount {
   costEur: number;
 }
 
+export interface GroceryPartition {
+  rowsToBuy: GroceryRow[];
+  atHomeRows: GroceryRow[];
+  /** The cost of `rowsToBuy`, rounded to €0.10. */
+  totalEur: number;
+}
+
 export interface IngredientUse {
   entry: PlanEntry;
   grams: number;
@@ -31,9 +38,19 @@ export function buildGroceryRows(
 }
 
 /** Rounded to €0.10. */
-export function estimateTotalEur(rows: readonly GroceryRow[]): number {
+function estimateTotalEur(rows: readonly GroceryRow[]): number {
   const totalEur = rows.reduce((sum, row) => sum + row.costEur, 0);
   return roundNumber(totalEur, 1);
+}
+
+/** Separates the rows of `atHomeIngredientIds`, which the total omits. Keeps the order of `rows`. */
+export function partitionGroceryRows(
+  rows: readonly GroceryRow[],
+  atHomeIngredientIds: readonly string[],
+): GroceryPartition {
+  const isAtHome = (row: GroceryRow): boolean => atHomeIngredientIds.includes(row.ingredientId);
+  const rowsToBuy = rows.filter(row => !isAtHome(row));
+  return { rowsToBuy, atHomeRows: rows.filter(isAtHome), totalEur: estimateTotalEur(rowsToBuy) };
 }
 
 /** The whole grams by which a row has grown since it was ticked; 0 when it is not ticked. */

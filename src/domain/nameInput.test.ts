@@ -4,6 +4,10 @@ it('trims and collapses white space', () => {
   expect(parseNameInput('  Oat\n milk ')).toEqual({ name: 'Oat milk' });
 });
 
+it('treats control characters as white space', () => {
+  expect(parseNameInput('Oat\u001bmilk\0')).toEqual({ name: 'Oat milk' });
+});
+
 it('refuses a blank name', () => {
   expect(parseNameInput(' \t')).toEqual({ error: 'empty' });
 });

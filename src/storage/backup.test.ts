@@ -176,6 +176,9 @@ describe('a rejected file', () => {
       '2026-12-31',
       { weights: [...backup.weights, ...backup.weights] },
     ],
+    ['a day-first date', 'plan', null, { planEntries: [{ ...RECIPE_ENTRY, date: '12.01.2027' }] }],
+    ['30 February', 'cookLog', null, { cookLog: [{ date: '2027-02-30', recipeId: 'bowl' }] }],
+    ['a log without a date', 'cookLog', null, { cookLog: [{ recipeId: 'bowl' }] }],
     ['a log without a recipe', 'cookLog', '2027-01-05', { cookLog: [{ date: '2027-01-05' }] }],
   ])('locates %s in %s on %s', async (_, section, date, change) => {
     const expected = { status: 'invalid', reason: 'invalidValue', section, date };

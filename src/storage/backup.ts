@@ -1,7 +1,8 @@
 import type { DateKey } from '../domain/dates';
 import type { UserData } from '../domain/userData';
 import type { PickedFile } from '../services/types';
-import { flattenUserData, parseUserData } from './backupLists';
+import { flattenUserData } from './flattenUserData';
+import { parseUserData } from './parseUserData';
 import { encodeStoredData, FORMAT_VERSION, isNewerVersion } from './storageFormat';
 import { isInstant, isRecord, parseJson } from './validation/primitives';
 

@@ -20,6 +20,8 @@ export interface DataWriter {
   flushWrites(): Promise<boolean>;
   /** Deletes the copies of invalid values. Never rejects: a failure is retried like a write. */
   deleteInvalidValues(): Promise<void>;
+  /** Cancels the scheduled retry of a failed write. The next change or flush still retries. */
+  cancelRetry(): void;
 }
 
 /** `onFailureChange` is called when writes start to fail, and again when they are all saved. */
@@ -58,8 +60,12 @@ export function createDataWriter(
     isInvalidValueDeletionPending = false;
   }
 
-  async function attemptWrite(): Promise<boolean> {
+  function cancelRetry(): void {
     clearTimeout(retryTimeout);
+  }
+
+  async function attemptWrite(): Promise<boolean> {
+    cancelRetry();
     try {
       await writePendingEntries();
       if (isInvalidValueDeletionPending) await removeInvalidValues();
@@ -102,5 +108,5 @@ export function createDataWriter(
     await flushWrites();
   }
 
-  return { saveData, flushWrites, deleteInvalidValues };
+  return { saveData, flushWrites, deleteInvalidValues, cancelRetry };
 }

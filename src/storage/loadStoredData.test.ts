@@ -77,6 +77,16 @@ describe('data that must not be modified', () => {
     expect(storage.writtenBatches).toEqual([]);
   });
 
+  it('is unreadable when only the last of several reads fails', async () => {
+    const storage = createMemoryStorage(encodeStoredData(buildHistory(new Date(2027, 0, 12), 520)));
+    const { getMany } = storage;
+    jest
+      .spyOn(storage, 'getMany')
+      .mockImplementationOnce(getMany)
+      .mockRejectedValue(new Error('I/O error'));
+    expect(await loadStoredData(storage, 'fr')).toEqual({ status: 'unreadable' });
+  });
+
   it('loads everything on a retry after a failed read', async () => {
     const storage = createStorage();
     storage.faults.failReads = true;
@@ -109,6 +119,17 @@ describe.each(Object.keys(STORED_KEYS))('a corrupt value under %s', key => {
   it('does not affect the other keys', async () => {
     const { data } = await loadSuccessfully(createStorage({ [key]: '{"trunc' }));
     expect({ ...encodeStoredData(data), [key]: STORED_KEYS[key] }).toEqual(STORED_KEYS);
+  });
+
+  // A repair takes at most two writes: the batch, and the removal of its tombstones.
+  it.each([0, 1])('is copied once when the process stops after %d writes', async writeCount => {
+    const storage = createStorage({ [key]: '{"trunc' });
+    storage.faults.remainingWriteCount = writeCount;
+    await loadStoredData(storage, 'fr');
+    storage.faults.remainingWriteCount = Infinity;
+    await loadSuccessfully(storage);
+    const copies = [...storage.entries].filter(([name]) => name.startsWith('invalid/'));
+    expect(copies).toEqual([[`invalid/${key}/1`, '{"trunc']]);
   });
 
   it('is reported once, and leaves the same data on every load', async () => {

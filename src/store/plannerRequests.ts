@@ -4,7 +4,7 @@ import type { DateKey } from '../domain/dates';
 import { calculateDayGoal } from '../domain/dayGoal';
 import { summarizeDay } from '../domain/daySummary';
 import type { DaySummary } from '../domain/daySummary';
-import { buildGroceryRows, estimateTotalEur } from '../domain/grocery';
+import { buildGroceryRows, partitionGroceryRows } from '../domain/grocery';
 import { createPlanEntry } from '../domain/planEntry';
 import type { Intake, PlanEntry, RecipeMeal } from '../domain/planEntry';
 import { planMeals } from '../domain/planner/planMeals';
@@ -73,15 +73,16 @@ export function buildPlanPreview(
   const week = selectWeekAround(state, selectedDate);
   const newEntries = meals.map((meal, index) => createPlanEntry(`preview-${index}`, meal, meal));
   const entries = [...week.entries, ...newEntries];
-  const rowsToBuy = buildGroceryRows(entries, catalogue).filter(
-    row => !state.settings.alwaysAtHomeIngredientIds.includes(row.ingredientId),
+  const { rowsToBuy, totalEur } = partitionGroceryRows(
+    buildGroceryRows(entries, catalogue),
+    state.settings.alwaysAtHomeIngredientIds,
   );
   return {
     newEntries,
     weekEntries: entries,
     days: dates.map(date => summarizeDay(date, { ...week, entries }, state.settings, catalogue)),
     shortfall,
-    weekCostEur: estimateTotalEur(rowsToBuy),
+    weekCostEur: totalEur,
     ingredientCount: rowsToBuy.length,
   };
 }

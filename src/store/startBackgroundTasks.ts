@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { Services, Unsubscribe } from '../services/types';
 import type { AppStore } from './createAppStore';
 import { refreshEntitlement } from './thunks/billingThunks';
-import { flushWrites } from './thunks/dataThunks';
+import { cancelWriteRetry, flushWrites } from './thunks/dataThunks';
 import { updateCurrentTime } from './thunks/timeThunks';
 import { saveVoiceAnswers } from './voiceAnswers';
 
@@ -34,5 +34,9 @@ export function startBackgroundTasks(store: AppStore, services: Services): Unsub
   ];
   startEntitlementRefresh();
   saveVoiceAnswers(store.getState(), services.voiceAssistant);
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  return () => {
+    subscriptions.forEach(unsubscribe => unsubscribe());
+    // JavaScript outlives an Android activity, so a late retry would overwrite a newer store's data.
+    store.dispatch(cancelWriteRetry());
+  };
 }

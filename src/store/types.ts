@@ -1,7 +1,7 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import type { StoredData } from '../domain/userData';
 import type { Services } from '../services/types';
-import type { createDataWriter } from '../storage/createDataWriter';
+import type { DataWriter } from '../storage/createDataWriter';
 import type { Session } from './slices/sessionSlice';
 
 export interface RootState extends StoredData {
@@ -9,7 +9,7 @@ export interface RootState extends StoredData {
 }
 
 export interface ThunkDependencies extends Services {
-  dataWriter: ReturnType<typeof createDataWriter>;
+  dataWriter: DataWriter;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;

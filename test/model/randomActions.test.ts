@@ -6,12 +6,20 @@ import { PROGRESS_ACTIONS } from './actions/progressActions';
 import { findDifference, sortFacts } from './comparison';
 import { readStoredFacts, selectFigures } from './observeApp';
 import { calculateFigures } from './reference/figures';
+import { isPro } from './reference/model';
 import { startSimulation, waitForPromises } from './simulation';
 import type { Simulation, Step } from './simulation';
 
 const USER_ACTIONS = { ...PLAN_ACTIONS, ...GROCERY_ACTIONS, ...PROGRESS_ACTIONS, ...DATA_ACTIONS };
 const ACTIONS_PER_RUN = 1000;
 const EVENT_PROBABILITY = 0.15;
+/** Every run must contain these, whatever the weights of the steps. */
+const REQUIRED_EVENT_NAMES = [
+  'restart',
+  'stayOpenPastMidnight',
+  'changeTimeZone',
+  'changeLanguage',
+];
 
 /** A run lasts about two months, so these cross clock changes, a leap day and the ends of years. */
 const RUNS = [
@@ -48,24 +56,37 @@ function findMismatch({ model, services, store }: Simulation): string | null {
   );
 }
 
-/** Returns the first mismatch together with the steps before it, or null. */
-async function runRandomSteps(simulation: Simulation): Promise<string | null> {
+interface RunResult {
+  /** The first mismatch together with the steps before it, or null. */
+  mismatch: string | null;
+  stepNames: string[];
+  /** How often Pro ended although the store reported no refund. */
+  expiryCount: number;
+}
+
+async function runRandomSteps(simulation: Simulation): Promise<RunResult> {
+  const { model } = simulation;
   const stepNames: string[] = [];
+  let expiryCount = 0;
   for (let actionCount = 0; actionCount < ACTIONS_PER_RUN;) {
     const isEvent = simulation.random() < EVENT_PROBABILITY;
     const [name, step] = pickStep(simulation, isEvent ? EVENTS : USER_ACTIONS);
     stepNames.push(name);
     if (!isEvent) actionCount += 1;
 
-    await step.run(simulation);
+    const wasPro = isPro(model);
+    await step.runStep(simulation);
     await waitForPromises();
+    if (wasPro && !isPro(model) && model.cachedEntitlement?.isPro) expiryCount += 1;
 
-    const mismatch = findMismatch(simulation);
-    if (mismatch) {
-      return `app${mismatch}. Step ${stepNames.length}, after ${stepNames.slice(-8).join(', ')}`;
+    const difference = findMismatch(simulation);
+    if (difference) {
+      const lastSteps = stepNames.slice(-8).join(', ');
+      const mismatch = `app${difference}. Step ${stepNames.length}, after ${lastSteps}`;
+      return { mismatch, stepNames, expiryCount };
     }
   }
-  return null;
+  return { mismatch: null, stepNames, expiryCount };
 }
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['Date'] }));
@@ -76,6 +97,10 @@ test.each(RUNS)(
   async ({ seed, date, timeZone }) => {
     const simulation = await startSimulation(seed, `${date}T12:00Z`, timeZone);
 
-    expect(await runRandomSteps(simulation)).toBeNull();
+    const { mismatch, stepNames, expiryCount } = await runRandomSteps(simulation);
+
+    expect(mismatch).toBeNull();
+    expect(stepNames).toEqual(expect.arrayContaining(REQUIRED_EVENT_NAMES));
+    expect(expiryCount).toBeGreaterThan(0);
   },
 );

@@ -34,7 +34,7 @@ export interface Step {
   /** The relative probability among the available steps. */
   weight: number;
   isAvailable?: (simulation: Simulation) => boolean;
-  run: (simulation: Simulation) => void | Promise<void>;
+  runStep: (simulation: Simulation) => void | Promise<void>;
 }
 
 /** The fakes settle in microtasks, which all run before the next immediate. */

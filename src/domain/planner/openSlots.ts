@@ -19,13 +19,13 @@ const SLOT_SHARES: Record<Slot, number> = {
   snack: 0.11,
 };
 
-/** Fewer kcal than this are not worth a meal in the slot. */
+/** The fewest kcal for which the planner adds a meal in the slot. */
 const MIN_SLOT_KCAL: Record<Slot, number> = { breakfast: 200, lunch: 250, dinner: 250, snack: 100 };
 
 /** With an automatic meal count, a snack is added when portions would grow beyond this factor. */
 const MAX_PORTION_GROWTH = 1.4;
 
-/** In the order in which they are kept when the day has no room for all. */
+/** In the order in which they are kept when the entry limit excludes some. */
 const MEAL_SLOTS: readonly Slot[] = ['dinner', 'lunch', 'breakfast'];
 
 function getAutomaticMealCount(kcalGoal: number): number {

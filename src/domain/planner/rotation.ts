@@ -10,7 +10,7 @@ const PREVIOUS_WEEK_POINTS = 28;
 const OFF_ROTATION_POINTS = 13;
 
 const ROTATION_WEEK_COUNT = 4;
-/** Any Monday before every plan would do. */
+/** An arbitrary Monday that precedes every plan. */
 const ROTATION_START: DateKey = '2001-01-01';
 
 /**

@@ -3,7 +3,7 @@ import type { PlannerRequest } from './types';
 import { createWeekUsage } from './weekUsage';
 import type { WeekUsage } from './weekUsage';
 
-/** What scoring needs to know beyond the meal in question. */
+/** The inputs that the scorers of all meals share. */
 export interface SearchContext {
   usage: WeekUsage;
   ingredientsById: IngredientsById;

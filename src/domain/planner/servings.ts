@@ -77,7 +77,7 @@ export function createMeals(
   target: Target,
 ): (RecipeMeal & { slot: Slot })[] {
   let portions = solvePortions(
-    sizedVariants.map(dish => dish.portion),
+    sizedVariants.map(({ portion }) => portion),
     target,
   );
 

@@ -4,7 +4,7 @@ import type { MealDraft } from './draft';
 import { createPortion, sumPortions } from './portion';
 import type { Variant } from './recipeProfile';
 
-/** Judges the nutrition of one day with a variant in the place of one of its meals. */
+/** Scores the nutrition of one day with a variant substituted for one of its meals. */
 export interface VariantScorer {
   /** Returns the score, or any value of at least `scoreLimit` once the score reaches it. */
   scoreVariant: (variant: Variant, scoreLimit: number) => number;

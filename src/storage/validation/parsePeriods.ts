@@ -28,7 +28,7 @@ export type PeriodParser<Value> = (
   reportInvalid: ReportInvalid,
 ) => Value | undefined;
 
-export function isWeekStart(value: unknown): value is DateKey {
+function isWeekStart(value: unknown): value is DateKey {
   return isDateKey(value) && getWeekStart(value) === value;
 }
 

@@ -4,7 +4,7 @@ import { catalogue } from '../../data/catalogue';
 import { AISLES } from '../../domain/catalogue';
 import type { Aisle } from '../../domain/catalogue';
 import type { DateKey } from '../../domain/dates';
-import { buildGroceryRows, estimateTotalEur } from '../../domain/grocery';
+import { buildGroceryRows, partitionGroceryRows } from '../../domain/grocery';
 import type { GroceryRow } from '../../domain/grocery';
 import type { CustomGroceryItem } from '../../domain/userData';
 import { sortIngredientsByName } from '../../i18n/sortIngredientsByName';
@@ -68,7 +68,7 @@ export const selectGroceryList = createSelector(
     (state: RootState) => state.settings.alwaysAtHomeIngredientIds,
   ],
   (rows, customItems, atHomeIds): GroceryList => {
-    const rowsToBuy = rows.filter(row => !atHomeIds.includes(row.ingredientId));
+    const { rowsToBuy, atHomeRows, totalEur } = partitionGroceryRows(rows, atHomeIds);
     const sections = [...AISLES, 'other' as const].map(aisle => ({
       aisle,
       rows: rowsToBuy.filter(row => row.ingredient.aisle === aisle),
@@ -76,8 +76,8 @@ export const selectGroceryList = createSelector(
     }));
     return {
       sections: sections.filter(section => countSectionItems(section) > 0),
-      atHomeRows: rows.filter(row => atHomeIds.includes(row.ingredientId)),
-      totalEur: estimateTotalEur(rowsToBuy),
+      atHomeRows,
+      totalEur,
     };
   },
 );

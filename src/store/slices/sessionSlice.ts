@@ -31,7 +31,7 @@ export const sessionSlice = createSlice({
   initialState: createSession(new Date(0)),
   reducers: {
     setCurrentTime(session, { payload }: PayloadAction<{ nowMs: number; today: DateKey }>) {
-      // The selection follows a change of date, unless the user is looking at another week.
+      // The selection follows a change of date, unless another week is selected.
       const isCurrentWeekSelected = [session.today, payload.today]
         .map(getWeekStart)
         .includes(getWeekStart(session.selectedDate));

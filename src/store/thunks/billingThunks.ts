@@ -11,7 +11,7 @@ import { updateCurrentTime } from './timeThunks';
 /** `busy`: another purchase or restore was still running, so this one did not start. */
 export type BillingOutcome = 'active' | 'inactive' | 'nothingOwned' | 'busy' | BillingErrorCode;
 
-/** A null answer or an error leaves the cached entitlement untouched. */
+/** A null response or an error leaves the cached entitlement untouched. */
 const requestEntitlement =
   (
     callBilling: (billing: Billing) => Promise<Entitlement | null>,

@@ -11,6 +11,11 @@ export const flushWrites =
   (_dispatch, _getState, { dataWriter }) =>
     dataWriter.flushWrites();
 
+export const cancelWriteRetry =
+  (): AppThunk =>
+  (_dispatch, _getState, { dataWriter }) =>
+    dataWriter.cancelRetry();
+
 export const exportBackup =
   (): AppThunk<Promise<void>> =>
   (_dispatch, getState, { clock, sharing }) =>

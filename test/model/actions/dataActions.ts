@@ -9,7 +9,7 @@ import { COMMON_RECIPES, pickItem } from './randomValues';
 export const DATA_ACTIONS: Record<string, Step> = {
   toggleFavourite: {
     weight: 3,
-    run(simulation) {
+    runStep(simulation) {
       const { facts } = simulation.model;
       const { id } = pickItem(simulation, COMMON_RECIPES);
       simulation.store.dispatch(toggleFavourite(id));
@@ -18,7 +18,7 @@ export const DATA_ACTIONS: Record<string, Step> = {
   },
   exportBackup: {
     weight: 2,
-    async run(simulation) {
+    async runStep(simulation) {
       await simulation.store.dispatch(exportBackup());
       const [file] = simulation.services.sharing.sharedFiles.splice(0);
       simulation.backup = { text: file.contents, facts: cloneFacts(simulation.model.facts) };
@@ -27,7 +27,7 @@ export const DATA_ACTIONS: Record<string, Step> = {
   importBackup: {
     weight: 0.5,
     isAvailable: ({ backup }) => backup !== null,
-    async run(simulation) {
+    async runStep(simulation) {
       const { backup, model, store } = simulation;
       if (!backup) throw new Error('simulation.backup is null');
       const result = await readBackupFile(createPickedFile(backup.text));

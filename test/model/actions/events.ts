@@ -50,7 +50,7 @@ function isStoreReachable({ services }: Simulation): boolean {
 export const EVENTS: Record<string, Step> = {
   restart: {
     weight: 6,
-    async run(simulation) {
+    async runStep(simulation) {
       const { model, services } = simulation;
       simulation.stopBackgroundTasks();
       advanceClock(simulation, pickInteger(simulation, 0, 600), model.timeZone);
@@ -62,7 +62,7 @@ export const EVENTS: Record<string, Step> = {
   // Only the app's minute timer detects this midnight, and an expiry before it.
   stayOpenPastMidnight: {
     weight: 5,
-    run(simulation) {
+    runStep(simulation) {
       const { today, timeZone } = simulation.model;
       while (simulation.model.today === today) advanceClock(simulation, 120, timeZone);
       jest.advanceTimersByTime(MILLISECONDS_PER_MINUTE);
@@ -70,7 +70,7 @@ export const EVENTS: Record<string, Step> = {
   },
   resumeAfterDelay: {
     weight: 4,
-    run(simulation) {
+    runStep(simulation) {
       const maxDayCount = pickItem(simulation, [1, 1, 1, 5]);
       const minuteCount = pickInteger(simulation, 1, maxDayCount * MINUTES_PER_DAY);
       advanceClock(simulation, minuteCount, simulation.model.timeZone);
@@ -79,7 +79,7 @@ export const EVENTS: Record<string, Step> = {
   },
   changeTimeZone: {
     weight: 3,
-    run(simulation) {
+    runStep(simulation) {
       const timeZone = pickItem(simulation, TIME_ZONES);
       setTimeZone(timeZone);
       advanceClock(simulation, pickInteger(simulation, 0, 60), timeZone);
@@ -88,7 +88,7 @@ export const EVENTS: Record<string, Step> = {
   },
   changeLanguage: {
     weight: 2,
-    run(simulation) {
+    runStep(simulation) {
       const language = pickItem<Language>(simulation, ['en', 'fr', 'es', 'de']);
       simulation.store.dispatch(setLanguage(language));
       simulation.model.facts.settings.language = language;
@@ -97,7 +97,7 @@ export const EVENTS: Record<string, Step> = {
   subscribe: {
     weight: 15,
     isAvailable: simulation => !isPro(simulation.model) && isStoreReachable(simulation),
-    async run(simulation) {
+    async runStep(simulation) {
       // The yearly plan's trial is 7 days, and the monthly plan a month.
       const { isTrialEligible } = simulation.services.billing.state;
       const productId = isTrialEligible ? PRODUCT_IDS.yearly : PRODUCT_IDS.monthly;
@@ -108,7 +108,7 @@ export const EVENTS: Record<string, Step> = {
   // The app detects the renewal at its next launch or return to the foreground.
   renewInStore: {
     weight: 1,
-    run(simulation) {
+    runStep(simulation) {
       const expiryMs =
         simulation.model.nowMs + pickInteger(simulation, 1, 5) * MILLISECONDS_PER_DAY;
       simulation.services.billing.state.subscription = {
@@ -120,7 +120,7 @@ export const EVENTS: Record<string, Step> = {
   },
   refund: {
     weight: 0.3,
-    run(simulation) {
+    runStep(simulation) {
       simulation.services.billing.refundSubscription();
       applyStoreResponse(simulation);
     },
@@ -128,14 +128,14 @@ export const EVENTS: Record<string, Step> = {
   disconnectStore: {
     weight: 1,
     isAvailable: isStoreReachable,
-    run({ services }) {
+    runStep({ services }) {
       services.billing.state.mode = 'unreachable';
     },
   },
   reconnectStore: {
     weight: 5,
     isAvailable: simulation => !isStoreReachable(simulation),
-    run({ services }) {
+    runStep({ services }) {
       services.billing.state.mode = 'succeed';
     },
   },

@@ -27,7 +27,7 @@ export const GROCERY_ACTIONS: Record<string, Step> = {
   toggleTick: {
     weight: 10,
     isAvailable: simulation => listVisibleEntries(simulation).some(({ kind }) => kind === 'recipe'),
-    run(simulation) {
+    runStep(simulation) {
       const { facts, selectedWeek: weekStart } = simulation.model;
       const [ingredientId, grams] = pickItem(
         simulation,
@@ -47,7 +47,7 @@ export const GROCERY_ACTIONS: Record<string, Step> = {
   },
   addCustomItem: {
     weight: 2,
-    run(simulation) {
+    runStep(simulation) {
       const { facts, selectedWeek: weekStart } = simulation.model;
       const item = {
         id: `item-${simulation.random()}`,
@@ -62,7 +62,7 @@ export const GROCERY_ACTIONS: Record<string, Step> = {
   editCustomItem: {
     weight: 2,
     isAvailable: hasVisibleItem,
-    run(simulation) {
+    runStep(simulation) {
       const modelItem = pickItem(simulation, listVisibleItems(simulation));
       const { weekStart, id, aisle, ticked } = modelItem;
       const item = { id, aisle, name: pickItem(simulation, NAMES), ticked: !ticked };
@@ -73,7 +73,7 @@ export const GROCERY_ACTIONS: Record<string, Step> = {
   deleteCustomItem: {
     weight: 2,
     isAvailable: hasVisibleItem,
-    run(simulation) {
+    runStep(simulation) {
       const { facts } = simulation.model;
       const { weekStart, id } = pickItem(simulation, listVisibleItems(simulation));
       simulation.store.dispatch(deleteCustomItem({ weekStart, id }));
@@ -83,7 +83,7 @@ export const GROCERY_ACTIONS: Record<string, Step> = {
   },
   toggleAlwaysAtHome: {
     weight: 1,
-    run(simulation) {
+    runStep(simulation) {
       const { settings } = simulation.model.facts;
       const { id } = pickItem(simulation, PANTRY_STAPLES);
       simulation.store.dispatch(toggleAlwaysAtHome(id));

@@ -42,14 +42,14 @@ function listFillableDates({ model }: Simulation): string[] {
 export const PLAN_ACTIONS: Record<string, Step> = {
   addRecipe: {
     weight: 10,
-    run(simulation) {
+    runStep(simulation) {
       const recipe = pickItem(simulation, simulation.random() < 0.7 ? COMMON_RECIPES : RECIPES);
       addToRandomDays(simulation, pickRecipeMeal(simulation, recipe));
     },
   },
   addQuickEntry: {
     weight: 3,
-    run(simulation) {
+    runStep(simulation) {
       const position = { date: pickDate(simulation), slot: pickSlot(simulation) };
       addEntries(simulation, [{ ...pickQuickMeal(simulation), ...position }]);
     },
@@ -57,12 +57,12 @@ export const PLAN_ACTIONS: Record<string, Step> = {
   copyEntry: {
     weight: 2,
     isAvailable: hasVisibleEntry,
-    run: simulation => addToRandomDays(simulation, pickVisibleEntry(simulation)),
+    runStep: simulation => addToRandomDays(simulation, pickVisibleEntry(simulation)),
   },
   removeEntry: {
     weight: 10,
     isAvailable: hasVisibleEntry,
-    run(simulation) {
+    runStep(simulation) {
       const entry = pickVisibleEntry(simulation);
       const result = simulation.store.dispatch(removePlanEntry(entry));
       applyEditToModel(simulation, { removed: [entry], added: [] }, result);
@@ -71,7 +71,7 @@ export const PLAN_ACTIONS: Record<string, Step> = {
   moveEntry: {
     weight: 5,
     isAvailable: hasVisibleEntry,
-    run(simulation) {
+    runStep(simulation) {
       const entry = pickVisibleEntry(simulation);
       updateEntry(simulation, entry, {
         ...entry,
@@ -83,7 +83,7 @@ export const PLAN_ACTIONS: Record<string, Step> = {
   editEntry: {
     weight: 3,
     isAvailable: hasVisibleEntry,
-    run(simulation) {
+    runStep(simulation) {
       const entry = pickVisibleEntry(simulation);
       const meal =
         entry.kind === 'quick'
@@ -96,7 +96,7 @@ export const PLAN_ACTIONS: Record<string, Step> = {
   swapEntry: {
     weight: 2,
     isAvailable: hasVisibleEntry,
-    run(simulation) {
+    runStep(simulation) {
       const entry = pickVisibleEntry(simulation);
       const seed = pickInteger(simulation, 0, 999);
       const [meal] = findSwapMeals(simulation.store.getState(), entry, seed, []);
@@ -106,7 +106,7 @@ export const PLAN_ACTIONS: Record<string, Step> = {
   fillWeek: {
     weight: 1,
     isAvailable: simulation => isPro(simulation.model) && listFillableDates(simulation).length > 0,
-    run(simulation) {
+    runStep(simulation) {
       const state = simulation.store.getState();
       const dates = listFillableDates(simulation);
       const seed = pickInteger(simulation, 0, 999);
@@ -120,7 +120,7 @@ export const PLAN_ACTIONS: Record<string, Step> = {
   replaceWithLastWeek: {
     weight: 1,
     isAvailable: simulation => listCopiesOfLastWeek(simulation).length > 0,
-    run(simulation) {
+    runStep(simulation) {
       const edit = {
         removed: listVisibleEntries(simulation),
         added: listCopiesOfLastWeek(simulation),
@@ -135,7 +135,7 @@ export const PLAN_ACTIONS: Record<string, Step> = {
   addLastWeek: {
     weight: 1,
     isAvailable: simulation => listCopiesOfLastWeek(simulation).length > 0,
-    run(simulation) {
+    runStep(simulation) {
       const copies = listCopiesOfLastWeek(simulation);
       const entries = listVisibleEntries(simulation);
       const added: PlanEntry[] = [];
@@ -147,10 +147,10 @@ export const PLAN_ACTIONS: Record<string, Step> = {
       applyEditToModel(simulation, { removed: [], added }, result);
     },
   },
-  undoEdit: { weight: 10, isAvailable: ({ undo }) => undo !== null, run: undoEdit },
+  undoEdit: { weight: 10, isAvailable: ({ undo }) => undo !== null, runStep: undoEdit },
   toggleHighDay: {
     weight: 3,
-    run(simulation) {
+    runStep(simulation) {
       const { model, store } = simulation;
       const date = pickDate(simulation);
       store.dispatch(toggleHighDay(date));
@@ -159,7 +159,7 @@ export const PLAN_ACTIONS: Record<string, Step> = {
   },
   switchWeek: {
     weight: 2,
-    run(simulation) {
+    runStep(simulation) {
       const weekCount = pickItem(simulation, [-1, 1]);
       simulation.store.dispatch(shiftSelectedWeek(weekCount));
       simulation.model.selectedWeek = addDays(simulation.model.selectedWeek, 7 * weekCount);
@@ -167,7 +167,7 @@ export const PLAN_ACTIONS: Record<string, Step> = {
   },
   showToday: {
     weight: 3,
-    run({ model, store }) {
+    runStep({ model, store }) {
       store.dispatch(setSelectedDate(model.today));
       model.selectedWeek = getMonday(model.today);
     },

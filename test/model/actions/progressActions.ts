@@ -30,7 +30,7 @@ export const PROGRESS_ACTIONS: Record<string, Step> = {
   toggleEntryMark: {
     weight: 10,
     isAvailable: hasVisibleEntry,
-    run(simulation) {
+    runStep(simulation) {
       const entry = pickVisibleEntry(simulation);
       simulation.store.dispatch(setEntryCooked(entry, !entry.cooked));
       toggleEntryMark(simulation.model, entry);
@@ -38,7 +38,7 @@ export const PROGRESS_ACTIONS: Record<string, Step> = {
   },
   toggleRecipeMark: {
     weight: 6,
-    run(simulation) {
+    runStep(simulation) {
       const { model, store } = simulation;
       const plannedIds = model.facts.entries.flatMap(entry =>
         entry.kind === 'recipe' && entry.date === model.today ? entry.recipeId : [],
@@ -54,7 +54,7 @@ export const PROGRESS_ACTIONS: Record<string, Step> = {
   },
   saveWeight: {
     weight: 10,
-    run(simulation) {
+    runStep(simulation) {
       const { facts, today } = simulation.model;
       const date = addDays(today, -pickItem(simulation, [0, pickInteger(simulation, 1, 21)]));
       const weight = { date, kg: pickKg(simulation, date) };
@@ -65,7 +65,7 @@ export const PROGRESS_ACTIONS: Record<string, Step> = {
   deleteWeight: {
     weight: 2,
     isAvailable: ({ model }) => model.facts.weights.length > 0,
-    run(simulation) {
+    runStep(simulation) {
       const { facts } = simulation.model;
       const { date } = pickItem(simulation, facts.weights);
       simulation.store.dispatch(deleteWeight(date));
@@ -74,7 +74,7 @@ export const PROGRESS_ACTIONS: Record<string, Step> = {
   },
   saveGoals: {
     weight: 1,
-    run(simulation) {
+    runStep(simulation) {
       const { today, facts } = simulation.model;
       const { settings } = facts;
       const goals = {
@@ -97,7 +97,7 @@ export const PROGRESS_ACTIONS: Record<string, Step> = {
   // Also without a suggestion, as after a double tap.
   applySuggestion: {
     weight: 3,
-    run({ model, store }) {
+    runStep({ model, store }) {
       store.dispatch(applyGoalSuggestion());
       const kcalChange = suggestKcalChange(model);
       if (kcalChange === null) return;
@@ -108,7 +108,7 @@ export const PROGRESS_ACTIONS: Record<string, Step> = {
   dismissSuggestion: {
     weight: 2,
     isAvailable: ({ model }) => suggestKcalChange(model) !== null,
-    run({ model, store }) {
+    runStep({ model, store }) {
       store.dispatch(dismissSuggestion({ today: model.today }));
       model.facts.settings.suggestionResumeDate = addDays(model.today, 7);
     },
@@ -116,7 +116,7 @@ export const PROGRESS_ACTIONS: Record<string, Step> = {
   resetAdjustment: {
     weight: 0.5,
     isAvailable: ({ model }) => model.facts.settings.goalAdjustment !== 0,
-    run({ model, store }) {
+    runStep({ model, store }) {
       store.dispatch(resetGoalAdjustment());
       model.facts.settings.goalAdjustment = 0;
     },

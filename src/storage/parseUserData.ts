@@ -1,54 +1,19 @@
 import { getMonthKey, getWeekStart } from '../domain/dates';
-import type { DateKey } from '../domain/dates';
-import { listPeriods, setPeriod } from '../domain/periodMap';
+import type { DateKey, MonthKey } from '../domain/dates';
+import { setPeriod } from '../domain/periodMap';
 import type { PeriodMap } from '../domain/periodMap';
 import { createDefaultSettings } from '../domain/settings';
 import type { UserData } from '../domain/userData';
+import type { BackupMembers } from './flattenUserData';
 import { parseFavourites, parseRecentQuickMeals } from './validation/parseMeals';
-import {
-  isWeekStart,
-  parseCookLogMonth,
-  parseWeek,
-  parseWeightMonth,
-} from './validation/parsePeriods';
+import { parseCookLogMonth, parseWeek, parseWeightMonth } from './validation/parsePeriods';
 import type { PeriodParser } from './validation/parsePeriods';
 import { parseSettings } from './validation/parseSettings';
 import { isDateKey, isId, isList, isRecord } from './validation/primitives';
 import type { ReportInvalid } from './validation/primitives';
 
-/** The members of a backup file, not yet validated. */
-type BackupMembers = Record<string, unknown>;
-
 /** Receives each invalid value with the section that it belongs to. */
-export type ReportInvalidInSection = (section: keyof UserData, date: DateKey | null) => void;
-
-/** Names every member, so that nothing else in `data`, such as the entitlement, is exported. */
-export function flattenUserData(data: UserData): BackupMembers {
-  const weeks = listPeriods(data.plan);
-  return {
-    settings: data.settings,
-    favourites: data.favourites,
-    recentQuickMeals: data.recentQuickMeals,
-    planEntries: weeks.flatMap(([, week]) => week.entries),
-    highDays: weeks.flatMap(([, week]) => week.highDays),
-    groceryTicks: weeks.flatMap(([weekStart, week]) =>
-      Object.entries(week.tickedGrams).map(([ingredientId, grams]) => ({
-        weekStart,
-        ingredientId,
-        grams,
-      })),
-    ),
-    customGroceryItems: weeks.flatMap(([weekStart, week]) =>
-      week.customItems.map(item => ({ weekStart, ...item })),
-    ),
-    weights: listPeriods(data.weights).flatMap(([, weights]) => weights),
-    cookLog: listPeriods(data.cookLog).flatMap(([, month]) =>
-      Object.entries(month).flatMap(([date, recipeIds]) =>
-        recipeIds.map(recipeId => ({ date, recipeId })),
-      ),
-    ),
-  };
-}
+type ReportInvalidInSection = (section: keyof UserData, date: DateKey | null) => void;
 
 function getMember(item: unknown, name: string): unknown {
   return isRecord(item) ? item[name] : undefined;
@@ -76,19 +41,26 @@ function groupItems(
   return groups;
 }
 
-function findWeekOfDate(item: unknown): DateKey | null {
-  const date = findDate(item);
-  return date && getWeekStart(date);
+/** Not validated: the period parsers check each date against its week or month. */
+function getDateText(item: unknown): string | null {
+  const date = getMember(item, 'date');
+  return typeof date === 'string' ? date : null;
 }
 
-function findWeekStart(item: unknown): DateKey | null {
-  const weekStart = getMember(item, 'weekStart');
-  return isWeekStart(weekStart) ? weekStart : null;
-}
-
-function findMonth(item: unknown): string | null {
-  const date = findDate(item);
+function findMonthKey(item: unknown): MonthKey | null {
+  const date = getDateText(item);
   return date && getMonthKey(date);
+}
+
+/** Returns a memoized `getWeekStart` that maps an invalid date to null. Many items share a date. */
+function createWeekFinder(): (date: unknown) => DateKey | null {
+  const weekStartsByDate = new Map<unknown, DateKey | null>();
+  return date => {
+    if (!weekStartsByDate.has(date)) {
+      weekStartsByDate.set(date, isDateKey(date) ? getWeekStart(date) : null);
+    }
+    return weekStartsByDate.get(date) ?? null;
+  };
 }
 
 function collectTickedGrams(ticks: unknown[], reportInvalid: ReportInvalid): unknown {
@@ -103,7 +75,15 @@ function collectTickedGrams(ticks: unknown[], reportInvalid: ReportInvalid): unk
 
 /** Regroups the four plan lists into weeks of the stored shape. */
 function groupWeeks(members: BackupMembers, reportInvalid: ReportInvalid): [string, unknown][] {
-  const entries = groupItems(members.planEntries, findWeekOfDate, reportInvalid);
+  const findWeekOfDate = createWeekFinder();
+  const findWeekOfEntry = (entry: unknown) => findWeekOfDate(getMember(entry, 'date'));
+  const findWeekStart = (item: unknown) => {
+    const date = getMember(item, 'weekStart');
+    const weekStart = findWeekOfDate(date);
+    return weekStart === date ? weekStart : null;
+  };
+
+  const entries = groupItems(members.planEntries, findWeekOfEntry, reportInvalid);
   const highDays = groupItems(members.highDays, findWeekOfDate, reportInvalid);
   const ticks = groupItems(members.groceryTicks, findWeekStart, reportInvalid);
   const customItems = groupItems(members.customGroceryItems, findWeekStart, reportInvalid);
@@ -123,9 +103,9 @@ function groupWeeks(members: BackupMembers, reportInvalid: ReportInvalid): [stri
 
 /** Regroups the cook log into months of the stored shape. */
 function groupCookLog(list: unknown, reportInvalid: ReportInvalid): [string, unknown][] {
-  return Array.from(groupItems(list, findMonth, reportInvalid), ([monthKey, monthLogs]) => {
+  return Array.from(groupItems(list, findMonthKey, reportInvalid), ([monthKey, monthLogs]) => {
     const days = Array.from(
-      groupItems(monthLogs, findDate, reportInvalid),
+      groupItems(monthLogs, getDateText, reportInvalid),
       ([date, logs]) => [date, logs.map(log => getMember(log, 'recipeId'))] as const,
     );
     return [monthKey, Object.fromEntries(days)];
@@ -166,7 +146,7 @@ export function parseUserData(
     plan: parsePeriods('plan', groupWeeks(members, createReporter('plan')), parseWeek),
     weights: parsePeriods(
       'weights',
-      groupItems(members.weights, findMonth, createReporter('weights')),
+      groupItems(members.weights, findMonthKey, createReporter('weights')),
       parseWeightMonth,
     ),
     cookLog: parsePeriods(
