@@ -8,6 +8,7 @@ import { selectRecipeResults } from '../../store/selectors/recipeSelectors';
 import { clearFilters } from '../../store/slices/settingsSlice';
 import { AppText } from '../AppText';
 import { Button, TextButton } from '../Button';
+import { Deferred } from '../Deferred';
 import { EmptyState } from '../EmptyState';
 import { Icon } from '../Icon';
 import { layoutStyles } from '../layoutStyles';
@@ -20,7 +21,7 @@ import { MealGrid } from './MealGrid';
 interface MealBrowserProps extends MealCardActions {
   query: string;
   onClearQuery: () => void;
-  /** Shown above the grid while no filter or query is active. */
+  /** Shown above the grid. */
   banner: ReactNode;
 }
 
@@ -47,7 +48,7 @@ export function MealBrowser({
 
   const header = (
     <Column>
-      {!hasQuery && !hasFilters && <Column style={styles.banner}>{banner}</Column>}
+      {banner && <Column style={styles.banner}>{banner}</Column>}
       {hasFilters && recipes.length > 0 && (
         <Row wrap spread style={styles.activeFilters}>
           <AppText variant="note" color="textMuted" style={layoutStyles.shrink}>
@@ -90,13 +91,15 @@ export function MealBrowser({
   return (
     <>
       <FilterChips />
-      <MealGrid
-        {...cardActions}
-        recipes={recipes}
-        header={header}
-        emptyState={emptyState}
-        scrollResetKey={`${activeFilters.join()}/${query}`}
-      />
+      <Deferred>
+        <MealGrid
+          {...cardActions}
+          recipes={recipes}
+          header={header}
+          emptyState={emptyState}
+          scrollResetKey={`${activeFilters.join()}/${query}`}
+        />
+      </Deferred>
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
 import { GroupItem } from '../../components/ListGroup';
 import { Screen, useContentStyle } from '../../components/Screen';
@@ -53,28 +54,30 @@ export function DislikedIngredientsScreen(): ReactElement {
         onChangeQuery={setQuery}
         placeholder={t('diet.ingredientPlaceholder')}
       />
-      <FlatList
-        data={matches}
-        renderItem={({ item, index }) => (
-          <GroupItem isFirst={index === 0} isLast={index === matches.length - 1}>
-            <DislikeRow id={item.id} />
-          </GroupItem>
-        )}
-        initialNumToRender={14}
-        windowSize={5}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={
-          <EmptyState
-            icon="search-outline"
-            title={t('diet.noIngredients')}
-            message={t('diet.noIngredientsHint')}
-          >
-            <Button label={t('common.clear')} onPress={() => setQuery('')} />
-          </EmptyState>
-        }
-        contentContainerStyle={[contentStyle, styles.fullWidth]}
-      />
+      <Deferred>
+        <FlatList
+          data={matches}
+          renderItem={({ item, index }) => (
+            <GroupItem isFirst={index === 0} isLast={index === matches.length - 1}>
+              <DislikeRow id={item.id} />
+            </GroupItem>
+          )}
+          initialNumToRender={14}
+          windowSize={5}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          ListEmptyComponent={
+            <EmptyState
+              icon="search-outline"
+              title={t('diet.noIngredients')}
+              message={t('diet.noIngredientsHint')}
+            >
+              <Button label={t('common.clear')} onPress={() => setQuery('')} />
+            </EmptyState>
+          }
+          contentContainerStyle={[contentStyle, styles.fullWidth]}
+        />
+      </Deferred>
     </Screen>
   );
 }

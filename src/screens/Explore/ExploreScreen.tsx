@@ -24,6 +24,7 @@ export function ExploreScreen(): ReactElement {
   const [isSearching, setIsSearching] = useState(false);
   const [query, setQuery] = useState('');
   const { recipes } = useAppSelector(state => selectRecipeResults(state, query));
+  const hasFilters = useAppSelector(state => state.settings.activeFilters.length > 0);
   const previousRandomId = useRef<string | null>(null);
 
   const toggleSearch = (): void => {
@@ -75,7 +76,7 @@ export function ExploreScreen(): ReactElement {
       <MealBrowser
         query={query}
         onClearQuery={() => setQuery('')}
-        banner={<BulkBanner />}
+        banner={!hasFilters && query.trim() === '' && <BulkBanner />}
         onOpen={openRecipe}
       />
     </Screen>

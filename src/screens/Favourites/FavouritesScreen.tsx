@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
 import { MealGrid } from '../../components/meals/MealGrid';
 import { Screen } from '../../components/Screen';
@@ -22,22 +23,24 @@ export function FavouritesScreen(): ReactElement {
         caption={t('common.mealCount', { count: recipes.length })}
         isFullWidth
       />
-      <MealGrid
-        recipes={recipes}
-        onOpen={openRecipe}
-        emptyState={
-          <EmptyState
-            icon="heart-outline"
-            title={t('favourites.emptyTitle')}
-            message={t('favourites.emptyMessage')}
-          >
-            <Button
-              label={t('favourites.explore')}
-              onPress={() => navigation.navigate('Tabs', { screen: 'Explore' })}
-            />
-          </EmptyState>
-        }
-      />
+      <Deferred>
+        <MealGrid
+          recipes={recipes}
+          onOpen={openRecipe}
+          emptyState={
+            <EmptyState
+              icon="heart-outline"
+              title={t('favourites.emptyTitle')}
+              message={t('favourites.emptyMessage')}
+            >
+              <Button
+                label={t('favourites.explore')}
+                onPress={() => navigation.navigate('Tabs', { screen: 'Explore' })}
+              />
+            </EmptyState>
+          }
+        />
+      </Deferred>
     </Screen>
   );
 }

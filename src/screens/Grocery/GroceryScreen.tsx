@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'react-redux';
 import { Button, TextButton } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ProOffer } from '../../components/plan/ProOffer';
@@ -87,13 +88,15 @@ function WeekGroceries({ isEditable }: { isEditable: boolean }): ReactElement {
           onPress={shareList}
         />
       </WeekHeader>
-      <GroceryListView
-        key={weekStart}
-        list={list}
-        weekStart={weekStart}
-        isEditable={isEditable}
-        header={header}
-      />
+      <Deferred>
+        <GroceryListView
+          key={weekStart}
+          list={list}
+          weekStart={weekStart}
+          isEditable={isEditable}
+          header={header}
+        />
+      </Deferred>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useCardStyles } from '../../components/Card';
+import { Deferred } from '../../components/Deferred';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -60,22 +61,24 @@ export function MeScreen(): ReactElement {
         <GoalsCard />
         <WeightCard />
         <SuggestionCard />
-        <SettingsSection />
-        <SubscriptionSection />
-        <DataSection />
-        <Section title={t('me.about')}>
-          <ListGroup>
-            {DOCUMENTS.map(({ documentId, icon }) => (
-              <ListRow
-                key={documentId}
-                icon={icon}
-                label={t(`documents.${documentId}.title`)}
-                onPress={() => navigation.navigate('Document', { documentId })}
-              />
-            ))}
-          </ListGroup>
-          <Footnote message={t('common.disclaimer')} />
-        </Section>
+        <Deferred>
+          <SettingsSection />
+          <SubscriptionSection />
+          <DataSection />
+          <Section title={t('me.about')}>
+            <ListGroup>
+              {DOCUMENTS.map(({ documentId, icon }) => (
+                <ListRow
+                  key={documentId}
+                  icon={icon}
+                  label={t(`documents.${documentId}.title`)}
+                  onPress={() => navigation.navigate('Document', { documentId })}
+                />
+              ))}
+            </ListGroup>
+            <Footnote message={t('common.disclaimer')} />
+          </Section>
+        </Deferred>
       </ScreenScrollView>
     </Screen>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
+import { Deferred } from '../../components/Deferred';
 import { Column, Row } from '../../components/Flex';
 import { addCalendarDays } from '../../domain/dates';
 import type { DateKey } from '../../domain/dates';
@@ -74,17 +75,19 @@ export const WeightChart = memo(function WeightChart({
             strokeWidth={2}
             strokeLinejoin="round"
           />
-          {points.map(([x, y], index) => (
-            <Circle
-              key={index}
-              cx={x}
-              cy={y}
-              r={points.length > 20 ? 1.8 : 3}
-              fill={colors.surface}
-              stroke={colors.accent}
-              strokeWidth={1.5}
-            />
-          ))}
+          <Deferred>
+            {points.map(([x, y], index) => (
+              <Circle
+                key={index}
+                cx={x}
+                cy={y}
+                r={points.length > 20 ? 1.8 : 3}
+                fill={colors.surface}
+                stroke={colors.accent}
+                strokeWidth={1.5}
+              />
+            ))}
+          </Deferred>
           {trend && (
             <Polyline
               points={trendEnds.map(getPoint).join(' ')}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
+import { Deferred } from '../../components/Deferred';
 import { MealPage } from '../../components/meals/MealPage';
 import { ReadOnlyNotice } from '../../components/plan/ReadOnlyNotice';
 import { catalogue } from '../../data/catalogue';
@@ -94,24 +95,26 @@ export function UnlockedMeal({ recipe, entry, planDate }: UnlockedMealProps): Re
       <DietConflictNotice amounts={amounts} />
       <MacroSummary macros={macros} scale={editor.serving.scale} />
       {isPro ? <ServingControls editor={editor} /> : <LockedServingControls />}
-      <IngredientSection amounts={amounts}>
-        {entry && leftovers.length > 0 && (
-          <BatchCookingCard
-            dates={[entry, ...leftovers].map(({ date }) => date)}
-            batchAmounts={batchAmounts}
-            isOn={isBatchOn}
-            onToggle={() => setIsBatchOn(!isBatchOn)}
-          />
-        )}
-      </IngredientSection>
-      <BoosterSection
-        recipe={recipe}
-        serving={editor.serving}
-        isLocked={!isPro}
-        onToggle={isPro ? editor.toggleBooster : () => navigation.navigate('Paywall')}
-      />
-      <StepSection recipe={recipe} onStartCooking={startCooking} />
-      <AllergenSection amounts={amounts} />
+      <Deferred>
+        <IngredientSection amounts={amounts}>
+          {entry && leftovers.length > 0 && (
+            <BatchCookingCard
+              dates={[entry, ...leftovers].map(({ date }) => date)}
+              batchAmounts={batchAmounts}
+              isOn={isBatchOn}
+              onToggle={() => setIsBatchOn(!isBatchOn)}
+            />
+          )}
+        </IngredientSection>
+        <BoosterSection
+          recipe={recipe}
+          serving={editor.serving}
+          isLocked={!isPro}
+          onToggle={isPro ? editor.toggleBooster : () => navigation.navigate('Paywall')}
+        />
+        <StepSection recipe={recipe} onStartCooking={startCooking} />
+        <AllergenSection amounts={amounts} />
+      </Deferred>
     </MealPage>
   );
 }

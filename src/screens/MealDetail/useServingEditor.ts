@@ -71,6 +71,6 @@ export function useServingEditor(
     setTargetText: setTypedText,
     isTargetInvalid: typedText !== null && typedTarget === null,
     commitTarget: () => setCommittedScale(exactScale),
-    toggleBooster: boosterId => setBoosterIds(toggleItem(boosterIds, boosterId)),
+    toggleBooster: boosterId => setBoosterIds(ids => toggleItem(ids, boosterId)),
   };
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { TextButton } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { IconButton } from '../../components/IconButton';
 import { ProOffer } from '../../components/plan/ProOffer';
 import { ReadOnlyNotice } from '../../components/plan/ReadOnlyNotice';
@@ -44,12 +45,14 @@ function WeekPlan({ isEditable }: { isEditable: boolean }): ReactElement {
         <WeekStrip />
         {shouldOfferFill && <EmptyWeekCard actions={planActions} />}
         <DaySummaryCard day={day} isEditable={isEditable} />
-        {!shouldOfferFill && <DayEntries day={day} actions={actions} />}
-        <TextButton
-          icon="volume-high-outline"
-          label={t('voice.question')}
-          onPress={() => openOverlay(<TodayAnswerSheet />)}
-        />
+        <Deferred>
+          {!shouldOfferFill && <DayEntries day={day} actions={actions} />}
+          <TextButton
+            icon="volume-high-outline"
+            label={t('voice.question')}
+            onPress={() => openOverlay(<TodayAnswerSheet />)}
+          />
+        </Deferred>
       </ScreenScrollView>
     </Screen>
   );

@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import type { ListRenderItem } from 'react-native';
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
+import { Column } from '../../components/Flex';
 import { GroupItem } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen, ScreenFooter, useContentStyle } from '../../components/Screen';
@@ -33,21 +35,23 @@ export function WeightHistoryScreen(): ReactElement {
   return (
     <Screen>
       <StackHeader title={t('weight.history')} />
-      <FlatList
-        data={entries}
-        keyExtractor={entry => entry.date}
-        renderItem={renderEntry}
-        initialNumToRender={14}
-        windowSize={5}
-        ListEmptyComponent={
-          <EmptyState
-            icon="scale-outline"
-            title={t('weight.historyEmptyTitle')}
-            message={t('weight.historyEmptyMessage')}
-          />
-        }
-        contentContainerStyle={contentStyle}
-      />
+      <Deferred placeholder={<Column fill />}>
+        <FlatList
+          data={entries}
+          keyExtractor={entry => entry.date}
+          renderItem={renderEntry}
+          initialNumToRender={14}
+          windowSize={5}
+          ListEmptyComponent={
+            <EmptyState
+              icon="scale-outline"
+              title={t('weight.historyEmptyTitle')}
+              message={t('weight.historyEmptyMessage')}
+            />
+          }
+          contentContainerStyle={contentStyle}
+        />
+      </Deferred>
       <ScreenFooter>
         <Button icon="add" label={t('weight.add')} onPress={() => openOverlay(<WeightSheet />)} />
       </ScreenFooter>
