@@ -10,11 +10,16 @@ interface Assignment {
   choice: Choice;
 }
 
+/** Scales the square root of a miss to the points of a recipe's score. */
+const MISS_ROOT_POINTS = 12;
+
+/** Concave in each miss, so that scarce protein brings some days on target rather than none. */
 function scoreMissWith({ meals }: Batch, { variant }: Choice): number {
   return meals.reduce((score, meal) => {
     const portion = createPortion(variant, meal.openSlot);
     if (!portion) return Infinity;
-    return score + scoreMiss(listOtherPortions(meal).concat(portion), meal.day.target);
+    const miss = scoreMiss(listOtherPortions(meal).concat(portion), meal.day.target);
+    return score + MISS_ROOT_POINTS * Math.sqrt(miss);
   }, 0);
 }
 

@@ -71,6 +71,15 @@ describe('goals', () => {
     },
   );
 
+  // Two vegan mains exceed 37% protein, and each may be used twice.
+  it.each([
+    [1800, 0.4],
+    [3300, 0.37],
+  ])('meets %d kcal at a protein share of %d on four vegan days', (kcal, share) => {
+    const request = createWeekRequest(createGoal(kcal, share), {}, 'vegan');
+    expect(measureWeek(request, listMeals(request)).onTargetShare).toBeGreaterThanOrEqual(4 / 7);
+  });
+
   it('gives a high day its own goal', () => {
     const request = {
       ...createWeekRequest(),

@@ -7,6 +7,8 @@ import type { SearchContext } from './searchContext';
 
 const PASS_COUNT = 2;
 const MAX_REPAIR_ROUND_COUNT = 3;
+/** The `scoreMiss` of a day whose protein is short by 4% of its kcal goal. */
+const MAX_REPAIRABLE_MISS_POINTS = 200;
 
 function chooseBest(batch: Batch, context: SearchContext): void {
   assignChoice(batch, null, context.usage);
@@ -14,8 +16,12 @@ function chooseBest(batch: Batch, context: SearchContext): void {
   assignChoice(batch, best, context.usage);
 }
 
+function scoreDayMiss(day: DayDraft): number {
+  return scoreMiss(listPortions(day.meals), day.target);
+}
+
 function isDayMissed(day: DayDraft): boolean {
-  return scoreMiss(listPortions(day.meals), day.target) > 0;
+  return scoreDayMiss(day) > 0;
 }
 
 function hasMissedDay(batch: Batch): boolean {
@@ -24,10 +30,9 @@ function hasMissedDay(batch: Batch): boolean {
 
 /** Revisits only the batches of days that miss their target. */
 function repairMissedDays(batches: readonly Batch[], context: SearchContext): void {
-  const otherBatches = batches.filter(batch => !hasMissedDay(batch));
   for (const batch of batches) {
     if (hasMissedDay(batch)) chooseBest(batch, context);
-    if (hasMissedDay(batch)) exchangeChoice(batch, otherBatches, context);
+    if (hasMissedDay(batch)) exchangeChoice(batch, batches, context);
   }
 }
 
@@ -41,10 +46,11 @@ export function searchChoices(
     batches.forEach(batch => chooseBest(batch, context));
   }
 
-  // When every day misses, the goals are out of reach and an exchange cannot help.
+  // When the goals are out of reach on every day, a repair costs time and cannot help.
+  if (days.every(day => scoreDayMiss(day) > MAX_REPAIRABLE_MISS_POINTS)) return;
   for (let roundIndex = 0; roundIndex < MAX_REPAIR_ROUND_COUNT; roundIndex++) {
-    const missedDayCount = days.filter(isDayMissed).length;
-    if (missedDayCount === 0 || (missedDayCount === days.length && days.length > 1)) return;
+    if (!days.some(isDayMissed)) return;
     repairMissedDays(batches, context);
+    if (days.every(isDayMissed)) return;
   }
 }
