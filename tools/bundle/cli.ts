@@ -21,8 +21,11 @@ function runProgram(programPath: string, programArguments: string[]): void {
 function getHermesCompilerPath(): string {
   const compiler = HERMES_COMPILERS[process.platform];
   if (!compiler) throw new Error(`hermes-compiler has no binary for "${process.platform}"`);
-  const packageDirectory = path.dirname(require.resolve('hermes-compiler/package.json'));
-  return path.join(packageDirectory, 'hermesc', compiler);
+  // hermes-compiler is a dependency of react-native, which selects the matching version.
+  const manifestPath = require.resolve('hermes-compiler/package.json', {
+    paths: [require.resolve('react-native/package.json')],
+  });
+  return path.join(path.dirname(manifestPath), 'hermesc', compiler);
 }
 
 function listModulePaths(sourceMapPath: string): string[] {
