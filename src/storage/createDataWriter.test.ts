@@ -86,7 +86,7 @@ describe('saving', () => {
     expect(Object.keys(storage.writtenBatches[1]!)).toEqual([`plan/${WEEK_START}`]);
   });
 
-  it('writes under 40 kB for a week with 42 entries and 100 of the longest own items', async () => {
+  it('writes under 40 kB for a week with 42 entries and 100 own items of 80 accented letters', async () => {
     const tenYears = buildScenario('ten-years', new Date(2027, 0, 12));
     const { storage, writer } = createWriter(tenYears);
     const customItems = Array.from({ length: MAX_CUSTOM_ITEMS_PER_WEEK }, (_, index) => ({
