@@ -34,3 +34,9 @@ export function sampleRamp(stops: readonly string[], position: number): Color {
     index = Math.floor(scaled);
   return mixColors(stops[index], stops[Math.min(index + 1, stops.length - 1)], scaled - index);
 }
+/** Raises each channel to `exponent`: above 1 gives a deeper shade, below 1 a paler one. */
+export const raiseColor = ([red, green, blue]: Color, exponent: number): Color => [
+  red ** exponent,
+  green ** exponent,
+  blue ** exponent,
+];

@@ -17,8 +17,8 @@ export type Portion = FoodReference | PortionOptions;
 
 export interface Liquid {
   color: string;
-  /** Ranges from thin (`broth`) to stiff (`whipped`: skyr, quark, hummus with spoon marks). */
-  texture: 'broth' | 'creamy' | 'chunky' | 'porridge' | 'mash' | 'whipped';
+  /** Ranges from pourable (`creamy`) to stiff (`whipped`: skyr, quark, hummus with spoon marks). */
+  texture: 'creamy' | 'chunky' | 'porridge' | 'mash' | 'whipped';
   /** Colours of embedded particles: herbs, spices, onion, chia seeds. */
   flecks?: string[];
   /** Colour of a second liquid that is swirled in. */
@@ -49,6 +49,13 @@ export interface Mix {
 
 /** The contents of one region of a vessel. */
 export type Component = Portion | Puree | Noodles | Mix;
+
+export const isPortion = (component: Component): component is Portion =>
+  typeof component === 'string' || 'food' in component;
+export const isNoodles = (component: Component): component is Noodles =>
+  typeof component === 'object' && 'noodles' in component;
+export const isPuree = (component: Component): component is Puree =>
+  typeof component === 'object' && 'puree' in component;
 
 export interface Drizzle {
   color: string;
@@ -87,6 +94,10 @@ export interface PlateDish extends PlatedDishBase {
   sides: Component[];
   /** A pool of sauce under the main component. */
   sauce?: Liquid;
+  /** Colour of a clear sauce under the main component. The plate is then white. */
+  puddle?: string;
+  /** Scattered on the main component only. */
+  mainGarnish?: Portion[];
 }
 
 /** One heap: pasta, noodles, stir-fry, fried rice, salad or tray bake. */
@@ -96,15 +107,27 @@ export interface TossedDish extends PlatedDishBase, Mix {
   top?: Component;
 }
 
-/** Pieces half sunk in a liquid: curry, stew, soup or eggs in sauce. */
+/** Pieces half sunk in a liquid: curry, stew, thick soup or eggs in sauce. */
 export interface StewDish extends PlatedDishBase {
   style: 'stew';
   liquid: Liquid;
-  pieces: (Portion | Noodles)[];
+  pieces: Portion[];
   /** Rice or mash beside the stew. */
   side?: Component;
   /** Set into the surface without a coating: eggs, fillets or meatballs. */
   top?: Portion[];
+}
+
+/** A clear soup or a syrup in a white bowl. */
+export interface BrothDish extends PlatedDishBase {
+  style: 'broth';
+  /** Colour of the liquid at its full depth. */
+  color: string;
+  submerged?: (Portion | Noodles)[];
+  /** Spread over the surface, half sunk. */
+  floating?: Portion[];
+  /** Laid on the surface, each in its own sector. */
+  toppings?: Portion[];
 }
 
 /** Yoghurt, porridge or a smoothie with groups of toppings. */
@@ -114,7 +137,7 @@ export interface CreamDish extends PlatedDishBase {
   toppings: Component[];
 }
 
-export type PlatedDish = SectorDish | PlateDish | TossedDish | StewDish | CreamDish;
+export type PlatedDish = SectorDish | PlateDish | TossedDish | StewDish | BrothDish | CreamDish;
 export type Dish = PlatedDish | AssembledDish;
 
 /** Recipe ID → description. */

@@ -40,6 +40,8 @@ export interface Food {
   tintVariation?: number;
   /** Pitch in degrees of a `slice` or `carved` piece in a row. */
   rowPitch?: number;
+  /** For a `whole` food with a flat underside at z = 0: bends over the food below it. */
+  isDraped?: boolean;
   /** For a `grain`: a cluster of grains about 1.5 cm wide, which forms most of a mound. */
   clump?: Food;
   /** Increment to mark the pictures that show this food as out of date. */

@@ -1,6 +1,6 @@
 // The height of the highest surface above each point of the table, on a regular grid.
 import { clampValue, mixValues } from './math';
-import type { Matrix3, Vector3 } from './vector';
+import { IDENTITY, type Matrix3, type Vector3 } from './vector';
 import { blurGrid } from './isosurface';
 import { Mesh } from './mesh';
 
@@ -38,7 +38,7 @@ export class HeightField {
     );
   }
   /** Raises every cell in the bounding box of each quad to that quad's mean height. */
-  rasterizeMesh(mesh: Mesh, m: Matrix3, translation: Vector3): void {
+  rasterizeMesh(mesh: Mesh, m: Matrix3 = IDENTITY, translation: Vector3 = [0, 0, 0]): void {
     const p = mesh.positions;
     for (let offset = 0; offset < mesh.quads.length; offset += 4) {
       let minimumU = Infinity,

@@ -63,3 +63,4 @@ export const createAlignment = (direction: Vector3, scale = 1): Matrix3 =>
     0,
     scale,
   );
+export const IDENTITY = createRotation(0, 0, 0);

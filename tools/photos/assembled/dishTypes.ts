@@ -92,6 +92,15 @@ export interface BiteDish extends DishBase {
   style: 'bites';
   bites: Portion;
   plateRadius: number;
+  /** A few pieces on the table beside the plate. */
+  loosePieces?: Portion[];
+}
+
+/** Pieces that point outwards from a centre, as mussels on a platter do. */
+export interface RingDish extends DishBase {
+  style: 'ring';
+  pieces: Portion;
+  center: Component;
 }
 
 export interface DipDish extends DishBase {
@@ -115,8 +124,9 @@ export interface RollDish extends DishBase {
 
 export interface TacoDish extends DishBase {
   style: 'tacos';
-  /** From the bottom. */
-  layers: Portion[];
+  slaw: Portion;
+  /** Laid in a row on the slaw. */
+  filling: Portion;
   loosePieces?: Portion[];
 }
 
@@ -130,6 +140,7 @@ export type AssembledDish =
   | OmeletteDish
   | FrittataDish
   | BiteDish
+  | RingDish
   | DipDish
   | MuffinDish
   | RollDish

@@ -1,3 +1,4 @@
+import { plateRing } from './styles/ring';
 import type { PlatingStyle } from '../plating';
 import type { AssembledDish } from './dishTypes';
 import { plateBites } from './styles/bites';
@@ -36,6 +37,8 @@ export const plateAssembledDish: PlatingStyle<AssembledDish> = (context, dish) =
       return plateFrittata(context, dish);
     case 'bites':
       return plateBites(context, dish);
+    case 'ring':
+      return plateRing(context, dish);
     case 'dip':
       return plateDip(context, dish);
     case 'muffins':

@@ -97,8 +97,8 @@ def create_material(name, parameters, highlight_direction):
     color = nodes.add_vector_math('MULTIPLY', albedo, nodes.add_node('ObjectInfo')['Color'])[0]
     if parameters.get('isGlass'):
         shader = build_glass(nodes, color)
-    elif parameters.get('isMetal'):
-        shader = nodes.add_node('BsdfGlossy', {'Color': color, 'Roughness': 0.35})[0]
+    elif parameters.get('isTint'):
+        shader = nodes.add_node('BsdfTransparent', {'Color': color})[0]
     else:
         shader = build_dielectric(nodes, parameters, color, highlight_direction)
     if 'emission' in parameters:

@@ -50,11 +50,9 @@ export const DISHES: DishTable = {
     garnish: ['lime', 'mint', 'chilli'],
   },
   'steak-tagliata-rocket': {
-    style: 'tossed',
-    seed: 2,
-    mix: ['rocket'],
-    top: { food: 'beef-steak', scale: 1.08 },
-    garnish: [{ food: 'parmesan', scale: 1.5 }],
+    style: 'plate',
+    main: { food: 'beef-steak', scale: 1.08 },
+    sides: [{ mix: [{ food: 'rocket', share: 1.5 }, 'parmesan:shavings'] }],
   },
   'beef-stroganoff-noodles': {
     style: 'sectors',
@@ -123,18 +121,11 @@ export const DISHES: DishTable = {
     style: 'tossed',
     vessel: 'skillet',
     mix: [
-      { food: 'basmati-rice', coating: '#d87c40' },
-      { food: 'beef-mince', share: 6, scale: 1.1, coating: '#94481c' },
-      { food: 'white-cabbage', share: 0.6, scale: 0.7, coating: '#e0b060' },
-      { food: 'chopped-tomatoes', share: 2 },
+      { food: 'white-cabbage:braised', scale: 0.85 },
+      { food: 'beef-mince', share: 2.4, scale: 1.25, coating: '#a85020' },
+      { food: 'chopped-tomatoes', share: 3 },
+      { food: 'basmati-rice:loose', coating: '#ec9c58' },
     ],
-    top: {
-      mix: [
-        { food: 'beef-mince', share: 2, coating: '#94481c' },
-        { food: 'white-cabbage', scale: 0.75, coating: '#e0c078' },
-        { food: 'chopped-tomatoes', share: 0.5 },
-      ],
-    },
     garnish: ['dill'],
   },
   'pork-medallions-apple-mustard': {
@@ -164,15 +155,15 @@ export const DISHES: DishTable = {
     garnish: [{ food: 'red-onion', scale: 0.7 }, 'mint', 'chilli-flakes'],
   },
   'miso-pork-ramen': {
-    style: 'stew',
-    liquid: { color: '#c4924c', texture: 'broth' },
-    pieces: [
-      { noodles: 'egg-noodles', color: EGG_NOODLE },
-      'pork-tenderloin:strips',
-      'pak-choi',
+    style: 'broth',
+    color: '#cc9c5c',
+    submerged: [{ noodles: 'egg-noodles', color: EGG_NOODLE }],
+    toppings: [
+      { food: 'pork-tenderloin:medallions', scale: 0.9 },
+      { food: 'pak-choi:halves', share: 0.7 },
       'sweetcorn',
+      'egg:halves',
     ],
-    top: ['egg:halves'],
     garnish: ['spring-onion'],
   },
   'spanish-pork-chickpea-stew': {

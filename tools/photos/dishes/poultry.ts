@@ -75,17 +75,18 @@ export const DISHES: DishTable = {
     sectors: [
       { food: 'chicken-thigh:sliced', coating: '#8c4414' },
       'short-grain-rice',
-      { food: 'pak-choi', scale: 0.75 },
+      { food: 'pak-choi:halves', share: 0.8 },
     ],
   },
   'chicken-pho-rice-noodles': {
-    style: 'stew',
-    liquid: { color: '#c8a060', texture: 'broth' },
-    pieces: [
-      { noodles: 'rice-noodles', color: RICE_NOODLE, width: 0.45, isFlat: true },
-      { food: 'chicken-breast:strips', scale: 0.85, coating: '#f0dcb8' },
+    style: 'broth',
+    color: '#dcb068',
+    submerged: [{ noodles: 'rice-noodles', color: RICE_NOODLE, width: 0.4, isFlat: true }],
+    toppings: [
+      { food: 'chicken-breast:poached', share: 0.6 },
+      { food: 'pak-choi:halves', scale: 0.85, share: 1.3 },
     ],
-    garnish: ['lime', { food: 'pak-choi', scale: 0.7 }, 'coriander', 'chilli'],
+    garnish: ['lime', 'coriander', 'chilli'],
   },
   'harissa-chicken-couscous': {
     style: 'tossed',
@@ -131,14 +132,14 @@ export const DISHES: DishTable = {
     ],
   },
   'chicken-vegetable-noodle-soup': {
-    style: 'stew',
-    liquid: { color: '#d8ac68', texture: 'broth', flecks: [HERB_FLECK] },
-    pieces: [
-      { noodles: 'egg-noodles', color: EGG_NOODLE },
-      { food: 'chicken-breast:shredded', coating: '#ecc888' },
-      { food: 'carrot', scale: 0.8 },
+    style: 'broth',
+    color: '#e4c070',
+    submerged: [{ noodles: 'egg-noodles', color: '#f4e0a8' }],
+    floating: [
+      { food: 'carrot', scale: 0.75 },
       { food: 'leek', scale: 0.8 },
     ],
+    toppings: [{ food: 'chicken-breast:poached', scale: 0.85, share: 0.55 }],
     garnish: ['parsley'],
   },
   'kung-pao-chicken': {
@@ -234,10 +235,13 @@ export const DISHES: DishTable = {
   },
   'greek-lemon-chicken-orzo-soup': {
     style: 'stew',
-    liquid: { color: '#f0d49c', texture: 'creamy', flecks: [HERB_FLECK] },
+    liquid: { color: '#f4dc98', texture: 'creamy', flecks: [HERB_FLECK] },
     seed: 1,
     pieces: [{ food: 'orzo', coating: '#e4b860' }],
-    top: [{ food: 'chicken-breast:shredded', coating: '#e0b070', scale: 1.15 }],
-    garnish: ['lemon', { food: 'carrot:diced', scale: 0.9 }, 'dill'],
+    top: [
+      { food: 'carrot', scale: 0.6, share: 0.7 },
+      { food: 'chicken-breast:poached', share: 0.45 },
+    ],
+    garnish: [{ food: 'lemon', scale: 1.15 }, 'dill'],
   },
 };

@@ -9,8 +9,8 @@ export const DISHES: DishTable = {
     vessel: 'skillet',
     liquid: { color: '#b03c18', texture: 'chunky' },
     pieces: ['red-pepper', 'chopped-tomatoes'],
-    top: [{ food: 'egg:fried', scale: 0.72 }],
-    garnish: [{ food: 'feta', scale: 0.7 }, 'parsley'],
+    top: [{ food: 'egg:poached', scale: 0.9 }],
+    garnish: [{ food: 'feta', scale: 0.8, share: 0.5 }, 'parsley'],
   },
   'turkish-eggs-garlic-yoghurt': {
     style: 'platter',
@@ -41,11 +41,11 @@ export const DISHES: DishTable = {
     style: 'tossed',
     vessel: 'skillet',
     mix: [
-      { food: 'potato:cubes', scale: 0.6 },
-      { food: 'ham:diced', coating: '#b86448', scale: 0.85, share: 0.6 },
-      { food: 'red-pepper:diced', share: 0.6 },
+      { food: 'potato:cubes', scale: 0.75, share: 1.8 },
+      { food: 'ham:diced', coating: '#c87058', share: 1 },
+      { food: 'red-pepper:diced', share: 0.3 },
     ],
-    top: { food: 'egg:fried', scale: 0.75 },
+    top: { food: 'egg:fried', scale: 0.82 },
     garnish: ['chives'],
   },
   'mexican-black-beans': {

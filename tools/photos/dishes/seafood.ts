@@ -1,6 +1,5 @@
 import type { DishTable } from '../dish';
 import {
-  PAPRIKA_RUB,
   RICE_NOODLE,
   SPAGHETTI,
   TOMATO_SAUCE,
@@ -31,7 +30,7 @@ export const DISHES: DishTable = {
   'miso-salmon-sesame-greens': {
     style: 'plate',
     main: { food: 'salmon', coating: '#c06c24' },
-    sides: [{ food: 'pak-choi', scale: 0.8 }, 'broccoli'],
+    sides: [{ food: 'pak-choi:halves', share: 0.8, scale: 0.82 }, 'broccoli'],
     garnish: ['sesame-seeds'],
   },
   'smoked-salmon-pea-spaghetti': {
@@ -67,13 +66,12 @@ export const DISHES: DishTable = {
     garnish: ['feta', 'parsley', 'chilli-flakes'],
   },
   'prawn-mango-salad': {
-    style: 'tossed',
-    mix: [
-      'romaine',
+    style: 'sectors',
+    sectors: [
+      { food: 'prawns:poached', scale: 1.05, share: 2 },
       'mango',
-      'avocado:cubes',
-      'cucumber:cubes',
-      { food: 'prawns:poached', share: 1.5 },
+      'romaine',
+      { mix: ['avocado:cubes', 'cucumber:halfMoons'] },
     ],
     garnish: ['coriander', 'chilli'],
   },
@@ -90,14 +88,11 @@ export const DISHES: DishTable = {
     garnish: ['lemon'],
   },
   'tom-yum-prawn-mushroom-soup': {
-    style: 'stew',
-    liquid: { color: '#cc7428', texture: 'broth', flecks: ['#a02c10'] },
-    pieces: [
-      { noodles: 'rice-noodles', color: RICE_NOODLE },
-      'prawns:poached',
-      'mushrooms',
-      'cherry-tomatoes',
-    ],
+    style: 'broth',
+    color: '#d46c24',
+    submerged: [{ noodles: 'rice-noodles', color: RICE_NOODLE }],
+    floating: ['mushrooms', 'cherry-tomatoes'],
+    toppings: [{ food: 'prawns:poached', share: 0.6 }],
     garnish: ['lime', 'coriander'],
   },
   'baked-cod-tomatoes-olives': {
@@ -124,35 +119,34 @@ export const DISHES: DishTable = {
   },
   'fish-tacos-lime-slaw': {
     style: 'tacos',
-    layers: [
-      { food: 'red-cabbage', share: 2, scale: 0.75 },
-      { food: 'red-cabbage', scale: 0.75 },
-      { food: 'pollock:chunks', coating: PAPRIKA_RUB, scale: 0.75 },
-    ],
+    slaw: { food: 'red-cabbage', scale: 0.6 },
+    filling: { food: 'pollock:chunks', coating: '#d07830', scale: 0.85 },
     drizzle: YOGHURT_DRIZZLE,
     garnish: ['coriander'],
-    loosePieces: [{ food: 'lime', share: 0.5 }],
+    loosePieces: ['lime'],
   },
   'fish-sweetcorn-chowder': {
     style: 'stew',
-    liquid: { color: '#f0d8ac', texture: 'creamy' },
+    liquid: { color: '#f2e0b8', texture: 'creamy' },
     pieces: [
-      'pollock:chunks',
       { food: 'potato:boiled', scale: 0.7, share: 0.5 },
       'sweetcorn',
       { food: 'leek', scale: 0.7, share: 0.5 },
     ],
-    garnish: ['chives'],
+    top: [
+      { food: 'pollock:chunks', share: 0.8 },
+      { food: 'leek', scale: 0.8, share: 0.5 },
+    ],
+    garnish: ['sweetcorn', 'chives'],
   },
   'steamed-fish-ginger-soy': {
     style: 'plate',
-    main: { food: 'pollock', coating: '#f4eee0' },
-    sides: [
-      { food: 'pak-choi', share: 0.5, scale: 0.75 },
-      { food: 'basmati-rice', share: 1.5 },
-    ],
-    sauce: { color: '#6c3a14', texture: 'broth' },
-    garnish: ['spring-onion', 'ginger'],
+    seed: 1,
+    main: 'pollock:steamed',
+    sides: [{ food: 'pak-choi:halves', share: 0.8 }, 'basmati-rice'],
+    puddle: '#a86428',
+    drizzle: { color: '#c08040' },
+    mainGarnish: ['ginger', { food: 'spring-onion:shreds', scale: 0.8 }, 'spring-onion'],
   },
   'herb-crusted-pollock-carrots': {
     style: 'plate',
@@ -174,9 +168,13 @@ export const DISHES: DishTable = {
   },
   'tuscan-tuna-white-bean-salad': {
     style: 'tossed',
-    mix: ['white-beans', 'tinned-tuna', { food: 'red-onion', share: 2 }],
+    mix: [
+      { food: 'white-beans', coating: '#ecd8a0' },
+      { food: 'red-onion', coating: '#c87890' },
+    ],
+    top: { food: 'tinned-tuna', scale: 1.2, coating: '#d8a880' },
     seed: 1,
-    garnish: ['lemon'],
+    garnish: [{ food: 'lemon', share: 1.6 }, 'red-onion'],
   },
   'tuna-puttanesca-penne': {
     style: 'tossed',
@@ -193,13 +191,8 @@ export const DISHES: DishTable = {
   },
   'mackerel-beetroot-lentil-salad': {
     style: 'tossed',
-    mix: [
-      'green-lentils',
-      { food: 'beetroot', share: 0.5 },
-      { food: 'smoked-mackerel', scale: 1.5, coating: '#c08c48' },
-      'rocket',
-    ],
-    dollop: YOGHURT,
-    garnish: ['dill'],
+    mix: ['green-lentils', { food: 'beetroot:wedges', share: 1.4 }, { food: 'rocket', scale: 0.8 }],
+    top: 'smoked-mackerel:fillets',
+    garnish: ['lemon', 'dill'],
   },
 };

@@ -92,9 +92,11 @@ export const DISHES: DishTable = {
   },
   'cocoa-date-protein-balls': {
     style: 'bites',
-    bites: { food: 'dates:cocoaBalls', share: 6 },
+    seed: 1,
+    bites: 'dates:cocoaBalls',
     plateRadius: 6.6,
-    garnish: ['cocoa'],
+    garnish: ['oats', 'cocoa'],
+    loosePieces: [{ food: 'dates:whole', share: 2 }],
   },
   'blueberry-skyr-shake': {
     style: 'glass',
@@ -132,23 +134,24 @@ export const DISHES: DishTable = {
     garnish: ['cheddar'],
   },
   'chilled-tofu-ginger-soy': {
-    style: 'stew',
+    style: 'broth',
     vessel: 'smallBowl',
-    liquid: { color: '#6c3814', texture: 'broth' },
-    pieces: ['edamame'],
-    top: [{ food: 'silken-tofu:block', share: 0.5, scale: 1.15 }],
+    color: '#7c4014',
+    floating: ['edamame'],
+    toppings: [{ food: 'silken-tofu:block', share: 0.5, scale: 1.15 }],
     drizzle: { color: '#b87434' },
     garnish: ['spring-onion', { food: 'ginger', scale: 0.6 }],
   },
   'mussels-tomato-vinaigrette': {
-    style: 'tossed',
-    vessel: 'smallBowl',
-    mix: [
-      { food: 'mussels', scale: 0.85, coating: '#e08c40' },
-      { food: 'tomato', scale: 0.55 },
-      { food: 'red-pepper:diced', scale: 0.55 },
-      { food: 'red-onion:diced', scale: 0.55, coating: '#c88498' },
-    ],
+    style: 'ring',
+    pieces: 'mussels:dressed',
+    center: {
+      mix: [
+        { food: 'tomato', scale: 0.5 },
+        { food: 'red-pepper:diced', scale: 0.55 },
+        { food: 'red-onion:diced', scale: 0.7 },
+      ],
+    },
   },
   'smoked-mackerel-pate-rye': {
     style: 'toast',
@@ -157,13 +160,14 @@ export const DISHES: DishTable = {
     toppings: [{ food: 'radishes', scale: 1.15 }],
   },
   'chicken-sweetcorn-egg-drop-soup': {
-    style: 'stew',
+    style: 'broth',
     vessel: 'smallBowl',
-    liquid: { color: '#d8bc7c', texture: 'broth', swirl: '#f4e8c0' },
-    pieces: [
-      { food: 'chicken-breast:shredded', scale: 0.75 },
+    color: '#e8c470',
+    submerged: [{ food: 'egg:ribbons', scale: 1.5 }, 'sweetcorn'],
+    floating: [
+      'egg:ribbons',
+      { food: 'chicken-breast:poached', scale: 0.7, share: 1.4 },
       'sweetcorn',
-      { food: 'egg:scrambled', scale: 0.6 },
     ],
     garnish: ['spring-onion'],
   },

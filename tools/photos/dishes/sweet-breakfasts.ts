@@ -129,12 +129,17 @@ export const DISHES: DishTable = {
   'orange-date-breakfast-couscous': {
     style: 'sectors',
     vessel: 'smallBowl',
+    seed: 3,
     sectors: [
-      { mix: [{ food: 'couscous', coating: '#e0b870' }, 'dates'] },
-      'orange',
+      { food: 'couscous', share: 1.8 },
+      { food: 'orange:rounds', scale: 0.9 },
       { puree: 'greek-yoghurt', ...YOGHURT },
     ],
-    garnish: ['almonds:chopped', 'cinnamon'],
+    garnish: [
+      { food: 'dates', scale: 0.85 },
+      { food: 'almonds:whole', scale: 0.8, share: 0.3 },
+      'cinnamon',
+    ],
   },
   'raspberry-vanilla-baked-oats': {
     style: 'pot',

@@ -1,6 +1,16 @@
 // Small assemblies of several ingredients. Each is a cut of its main ingredient.
+import { defineAppleHalf } from '../shapes/appleHalf';
+import { defineCube } from '../shapes/cube';
+import { defineMussel } from '../shapes/mussel';
+import { defineMusselShell } from '../shapes/musselShell';
+import type { Vector3 } from '../vector';
 import { defineChunk } from '../shapes/chunk';
-import { defineForkedFace, defineRadialFace, shadeEggFace } from '../shapes/cutFaces';
+import {
+  defineForkedFace,
+  defineHollowFace,
+  defineRadialFace,
+  shadeEggFace,
+} from '../shapes/cutFaces';
 import { defineDollop } from '../shapes/dollop';
 import { defineMeatPiece } from '../shapes/meatPiece';
 import { defineOvoid } from '../shapes/ovoid';
@@ -16,6 +26,18 @@ const YOLK_CREAM = ['#f4d470', '#eec050'];
 const CUCUMBER_FACE = defineRadialFace({
   colors: ['#ccd89c', '#c4d494', '#dae4b4', '#d2e0a4', '#90b458'],
 });
+
+/** `count` positions on a sunflower spiral, over a dome with half-axes `radii` around `center`. */
+function createDomePositions(count: number, center: Vector3, radii: Vector3): Vector3[] {
+  return Array.from({ length: count }, (_, index) => {
+    const distance = Math.sqrt(index / count);
+    return [
+      center[0] + radii[0] * distance * Math.cos(index * 2.4),
+      center[1] + radii[1] * distance * Math.sin(index * 2.4),
+      center[2] + radii[2] * (1 - distance * distance),
+    ];
+  });
+}
 
 export const DEVILLED_EGG = createWholeFood(
   'dairy',
@@ -202,6 +224,56 @@ export const FILLED_JACKET_POTATO = createWholeFood(
           fleckColor: '#5c8428',
         }),
         positions: [[0, 0, 1.45]],
+      },
+    ],
+  ),
+);
+
+const defineDice = (colors: string[]) =>
+  defineCube({ size: [0.48, 0.42, 0.34], colors, rounding: 0.3, roughness: 0.14 });
+
+export const DRESSED_MUSSEL = createWholeFood(
+  'meat',
+  13,
+  defineStack(defineMusselShell(6.8), [
+    { shape: defineMussel(4.3), positions: [[0.5, -0.1, -0.15]], maximumYaw: 0.15 },
+    {
+      shape: defineDice(['#cc3c1c', '#b42410']),
+      positions: createDomePositions(13, [-0.8, -0.2, 0.15], [1.6, 0.85, 0.6]),
+    },
+    {
+      shape: defineDice(['#dcb8c8', '#984068']),
+      positions: createDomePositions(3, [-0.4, -0.3, 0.3], [1.5, 0.8, 0.55]),
+    },
+  ]),
+  { variantCount: 5 },
+);
+
+export const BAKED_APPLE_HALF = createWholeFood(
+  'fruit',
+  75,
+  defineStack(
+    defineAppleHalf({
+      length: 7.2,
+      width: 7.6,
+      taper: -0.12,
+      face: defineHollowFace(['#a86428', '#d8a858', '#f0dc9c', '#f2e2a8', '#e8cc84'], 0),
+      skinColors: ['#d87c34', '#b83820', '#8c2418'],
+      skinThickness: 0.16,
+      wrinkle: 0.05,
+      browning: 0.8,
+    }),
+    [
+      {
+        shape: defineCube({
+          size: [0.95, 0.7, 0.5],
+          colors: ['#d0a058', '#9c5c28', '#5c3014'],
+          browning: 1,
+          crumble: 1,
+          rounding: 0.3,
+          roughness: 0.16,
+        }),
+        positions: createDomePositions(20, [0, 0, 1.15], [1.6, 1.5, 0.9]),
       },
     ],
   ),

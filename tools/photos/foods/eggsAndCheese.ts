@@ -104,12 +104,24 @@ export const EGGS_AND_CHEESE: FoodLibrary = {
     ),
     devilled: DEVILLED_EGG,
     fried: createWholeFood('dairy', 55, defineFriedEgg({ radius: 4.7, browning: 1 }), {
-      penetration: 0.2,
+      isDraped: true,
     }),
     poached: createWholeFood('dairy', 55, defineFriedEgg({ radius: 3.2, browning: 0 }), {
       variantCount: 3,
-      penetration: 0.2,
+      isDraped: true,
     }),
+    ribbons: createPiece(
+      'cheese',
+      0.15,
+      defineRibbon({
+        length: 2.8,
+        width: 0.42,
+        foldHeight: 0.3,
+        foldCount: 3,
+        colors: ['#faf4dc', '#f8e8a8', '#f4d060'],
+      }),
+      { variantCount: 10, scaleRange: [0.5, 1.2], tiltRange: [4, 12] },
+    ),
     scrambled: createCurds(['#f8ebbc', '#f6d670', '#eeb840']),
   },
   'egg-white': { scrambled: createCurds(['#f6f0dc', '#f4e8c0', '#f0dca0']) },

@@ -9,7 +9,8 @@ import { defineCube } from '../shapes/cube';
 import { defineHollowFace, defineRadialFace, shadeStrawberryFace } from '../shapes/cutFaces';
 import { alignWithY } from '../shapes/geometry';
 import { defineOvoid } from '../shapes/ovoid';
-import { definePatty } from '../shapes/patty';
+import { defineTruffle } from '../shapes/truffle';
+import { BAKED_APPLE_HALF } from './appetisers';
 import { definePulse } from '../shapes/pulse';
 import { defineRoundSlice } from '../shapes/roundSlice';
 import { FACE_UP, createPiece, createSlice, createSmallPiece, createWholeFood } from './foodKinds';
@@ -74,18 +75,7 @@ export const FRUIT: FoodLibrary = {
         }),
       ),
     ),
-    bakedHalves: createWholeFood(
-      'fruit',
-      75,
-      defineOvoid({
-        length: 6.2,
-        width: 6.4,
-        face: defineHollowFace(['#a86428', '#c88c40', '#e8c878', '#ecd088', '#dcb060'], 0),
-        skinColors: ['#c87034', '#a83820', '#802818'],
-        wrinkle: 0.05,
-        browning: 0.75,
-      }),
-    ),
+    bakedHalves: BAKED_APPLE_HALF,
     cooked: createPiece(
       'fruit',
       3.5,
@@ -150,17 +140,19 @@ export const FRUIT: FoodLibrary = {
         crumble: 0.6,
       }),
     ),
-    cocoaBalls: createPiece(
-      'cereal',
-      6,
-      definePatty({
-        size: [3.3, 3.3, 3.1],
-        colors: ['#7c5034', '#603a24', '#4c2c1a'],
-        fleckColors: ['#c8a470'],
-        roughness: 0.45,
+    whole: createPiece(
+      'sauce',
+      7,
+      definePulse({
+        size: [3.4, 1.7, 1.4],
+        colors: ['#8c4820', '#602810', '#3c180a'],
+        bluntness: 0.35,
+        wrinkle: 0.05,
+        roughness: 0.22,
       }),
-      { variantCount: 3 },
+      { variantCount: 3, tiltRange: [8, 40] },
     ),
+    cocoaBalls: createWholeFood('matte', 4, defineTruffle(1.75), { variantCount: 4 }),
   },
   lemon: {
     wedge: createWholeFood(
@@ -190,6 +182,12 @@ export const FRUIT: FoodLibrary = {
       'fruit',
       14,
       defineCitrus({ ...ORANGE, radius: 2.7, depth: 0.55, isHalved: true }),
+      { variantCount: 2 },
+    ),
+    rounds: createSlice(
+      'fruit',
+      28,
+      defineCitrus({ ...ORANGE, pithColor: '#f6c880', radius: 2.6, depth: 0.55 }),
       { variantCount: 2 },
     ),
   },

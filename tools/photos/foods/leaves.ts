@@ -1,4 +1,5 @@
 // Salad leaves, cooked greens and fresh herbs.
+import { buildPakChoiHalf } from '../shapes/pakChoi';
 import type { Food, FoodLibrary } from '../food';
 import { defineCrescent } from '../shapes/crescent';
 import { defineFan, defineLeaf, defineRosette } from '../shapes/leaf';
@@ -7,7 +8,7 @@ import type { ShapeGenerator } from '../shapes/shapeGenerator';
 import { defineSprig } from '../shapes/sprig';
 import { defineTube } from '../shapes/tube';
 import { LETTUCE_CUP } from './appetisers';
-import { createLeaf, createShred, createSprinkle, createWholeFood } from './foodKinds';
+import { createLeaf, createPiece, createShred, createSprinkle, createWholeFood } from './foodKinds';
 import { ROMAINE_LEAF } from './palettes';
 
 const HERB_GREENS = ['#385418', '#507422', '#6c8c2e'];
@@ -129,6 +130,7 @@ export const LEAVES: FoodLibrary = {
         roughness: 0.22,
       }),
     ),
+    halves: createWholeFood('vegetable', 60, buildPakChoiHalf, { variantCount: 3 }),
   },
   parsley: { chopped: createChoppedHerb(HERB_GREENS) },
   'red-cabbage': { shredded: createShreddedCabbage(['#5c1c50', '#c898c0', '#702460'], '#4c1444') },
@@ -209,5 +211,20 @@ export const LEAVES: FoodLibrary = {
   },
   'white-cabbage': {
     shredded: createShreddedCabbage(['#e4e4b8', '#dce0a4', '#c8d488'], '#bccc78'),
+    braised: createPiece(
+      'leaf',
+      5,
+      defineSaladLeaf({
+        length: 5,
+        width: 2,
+        colors: ['#e8d898', '#d0c870', '#a4ac4c'],
+        ribColor: '#f2e6bc',
+        ribWidth: 0.09,
+        ruffle: 0.25,
+        crumple: 0.42,
+        roughness: 0.2,
+      }),
+      { variantCount: 8, tiltRange: [12, 25] },
+    ),
   },
 };

@@ -85,6 +85,20 @@ function createPoultryCuts(): Record<string, Food> {
       }),
       { variantCount: 7, tiltRange: [12, 60] },
     ),
+    poached: createPiece(
+      'meat',
+      7,
+      defineMeatPiece({
+        size: [4.2, 1.7, 0.7],
+        colors: ['#f0dfc0', '#e4cca0', '#d0b078', '#b88c50'],
+        browning: 0.7,
+        seasoning: 0.04,
+        fibreDepth: 0.055,
+        curl: 0.12,
+        roughness: 0.26,
+      }),
+      { variantCount: 6, tiltRange: [10, 25] },
+    ),
     whole: createWholeFood(
       'meat',
       180,

@@ -62,6 +62,17 @@ export const ROOTS: FoodLibrary = {
         roughness: 0.26,
       }),
     ),
+    wedges: createPiece(
+      'redFruit',
+      12,
+      defineWedge({
+        length: 4.2,
+        radius: 1.9,
+        fleshColors: ['#a02448', '#8c1838', '#70102c', '#500c20'],
+        skinColors: ['#70102c', '#500c20'],
+      }),
+      { tiltRange: [5, 25] },
+    ),
   },
   'butternut-squash': {
     cubes: createPiece(
@@ -282,6 +293,18 @@ export const ROOTS: FoodLibrary = {
         cutColor: '#aac468',
       }),
       { variantCount: 14, penetration: 0.14, tiltRange: [35, 45], settleAngle: 25 },
+    ),
+    shreds: createSprinkle(
+      'cheese',
+      0.3,
+      defineCrescent({
+        size: [4.2, 0.24, 0.12],
+        bendRadius: 3.2,
+        colors: ['#a8c45c', '#5c8c24', '#447018'],
+        taper: 0.6,
+        limpness: 0.2,
+      }),
+      { penetration: 0.12 },
     ),
   },
   'sweet-potato': {

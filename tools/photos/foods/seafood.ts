@@ -1,4 +1,6 @@
 // Fish and shellfish. Weights are raw or drained.
+import { defineMackerelFillet } from '../shapes/mackerelFillet';
+import { DRESSED_MUSSEL } from './appetisers';
 import type { Food, FoodLibrary } from '../food';
 import { defineFillet } from '../shapes/fillet';
 import { defineGrain } from '../shapes/grain';
@@ -54,6 +56,12 @@ function createWhiteFishCuts(): Record<string, Food> {
   });
   return {
     fillet: createWholeFood('meat', 190, defineWhiteFillet(WHITE_CRUST, 0.4), { variantCount: 1 }),
+    steamed: createWholeFood(
+      'meat',
+      190,
+      defineWhiteFillet(['#a87438', '#c8a068', '#eee0c0', '#ead8b0', '#d8b880'], 0.04),
+      { variantCount: 1 },
+    ),
     herbCrusted: createWholeFood(
       'meat',
       190,
@@ -99,6 +107,7 @@ export const SEAFOOD: FoodLibrary = {
   cod: createWhiteFishCuts(),
   mussels: {
     shelled: createPiece('meat', 6, defineMussel(3.4), FACE_UP),
+    dressed: DRESSED_MUSSEL,
   },
   pollock: createWhiteFishCuts(),
   prawns: {
@@ -144,6 +153,7 @@ export const SEAFOOD: FoodLibrary = {
   },
   'smoked-mackerel': {
     flakes: { ...createFlakes(['#eccc98', '#d49c50', '#ac6824', '#744018'], 4.5), revision: 1 },
+    fillets: createWholeFood('meat', 42, defineMackerelFillet([11, 4.2, 1.5]), { penetration: 0 }),
   },
   'smoked-salmon': {
     folded: createPiece(

@@ -1,10 +1,10 @@
 // Fills a region with any component, in the layout that suits it.
-import type { Component, Puree } from '../dish';
+import { type Component, isNoodles, isPortion, isPuree } from '../dish';
 import type { FoodKind } from '../food';
 import { findFood } from '../foodReference';
 import { clampValue } from '../math';
 import type { PlatingContext } from '../plating';
-import { addHeap, isNoodles, isPortion } from './heap';
+import { addHeap } from './heap';
 import { addPuree } from './liquid';
 import { getPortionOptions, resolvePortion } from './portion';
 import { type Region, getMinorRadius } from './region';
@@ -12,9 +12,6 @@ import { addCarvedRow, addSliceRows } from './row';
 import { addWholePieces } from './whole';
 
 export type ComponentKind = FoodKind | 'puree' | 'noodles' | 'mix';
-
-export const isPuree = (component: Component): component is Puree =>
-  typeof component === 'object' && 'puree' in component;
 
 export function getComponentKind(component: Component): ComponentKind {
   if (isPortion(component)) return findFood(getPortionOptions(component).food).kind;

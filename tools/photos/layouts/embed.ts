@@ -1,8 +1,11 @@
 // Spreads pieces evenly over a surface and sinks them into it.
+import type { Portion } from '../dish';
+import { getCoveredArea, selectPieces } from './coverage';
+import { resolvePortion } from './portion';
 import { type Vector2, getLength } from '../vector';
 import type { PlatingContext } from '../plating';
 import { type Piece, addPiece, confinePose, samplePose, settlePose } from './pose';
-import { type Region, samplePoint } from './region';
+import { type Region, getArea, samplePoint } from './region';
 
 interface Circle {
   position: Vector2;
@@ -60,4 +63,18 @@ export function embedPieces(
       height - thickness * random.sampleUniform(sinkRange[0], sinkRange[1]),
     );
   }
+}
+
+/** Spreads the portions over at most `coverage` of `region`; `sinkRange` is as in `embedPieces`. */
+export function embedPortions(
+  context: PlatingContext,
+  portions: Portion[],
+  region: Region,
+  coverage: number,
+  sinkRange: Vector2,
+): void {
+  if (portions.length === 0) return;
+  const servings = portions.map(portion => resolvePortion(context, portion));
+  const area = Math.min(getCoveredArea(servings), getArea(region) * coverage);
+  embedPieces(context, selectPieces(servings, area), region, sinkRange);
 }

@@ -1,5 +1,5 @@
 // A heap of one or several foods. Grains, noodles or leaves form its body when there are any.
-import type { Mix, Noodles, Portion } from '../dish';
+import { type Mix, isNoodles, isPortion } from '../dish';
 import type { FoodKind } from '../food';
 import { type Color, mixColors } from '../color';
 import { clampValue } from '../math';
@@ -16,11 +16,6 @@ import { pilePieces } from './pile';
 import { type Serving, resolvePortion } from './portion';
 import { type Region, getArea, getMinorRadius, growRegion } from './region';
 import { scatterPieces } from './scatter';
-
-export const isNoodles = (item: object | string): item is Noodles =>
-  typeof item === 'object' && 'noodles' in item;
-export const isPortion = (item: object | string): item is Portion =>
-  typeof item === 'string' || 'food' in item;
 
 const sumGrams = (servings: Serving[]) => servings.reduce((sum, { grams }) => sum + grams, 0);
 

@@ -4,8 +4,7 @@ import { HeightField } from '../heightField';
 import type { MaterialName } from '../materials';
 import { parseColor } from '../color';
 import { smoothStep } from '../math';
-import { sampleFractal, sampleSpecks } from '../noise';
-import { createRotation } from '../vector';
+import { sampleFractal } from '../noise';
 import { Mesh } from '../mesh';
 import type { PlatingContext } from '../plating';
 import { sampleLiquid } from './liquidSurface';
@@ -38,35 +37,10 @@ export function addFilling(
   return mesh;
 }
 
-/** The clear top layer of a broth, through which submerged pieces show. */
-export function addClearLayer(
-  { scene }: PlatingContext,
-  { color }: Liquid,
-  region: Region,
-  level: number,
-): Mesh {
-  const [red, green, blue] = parseColor(color);
-  const mesh = buildRegionMesh(growRegion(region, 0.15), 0.06, (x, y) => {
-    const droplet = sampleSpecks([x, y, 0], 2.2, 0.4, 3);
-    return {
-      position: [x, y, level + 0.025 * droplet + 0.03 * sampleFractal([x, y, 0], 0.35, 1, 1)],
-      color: [
-        0.94,
-        0.94 * (green / red) ** (0.15 + 0.15 * droplet),
-        0.94 * (blue / red) ** (0.2 + 0.35 * droplet),
-      ],
-      roughness: 0.07,
-      specular: 0.14,
-    };
-  });
-  scene.addInstance({ mesh, material: 'syrup' }, false);
-  return mesh;
-}
-
 /** Raises a filling around the pieces that were added to it. */
 export function addMeniscus({ scene }: PlatingContext, filling: Mesh): void {
   const surface = new HeightField();
-  surface.rasterizeMesh(filling, createRotation(0, 0, 0), [0, 0, 0]);
+  surface.rasterizeMesh(filling);
   const isCovered = surface.heights.map((height, cell) =>
     height > 0 && scene.heightField.heights[cell] > height + 0.12 ? 1 : 0,
   );
@@ -76,7 +50,7 @@ export function addMeniscus({ scene }: PlatingContext, filling: Mesh): void {
     y,
     z + MENISCUS_HEIGHT * smoothStep(0, 0.8, coverage.getHeight(x, y)),
   ]);
-  scene.heightField.rasterizeMesh(filling, createRotation(0, 0, 0), [0, 0, 0]);
+  scene.heightField.rasterizeMesh(filling);
 }
 
 /** A soft mound on the height field in `region`: mash, hummus or a spoonful of yoghurt. */

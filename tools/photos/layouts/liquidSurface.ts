@@ -1,6 +1,6 @@
 // Colour and relief of soups, sauces, porridge, mash and yoghurt.
 import type { Liquid } from '../dish';
-import { type Color, mixColors, parseColor } from '../color';
+import { type Color, mixColors, parseColor, raiseColor } from '../color';
 import { TAU, getFraction, smoothStep } from '../math';
 import { sampleCells, sampleFractal, sampleNoise, sampleSpecks } from '../noise';
 import { type Vector3, getLength, scaleVector } from '../vector';
@@ -20,15 +20,6 @@ interface Texture {
 }
 
 const TEXTURES: Record<Liquid['texture'], Texture> = {
-  broth: {
-    waves: 0.02,
-    pulp: 0.002,
-    lumps: 0.015,
-    spoonMarks: 0,
-    mottling: 0.08,
-    oil: 0.1,
-    roughness: 0.9,
-  },
   creamy: {
     waves: 0.17,
     pulp: 0.022,
@@ -102,13 +93,6 @@ function getSpoonMark(x: number, y: number, phase: number, seed: number): number
   );
 }
 
-/** Raises each channel to `exponent`: above 1 gives a deeper shade, below 1 a paler one. */
-const deepenColor = ([red, green, blue]: Color, exponent: number): Color => [
-  red ** exponent,
-  green ** exponent,
-  blue ** exponent,
-];
-
 /** Offsets the shift towards pure red that interreflection and the tone curve cause in a sauce. */
 const warmColor = ([red, green, blue]: Color): Color => [
   red * 0.97,
@@ -128,7 +112,7 @@ export function sampleLiquid(
   const wave = sampleFractal(point, 0.33, 2, 2, 0.45);
   const grain = sampleFractal(point, 1.7, 6, 3, 0.65);
   const phase = getSpiralPhase(x, y, seed);
-  let color = deepenColor(
+  let color = raiseColor(
     oil > 0 ? warmColor(parseColor(baseColor)) : parseColor(baseColor),
     1 + mottling * 0.42 * (0.8 * grain - 0.6 * wave),
   );
@@ -142,7 +126,7 @@ export function sampleLiquid(
     );
     const lump = cell.value < 0.8 ? smoothStep(0.8, 0.25, cell.distance) : 0;
     const shade = texture === 'porridge' ? 1 + 0.7 * cell.value : 0.7 + cell.value;
-    color = mixColors(color, deepenColor(color, shade), lump * Math.min(1, lumps * 7));
+    color = mixColors(color, raiseColor(color, shade), lump * Math.min(1, lumps * 7));
     height += lumps * lump;
   }
   if (oil > 0) {

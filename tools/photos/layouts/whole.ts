@@ -1,4 +1,5 @@
 // Large pieces such as fillets and eggs, laid one by one with their presentation side up.
+import { computeEnvelope, drapePiece } from './drape';
 import { DEGREE, clampValue } from '../math';
 import { Random } from '../random';
 import { type Vector2, type Vector3, getLength, scaleVector } from '../vector';
@@ -78,6 +79,13 @@ export function addWholePieces(
     const yaw = (yawDegrees + random.sampleSigned(isElongated || count === 1 ? 5 : 50)) * DEGREE;
     return { x, y, yaw, pitch: 0, roll: 0, scale: serving.scale * fit };
   });
+  if (serving.food.isDraped) {
+    const envelope = computeEnvelope(scene.heightField);
+    pieces.forEach((piece, index) =>
+      drapePiece(context, piece, confinePose(scene, piece, poses[index], RIM_CLEARANCE), envelope),
+    );
+    return;
+  }
   (isElongated ? shiftIntoVessel(scene, pieces, poses) : poses).forEach((initialPose, index) => {
     const piece = pieces[index];
     const { pose, height } = settlePose(

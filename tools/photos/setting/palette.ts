@@ -64,3 +64,10 @@ export function selectTableSetting(key: string, isPaleFood: boolean): TableSetti
     elevationOffset: random.sampleUniform(-4, 8),
   };
 }
+
+export const WHITE_GLAZE_COLOR = '#eeebe2';
+
+/** A clear liquid tints the glaze behind it, so only a white glaze keeps its colour true. */
+export function applyWhiteGlaze(context: PlatingContext): PlatingContext {
+  return { ...context, glaze: { ...context.glaze, color: WHITE_GLAZE_COLOR } };
+}

@@ -1,3 +1,4 @@
+import { plateBroth } from './broth';
 import { plateAssembledDish } from '../assembled';
 import type { Dish } from '../dish';
 import type { PlatingStyle } from '../plating';
@@ -17,6 +18,8 @@ export const plateDish: PlatingStyle<Dish> = (context, dish) => {
       return plateTossedDish(context, dish);
     case 'stew':
       return plateStew(context, dish);
+    case 'broth':
+      return plateBroth(context, dish);
     case 'cream':
       return plateCream(context, dish);
     default:

@@ -1,7 +1,6 @@
 // Shares a vessel among components according to the recipe's grams.
-import type { Component } from '../dish';
-import { getComponentKind, isPuree } from '../layouts/component';
-import { isNoodles, isPortion } from '../layouts/heap';
+import { type Component, isNoodles, isPortion, isPuree } from '../dish';
+import { getComponentKind } from '../layouts/component';
 import { getFootprint, resolvePortion } from '../layouts/portion';
 import { type Region, createRegion, createSector, getDepth, growRegion } from '../layouts/region';
 import type { PlatingContext } from '../plating';

@@ -1,7 +1,9 @@
 // A plate with a main component in front and sides behind it.
-import type { PlateDish } from '../dish';
+import { applyWhiteGlaze } from '../setting/palette';
+import { addPuddle } from '../layouts/broth';
+import { type PlateDish, isPuree } from '../dish';
 import { HeightField } from '../heightField';
-import { addComponent, getComponentKind, isPuree } from '../layouts/component';
+import { addComponent, getComponentKind } from '../layouts/component';
 import { addFinish } from '../layouts/finish';
 import { addPuree } from '../layouts/liquid';
 import { type Region, createRegion, getDepth, growRegion } from '../layouts/region';
@@ -48,11 +50,15 @@ function addAroundSolidMain(
 }
 
 export const plateMainAndSides: PlatingStyle<PlateDish> = (context, dish) => {
-  const vessel = addVessel(context, dish.vessel ?? 'plate');
+  const vessel = addVessel(
+    dish.puddle ? applyWhiteGlaze(context) : context,
+    dish.vessel ?? 'plate',
+  );
   const floor = prepareFloor(context, vessel);
   const sectors = partitionVessel(context, [dish.main, ...dish.sides]);
   const mainRegion = createOverlappingSector(floor, sectors[0]);
   if (dish.sauce) addPuree(context, dish.sauce, growRegion(mainRegion, -0.3), SAUCE_DEPTH);
+  if (dish.puddle) addPuddle(context, dish.puddle, growRegion(mainRegion, 0.6));
   if (getComponentKind(dish.main) === 'whole')
     addAroundSolidMain(context, sectors, mainRegion, floor);
   else
@@ -61,7 +67,7 @@ export const plateMainAndSides: PlatingStyle<PlateDish> = (context, dish) => {
   const { center, radii, angle } = mainRegion;
   addFinish(
     context,
-    { dollop: dish.dollop, drizzle: dish.drizzle },
+    { dollop: dish.dollop, drizzle: dish.drizzle, garnish: dish.mainGarnish },
     { center, angle, radii: [radii[0] * 0.85, radii[1] * 0.85] },
   );
   addFinish(context, { garnish: dish.garnish }, growRegion(floor, -0.8));

@@ -1,12 +1,10 @@
-// Curries, stews, soups and eggs in sauce: pieces half sunk in a liquid.
+// Curries, stews, thick soups and eggs in sauce: pieces half sunk in a liquid.
 import type { StewDish } from '../dish';
 import { addComponent } from '../layouts/component';
 import { getCoveredArea, selectPieces } from '../layouts/coverage';
 import { embedPieces } from '../layouts/embed';
 import { addFinish } from '../layouts/finish';
-import { isNoodles, isPortion } from '../layouts/heap';
-import { addClearLayer, addFilling, addMeniscus } from '../layouts/liquid';
-import { addStrands } from '../layouts/noodles';
+import { addFilling, addMeniscus } from '../layouts/liquid';
 import { type Serving, resolvePortion } from '../layouts/portion';
 import { createPieces } from '../layouts/pose';
 import { type Region, createRegion, getArea, getDepth, growRegion } from '../layouts/region';
@@ -15,9 +13,6 @@ import { DEGREE, clampValue } from '../math';
 import type { PlatingContext, PlatingStyle } from '../plating';
 import { addVessel } from '../setting/vessel';
 import { frameVessel } from './framing';
-
-/** Depth to which a broth is clear. */
-const BROTH_DEPTH = 0.4;
 
 /** Splits `surface` along a chord into a smaller part at the back and a larger one in front. */
 function splitSurface(surface: Region, angle: number): [Region, Region] {
@@ -30,12 +25,7 @@ function splitSurface(surface: Region, angle: number): [Region, Region] {
 }
 
 function addSunkPieces(context: PlatingContext, { liquid, pieces, top }: StewDish, region: Region) {
-  const isBroth = liquid.texture === 'broth';
-  for (const noodles of pieces.filter(isNoodles))
-    addStrands(context, noodles, growRegion(region, -0.1), 0.8);
-  const servings = pieces
-    .filter(isPortion)
-    .map(portion => resolvePortion(context, portion, isBroth ? undefined : liquid.color, 0.68));
+  const servings = pieces.map(portion => resolvePortion(context, portion, liquid.color, 0.68));
   if (servings.length === 0) return;
   const isFine = ({ radius }: { radius: number }) => radius < 0.4;
   const fineServings = servings.filter(isFine);
@@ -45,15 +35,9 @@ function addSunkPieces(context: PlatingContext, { liquid, pieces, top }: StewDis
   for (let layer = 0; layer < 3 && fineServings.length > 0; layer++)
     embedPieces(context, selectPieces(fineServings, area * 0.16), region, [0.1, 0.7]);
   if (coarseServings.length === 0) return;
-  const coverage =
-    isBroth || top ? 0.55 : clampValue((1.2 * getCoveredArea(coarseServings)) / area, 0.6, 0.8);
-  embedPieces(
-    context,
-    selectPieces(coarseServings, area * coverage),
-    region,
-    isBroth ? [0.15, 0.5] : [0.42, 0.75],
-  );
-  if (!top && !isBroth)
+  const coverage = top ? 0.55 : clampValue((1.2 * getCoveredArea(coarseServings)) / area, 0.6, 0.8);
+  embedPieces(context, selectPieces(coarseServings, area * coverage), region, [0.42, 0.75]);
+  if (!top)
     embedPieces(
       context,
       selectPieces(coarseServings, area * 0.1),
@@ -76,11 +60,9 @@ export const plateStew: PlatingStyle<StewDish> = (context, dish) => {
   const [sideRegion, stewRegion] = dish.side
     ? splitSurface(surface, context.random.sampleItem([40, 140, 160, 20]))
     : [surface, surface];
-  const isBroth = dish.liquid.texture === 'broth';
-  const opaqueLevel = isBroth ? level - BROTH_DEPTH : level;
-  const filling = addFilling(context, dish.liquid, vessel.getRegion(opaqueLevel), opaqueLevel);
+  const filling = addFilling(context, dish.liquid, surface, level);
   addSunkPieces(context, dish, stewRegion);
-  addMeniscus(context, isBroth ? addClearLayer(context, dish.liquid, surface, level) : filling);
+  addMeniscus(context, filling);
   if (dish.side) addComponent(context, dish.side, growRegion(sideRegion, 0.2));
   for (const serving of (dish.top ?? []).map(portion => resolvePortion(context, portion)))
     addTop(context, serving, growRegion(stewRegion, -0.9));

@@ -59,9 +59,7 @@ export function buildContentsMesh(
       looseness * Math.max(isDrink ? 0 : crease, samplePores(point, 2.6, seed) ** 2);
     // A vertical wall reflects no light source, so highlights are baked into the vertex colours.
     const cosine = x / getLength(x, y);
-    const highlight =
-      0.13 * smoothStep(0.075, 0.05, Math.abs(cosine + 0.7)) +
-      0.05 * smoothStep(0.02, 0.01, Math.abs(cosine + 0.56));
+    const highlight = 0.14 * evaluateGaussian(cosine + 0.66, 0.13);
     const shading = 0.93 - 0.09 * cosine;
     const color = surface.color.map((channel, index) =>
       mixValues(

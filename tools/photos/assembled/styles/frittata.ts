@@ -1,3 +1,4 @@
+import { embedPortions } from '../../layouts/embed';
 import { addComponent } from '../../layouts/component';
 import { addFinish } from '../../layouts/finish';
 import { createEllipse } from '../../layouts/region';
@@ -11,7 +12,7 @@ import { WEDGE_TIP_FRACTION, createWedge, perturbOutline } from '../geometry/out
 import { buildSlabMesh } from '../geometry/slab';
 import { type Batter, sampleBatter } from '../surfaces/batters';
 import { PLATE_HEIGHT, addFlatPlate } from './plate';
-import { embedPortions, sampleSeed } from './toppings';
+import { sampleSeed } from './toppings';
 
 const RADIUS = 7.8;
 const THICKNESS = 2.5;

@@ -1,5 +1,5 @@
 import { createEllipse } from '../../layouts/region';
-import { parseColor } from '../../color';
+import { mixColors } from '../../color';
 import { TAU, smoothStep } from '../../math';
 import { type Vector3, addVectors } from '../../vector';
 import { Mesh, buildSweptMesh } from '../../mesh';
@@ -25,8 +25,10 @@ function buildStrawMesh(level: number, side: number, stripeColor: string): Mesh 
     () => 0.32,
     () => ({ color: [0, 0, 0] }),
   ).applyShader(([, , z], normal) => ({
-    color: parseColor(
-      Math.sin((z / 1.5) * TAU + Math.atan2(normal[1], normal[0])) > 0 ? stripeColor : '#f0ece2',
+    color: mixColors(
+      '#f0ece2',
+      stripeColor,
+      smoothStep(-0.25, 0.25, Math.sin((z / 1.5) * TAU + Math.atan2(normal[1], normal[0]))),
     ),
     roughness: 0.6,
     specular: 0.15,
@@ -55,11 +57,11 @@ export const plateGlass: PlatingStyle<GlassDish> = (context, dish) => {
   scene.addInstance({ mesh: buildGlassMesh(glass), material: 'glass' }, false);
   scene.addInstance({ mesh: buildGlintsMesh(glass), material: 'glassContents' }, false);
   scene.addInstance({
-    mesh: buildContentsMesh(glass, dish, level - 0.1, seed),
+    mesh: buildContentsMesh(glass, dish, level - (isDrink ? 0 : 0.1), seed),
     material: 'glassContents',
   });
   const top = buildCreamTopMesh(
-    createSuperellipse(radius - (isDrink ? 0.07 : 0.03)),
+    createSuperellipse(radius - (isDrink ? 0.09 : 0.03)),
     layers[layers.length - 1][0],
     isDrink ? 0.12 : 1,
     seed,

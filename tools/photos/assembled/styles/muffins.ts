@@ -1,3 +1,4 @@
+import { embedPortions } from '../../layouts/embed';
 import { addFinish } from '../../layouts/finish';
 import { createEllipse } from '../../layouts/region';
 import { smoothStep } from '../../math';
@@ -10,7 +11,7 @@ import { createSuperellipse, perturbOutline } from '../geometry/outlines';
 import { buildSlabMesh } from '../geometry/slab';
 import { type Batter, sampleBatter } from '../surfaces/batters';
 import { PLATE_HEIGHT, addFlatPlate } from './plate';
-import { embedPortions, sampleSeed } from './toppings';
+import { sampleSeed } from './toppings';
 
 const RADIUS = 3.3;
 const HEIGHT = 3;

@@ -1,3 +1,4 @@
+import { embedPortions } from '../../layouts/embed';
 import { addFinish } from '../../layouts/finish';
 import { createEllipse, createRegion } from '../../layouts/region';
 import { DEGREE, smoothStep } from '../../math';
@@ -10,7 +11,7 @@ import { createArc, createRoundedPolygon, perturbOutline } from '../geometry/out
 import { buildSlabMesh } from '../geometry/slab';
 import { sampleOmelette } from '../surfaces/sheets';
 import { PLATE_HEIGHT, addFlatPlate } from './plate';
-import { addLoosePieces, embedPortions, sampleSeed } from './toppings';
+import { addLoosePieces, sampleSeed } from './toppings';
 
 const RADIUS = 8.9;
 /** Y coordinate of the fold; the open edge faces the camera. */

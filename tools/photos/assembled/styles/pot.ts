@@ -1,3 +1,4 @@
+import { embedPortions } from '../../layouts/embed';
 import { createEllipse } from '../../layouts/region';
 import { DEGREE } from '../../math';
 import { type Vector2, createRotation } from '../../vector';
@@ -7,7 +8,7 @@ import { CERAMIC_DISHES, buildCeramicDishMesh } from '../bodies/ceramicDish';
 import { FILLING_THICKNESS, buildBakedTopMesh, buildCreamTopMesh } from '../bodies/filling';
 import type { PotDish } from '../dishTypes';
 import { createSuperellipse } from '../geometry/outlines';
-import { addTablePieces, addToppings, embedPortions, sampleSeed } from './toppings';
+import { addTablePieces, addToppings, sampleSeed } from './toppings';
 
 interface Opening {
   radii: Vector2;

@@ -1,20 +1,29 @@
+import { addFiller } from '../../layouts/mound';
+import { resolvePortion } from '../../layouts/portion';
+import { addPiece, createPieces, samplePose } from '../../layouts/pose';
+import { embedPortions } from '../../layouts/embed';
 import { addFinish } from '../../layouts/finish';
-import { createEllipse } from '../../layouts/region';
+import { createEllipse, getRegionPoint } from '../../layouts/region';
 import { DEGREE } from '../../math';
 import { sampleFractal } from '../../noise';
 import { createRotation } from '../../vector';
 import { Mesh } from '../../mesh';
-import type { PlatingStyle } from '../../plating';
+import type { PlatingContext, PlatingStyle } from '../../plating';
 import type { TacoDish } from '../dishTypes';
 import { createSuperellipse, perturbOutline } from '../geometry/outlines';
 import { buildSlabMesh } from '../geometry/slab';
 import { sampleTortilla } from '../surfaces/sheets';
 import { PLATE_HEIGHT, addFlatPlate } from './plate';
-import { embedPortions, sampleSeed } from './toppings';
+import { sampleSeed } from './toppings';
 
-const RADIUS = 6.6;
-const BEND_RADIUS = 4.1;
-const YAW_DEGREES = 58;
+const RADIUS = 6.4;
+const BEND_RADIUS = 2.85;
+const YAW_DEGREES = 52;
+/** Distance of each taco from the middle one. */
+const OFFSETS = [-5.6, 0, 5.6];
+/** Height of the hidden mound that lifts the filling towards the rim of the shell. */
+const FILLER_HEIGHT = 1.5;
+const FILLING_COUNT = 4;
 
 /** A tortilla whose sides curl up around the X axis. */
 function buildShellMesh(seed: number): Mesh {
@@ -23,35 +32,40 @@ function buildShellMesh(seed: number): Mesh {
     sampleTortilla(point, seed),
   ).mapPositions(([x, y, z]) => {
     const distance = BEND_RADIUS - z + 0.16 * sampleFractal([x, y, 0], 0.2, seed, 2);
-    const angle = (0.86 * y) / BEND_RADIUS;
+    const angle = (0.72 * y) / BEND_RADIUS;
     return [x, distance * Math.sin(angle), BEND_RADIUS - distance * Math.cos(angle)];
   });
 }
 
+function addTaco(context: PlatingContext, dish: TacoDish, x: number, y: number) {
+  const createOpening = (length: number, width: number) =>
+    createEllipse(x, y, length, width, YAW_DEGREES);
+  context.scene.addInstance({
+    mesh: buildShellMesh(sampleSeed(context)),
+    material: 'baked',
+    matrix: createRotation(YAW_DEGREES * DEGREE, 0, 0),
+    translation: [x, y, PLATE_HEIGHT + 0.1],
+  });
+  const slawColor = resolvePortion(context, dish.slaw).meanColor;
+  addFiller(context, createOpening(5.2, 1.7), FILLER_HEIGHT, slawColor);
+  embedPortions(context, [dish.slaw], createOpening(5.7, 1.9), 1.8, [0.1, 0.5]);
+  const filling = resolvePortion(context, dish.filling);
+  const support = context.scene.heightField.createCopy(0.6);
+  createPieces(filling, FILLING_COUNT).forEach((piece, index) => {
+    const along = (index - (FILLING_COUNT - 1) / 2) * 2.3;
+    const position = getRegionPoint(createOpening(1, 1), along, index % 2 ? 0.35 : -0.35);
+    const pose = samplePose(filling, position, context.random);
+    addPiece(context, piece, pose, support.getHeight(...position) + 0.35);
+  });
+  addFinish(context, dish, createOpening(5.4, 1.7));
+}
+
 export const plateTacos: PlatingStyle<TacoDish> = (context, dish) => {
-  addFlatPlate(context, 11.4);
+  addFlatPlate(context, 11.6);
   const yaw = YAW_DEGREES * DEGREE;
-  for (const offset of [-4.05, 4.05]) {
-    const [x, y] = [offset * Math.sin(yaw), -offset * Math.cos(yaw) + 0.4];
-    const mesh = buildShellMesh(sampleSeed(context));
-    context.scene.addInstance({
-      mesh,
-      material: 'baked',
-      matrix: createRotation(yaw, 0, 0),
-      translation: [x, y, PLATE_HEIGHT + 0.1],
-    });
-    dish.layers.forEach((portion, index) => {
-      const region = createEllipse(x, y, 5.9 - 0.3 * index, 2.9 - 0.45 * index, YAW_DEGREES);
-      embedPortions(context, [portion], region, index === 0 ? 2.4 : 1, [0.1, 0.3]);
-    });
-    addFinish(context, dish, createEllipse(x, y, 5.4, 2.3, YAW_DEGREES));
-  }
-  embedPortions(
-    context,
-    dish.loosePieces ?? [],
-    createEllipse(-3.6, -7.8, 3.4, 1.6, -25),
-    0.8,
-    [0, 0.05],
-  );
-  return { target: [0, 0, 2.2], frameWidth: 21.4, elevation: 54, focusOffset: 1.6 };
+  for (const offset of OFFSETS)
+    addTaco(context, dish, offset * Math.sin(yaw), 0.3 - offset * Math.cos(yaw));
+  const limeRegion = createEllipse(-5, -6.9, 3.4, 1.4, -38);
+  embedPortions(context, dish.loosePieces ?? [], limeRegion, 0.8, [0, 0.05]);
+  return { target: [0, -0.6, 2.2], frameWidth: 20.2, elevation: 46, focusOffset: 2 };
 };

@@ -2,7 +2,6 @@
 import type { Portion } from '../../dish';
 import { addComponent } from '../../layouts/component';
 import { getCoveredArea, selectPieces } from '../../layouts/coverage';
-import { embedPieces } from '../../layouts/embed';
 import { addFinish } from '../../layouts/finish';
 import { resolvePortion } from '../../layouts/portion';
 import {
@@ -27,20 +26,6 @@ const MAXIMUM_PIECE_COUNT = 40;
 const MAXIMUM_FAN_RADIUS = 4.8;
 
 export const sampleSeed = ({ random }: PlatingContext): number => random.sampleUniform(0, 50);
-
-/** Spreads the portions over at most `coverage` of `region`; `sinkRange` is as in `embedPieces`. */
-export function embedPortions(
-  context: PlatingContext,
-  portions: Portion[],
-  region: Region,
-  coverage: number,
-  sinkRange: Vector2,
-): void {
-  if (portions.length === 0) return;
-  const servings = portions.map(portion => resolvePortion(context, portion));
-  const area = Math.min(getCoveredArea(servings), getArea(region) * coverage);
-  embedPieces(context, selectPieces(servings, area), region, sinkRange);
-}
 
 function spacePortions(
   context: PlatingContext,

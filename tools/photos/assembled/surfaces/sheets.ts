@@ -6,7 +6,7 @@ import type { Vector3 } from '../../vector';
 import type { Surface } from '../../mesh';
 import { samplePores } from './crumb';
 
-const TORTILLA_COLORS = ['#f0e2c0', '#e6cc98', '#d0a060', '#a46830', '#643818'];
+const TORTILLA_COLORS = ['#f2dcac', '#e8c888', '#d0a060', '#a46830', '#643818'];
 const OMELETTE_COLORS = ['#f6f0dc', '#f0e2b4', '#e4c078', '#c89044', '#a06428'];
 const HAM_COLORS = ['#ecc0b0', '#e0a090', '#cc8070'];
 
