@@ -73,7 +73,6 @@ export interface DishBase {
   dollop?: Liquid;
   /** Selects another random arrangement and table setting. */
   seed?: number;
-  exposure?: number;
 }
 
 interface PlatedDishBase extends DishBase {

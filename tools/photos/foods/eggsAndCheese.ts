@@ -1,4 +1,4 @@
-// Eggs, cheese and spoonfuls of soft dairy.
+// Eggs and cheese.
 import type { Food, FoodLibrary } from '../food';
 import { defineCube } from '../shapes/cube';
 import { defineCurd } from '../shapes/curd';
@@ -60,19 +60,10 @@ const createMeltedCheese = (colors: string[]): Food =>
     }),
     { ...FACE_UP, variantCount: 3 },
   );
-const spoonful = createWholeFood(
-  'dairy',
-  60,
-  defineDollop({ radius: 2.5, height: 2, colors: FRESH_CHEESE }),
-  {
-    penetration: 0.6,
-  },
-);
 
 export const EGGS_AND_CHEESE: FoodLibrary = {
   cheddar: {
     grated: createGratedCheese(['#f6d478', '#f0bc50'], 1.8, 0.15),
-    melted: createMeltedCheese(['#f6d478', '#ecb040']),
   },
   'cottage-cheese': {
     dollop: createWholeFood(
@@ -124,7 +115,6 @@ export const EGGS_AND_CHEESE: FoodLibrary = {
     ),
     scrambled: createCurds(['#f8ebbc', '#f6d670', '#eeb840']),
   },
-  'egg-white': { scrambled: createCurds(['#f6f0dc', '#f4e8c0', '#f0dca0']) },
   feta: {
     crumbled: createPiece(
       'dairy',
@@ -139,7 +129,6 @@ export const EGGS_AND_CHEESE: FoodLibrary = {
       { variantCount: 6, scaleRange: [0.5, 1.25], penetration: 0.12, tintVariation: 0.01 },
     ),
   },
-  'greek-yoghurt': { dollop: spoonful },
   halloumi: {
     slices: createSlice(
       'dairy',
@@ -188,7 +177,4 @@ export const EGGS_AND_CHEESE: FoodLibrary = {
       { penetration: 0.1, tintVariation: 0.02 },
     ),
   },
-  quark: { dollop: spoonful },
-  skyr: { dollop: spoonful },
-  'soy-yoghurt': { dollop: spoonful },
 };

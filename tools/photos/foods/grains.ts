@@ -65,12 +65,6 @@ export const GRAINS: FoodLibrary = {
     cooked: createGrain('starch', 0.02, basmatiGrain, 24),
     loose: createSprinkle('starch', 0.02, basmatiGrain, { penetration: 0.08 }),
   },
-  breadcrumbs: {
-    toasted: createSprinkle('cereal', 0.05, granolaCrumb, {
-      variantCount: 4,
-      scaleRange: [0.15, 0.45],
-    }),
-  },
   bulgur: {
     cooked: createGrain(
       'pasta',
@@ -152,7 +146,6 @@ export const GRAINS: FoodLibrary = {
       75,
     ),
   },
-  'rye-bread': { croutons: createCroutons(['#a87c50', '#8c5c34', '#64401e', '#402410']) },
   'short-grain-rice': {
     cooked: createGrain(
       'starch',
@@ -161,6 +154,5 @@ export const GRAINS: FoodLibrary = {
       24,
     ),
   },
-  tortilla: { triangles: createTriangles(0.22, 8) },
   'wholemeal-bread': { croutons: createCroutons(TOAST) },
 };

@@ -180,19 +180,6 @@ export const LEAVES: FoodLibrary = {
     porkCups: LETTUCE_CUP,
   },
   spinach: {
-    leaves: createLeaf(
-      'leaf',
-      1.5,
-      defineSaladLeaf({
-        length: 5.8,
-        width: 3.1,
-        colors: ['#588428', '#447020', '#365c1c'],
-        ribColor: '#8cac54',
-        ribWidth: 0.012,
-        stemFraction: 0.24,
-        crumple: 0.22,
-      }),
-    ),
     wilted: createLeaf(
       'leaf',
       4,

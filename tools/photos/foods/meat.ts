@@ -229,18 +229,9 @@ export const MEAT: FoodLibrary = {
       defineCube({ size: [1.15, 1.05, 0.55], colors: HAM, browning: 0.4 }),
     ),
   },
-  'lamb-leg': {
-    ...createMuscleCuts(BEEF),
-  },
+  'lamb-leg': createMuscleCuts(BEEF),
   'pork-mince': createMinceCuts(['#d0a878', '#b8844c', '#94582a', '#643416', '#34190a']),
   'pork-tenderloin': {
-    sliced: createCarvedFood(180, {
-      size: [12.5, 5.2, 3.7],
-      sliceCount: 8,
-      crustColors: POULTRY_CRUST.slice(1),
-      interiorColors: ['#f0d8c4', '#e4bca8', '#cc9c84'],
-      grillMarkStrength: 0.3,
-    }),
     medallions: createWholeFood(
       'meat',
       45,

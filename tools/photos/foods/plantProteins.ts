@@ -177,12 +177,6 @@ export const PLANT_PROTEINS: FoodLibrary = {
     ),
   },
   'silken-tofu': {
-    cubes: createPiece(
-      'dairy',
-      9,
-      defineCube({ size: 1.9, colors: ['#eee4c8', '#e4d6b0'], rounding: 0.09, roughness: 0.18 }),
-      { tintVariation: 0.01 },
-    ),
     block: createWholeFood(
       'dairy',
       125,

@@ -175,11 +175,6 @@ export const ROOTS: FoodLibrary = {
       defineCrescent({ ...onionSliver, colors: ONION_FLESH, browning: 0.8 }),
       { variantCount: 8, tiltRange: [8, 40] },
     ),
-    diced: createSmallPiece(
-      'fruit',
-      1.5,
-      defineCube({ size: [0.8, 0.7, 0.35], colors: ONION_FLESH, browning: 0.8, rounding: 0.35 }),
-    ),
   },
   potato: {
     wedges: createPiece(

@@ -175,7 +175,6 @@ export const SEAFOOD: FoodLibrary = {
     flakes: createFlakes(['#e4c4a8', '#d4ac90', '#bc9074', '#a07458'], 3),
   },
   'tuna-steak': {
-    sliced: searedTuna,
     sesameCrusted: {
       ...searedTuna,
       revision: 1,

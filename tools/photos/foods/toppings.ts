@@ -80,18 +80,6 @@ export const TOPPINGS: FoodLibrary = {
       { penetration: 0.1 },
     ),
   },
-  'chia-seeds': {
-    whole: createSprinkle(
-      'matte',
-      0.03,
-      defineGrain({
-        size: [0.2, 0.13, 0.09],
-        colors: ['#242020', '#48403c', '#948878'],
-        segmentCount: 6,
-      }),
-      { penetration: 0.02 },
-    ),
-  },
   'chilli-flakes': { flakes: createFlakes(['#d06420', '#a83414', '#701e0c'], 0.3, 0.015) },
   cinnamon: { ground: createFlakes(['#a86430', '#84481e'], 0.11, 0.003) },
   cocoa: { ground: createFlakes(['#64402c', '#482818'], 0.12, 0.01) },

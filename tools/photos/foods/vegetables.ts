@@ -96,18 +96,6 @@ export const VEGETABLES: FoodLibrary = {
     }),
   },
   aubergine: {
-    cubes: createPiece(
-      'vegetable',
-      10,
-      defineCube({
-        size: [2.2, 2, 1.6],
-        colors: ['#dcc488', '#c8a058', '#9c6830', '#5c3418'],
-        skinColors: AUBERGINE_SKIN,
-        browning: 1,
-        rounding: 0.3,
-      }),
-      { tiltRange: [50, 90] },
-    ),
     slices: createSlice(
       'vegetable',
       30,

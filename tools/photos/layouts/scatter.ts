@@ -7,10 +7,9 @@ import { type Region, getRegionPoint, samplePoint } from './region';
 
 export interface ScatterOptions {
   region: Region;
-  /** Defaults to the serving's piece count. */
-  count?: number;
+  count: number;
   /** Each piece takes the deepest hollow among this many positions; 1 scatters at random. */
-  candidateCount?: number;
+  candidateCount: number;
   /** Makes the density fall off from the region's centre. */
   isConcentrated?: boolean;
 }
@@ -18,7 +17,7 @@ export interface ScatterOptions {
 export function scatterPieces(
   context: PlatingContext,
   serving: Serving,
-  { region, count = serving.count, candidateCount = 1, isConcentrated }: ScatterOptions,
+  { region, count, candidateCount, isConcentrated }: ScatterOptions,
 ): void {
   const { scene, random } = context;
   const { settleAngle = 20, penetration } = serving.food;

@@ -55,7 +55,7 @@ export async function buildScene({
     framing.elevation + (setting.elevationOffset * framing.elevation) / 60,
   );
   const camera = { focusOffset: 0, ...framing, elevation, fNumber: F_NUMBER };
-  return { scene, camera, exposure: exposure * (dish.exposure ?? 1) };
+  return { scene, camera, exposure };
 }
 
 export async function renderDish(

@@ -1,5 +1,5 @@
-import { mixColors, sampleRamp } from '../color';
-import { smoothMinimum, smoothStep } from '../math';
+import { sampleRamp } from '../color';
+import { smoothMinimum } from '../math';
 import { sampleFractal } from '../noise';
 import { type Vector3, getDistance, getLength, scaleVector } from '../vector';
 import { buildImplicitMesh } from '../isosurface';
@@ -14,8 +14,6 @@ export function defineChunk({
   relief,
   roughness = 0.3,
   specular = 0.7,
-  subsurface = 0.5,
-  coatingColors,
 }: {
   radius: number;
   lobeCount: number;
@@ -24,8 +22,6 @@ export function defineChunk({
   relief: number;
   roughness?: number;
   specular?: number;
-  subsurface?: number;
-  coatingColors?: string[];
 }): ShapeGenerator {
   return random => {
     const seed = random.sampleUniform(0, 99);
@@ -57,7 +53,7 @@ export function defineChunk({
       },
     ).applyShader(point => {
       const detail = sampleFractal(point, 2 / lobeRadius, seed + 1, 2);
-      let color = sampleRamp(
+      const color = sampleRamp(
         colors,
         0.25 +
           tone +
@@ -65,17 +61,11 @@ export function defineChunk({
           0.2 * sampleFractal(point, 2.5, seed + 2) +
           0.1 * detail,
       );
-      if (coatingColors)
-        color = mixColors(
-          color,
-          sampleRamp(coatingColors, 0.5 + 0.4 * detail),
-          0.85 * smoothStep(-0.4, 0.7, sampleFractal(point, 1.5, seed + 3) - 0.3 * detail),
-        );
       return {
         color,
         roughness,
         specular,
-        subsurface,
+        subsurface: 0.5,
         height: detail * relief * lobeRadius * 0.15,
       };
     });

@@ -15,7 +15,6 @@ export interface PattyOptions {
   /** 2 is a ball; 4 has a flat top and bottom. */
   flatness?: number;
   grillMarkStrength?: number;
-  roughness?: number;
 }
 
 /** Browned body of a minced mixture: meatballs, kofte, burgers, falafel, fritters. */
@@ -25,7 +24,6 @@ export function definePatty({
   fleckColors = [],
   flatness = 2,
   grillMarkStrength = 0,
-  roughness = 0.22,
 }: PattyOptions): ShapeGenerator {
   const radii = scaleVector(size, 0.5);
   return random => {
@@ -60,7 +58,7 @@ export function definePatty({
       return applySeasoning(
         {
           color,
-          roughness,
+          roughness: 0.22,
           specular: 0.55,
           subsurface: 0.3,
           height: 0.085 * bulge + 0.05 * lump - 0.06 * mark,

@@ -25,7 +25,6 @@ export interface PulseOptions {
   wrinkle?: number;
   browning?: number;
   roughness?: number;
-  specular?: number;
 }
 
 /** Smooth seed-like body along X: beans, peas, chickpeas, sweetcorn, olives, nuts, small fruit. */
@@ -42,7 +41,6 @@ export function definePulse(options: PulseOptions): ShapeGenerator {
     wrinkle = 0.006,
     browning = 0,
     roughness = 0.26,
-    specular = 0.5,
   } = options;
   const segmentCount = Math.round(clampValue(size[0] * 30, 16, 72));
   return random => {
@@ -82,7 +80,7 @@ export function definePulse(options: PulseOptions): ShapeGenerator {
         color,
         browning * smoothStep(-0.4, 1.1, sampleFractal(point, 0.9, seed + 2, 4, 0.7)),
       );
-      return { color, roughness: roughness + 0.05 * crease, specular, height: wrinkle * crease };
+      return { color, roughness: roughness + 0.05 * crease, height: wrinkle * crease };
     });
   };
 }

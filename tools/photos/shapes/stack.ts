@@ -32,12 +32,12 @@ export function defineCrustedBody({
   body,
   particle,
   particleCount,
-  isCovered = () => true,
+  isCovered,
 }: {
   body: ShapeGenerator;
   particle: ShapeGenerator;
   particleCount: number;
-  isCovered?: (normal: Vector3) => boolean;
+  isCovered: (normal: Vector3) => boolean;
 }): ShapeGenerator {
   return (random, variantIndex) => {
     const mesh = body(random, variantIndex);

@@ -1,7 +1,7 @@
 import { mixColors, sampleRamp } from '../color';
-import { TAU, smoothStep } from '../math';
-import { sampleFractal, sampleNoise, sampleSpecks } from '../noise';
-import { type Vector3, addVectors, normalizeVector } from '../vector';
+import { TAU } from '../math';
+import { sampleNoise } from '../noise';
+import type { Vector3 } from '../vector';
 import { buildParametricMesh } from '../mesh';
 import type { ShapeGenerator } from './shapeGenerator';
 
@@ -15,7 +15,6 @@ export function defineTube({
   cutColor,
   ridgeCount = 0,
   irregularity = 0.06,
-  coatingColors,
   isUpright = false,
   resolution = [28, 32],
 }: {
@@ -27,7 +26,6 @@ export function defineTube({
   cutColor: string;
   ridgeCount?: number;
   irregularity?: number;
-  coatingColors?: string[];
   isUpright?: boolean;
   resolution?: [number, number];
 }): ShapeGenerator {
@@ -36,7 +34,6 @@ export function defineTube({
     const tone = random.sampleUniform();
     const flattening = random.sampleUniform(1 - 0.24 - irregularity * 1.5, 0.98);
     const curvature = random.sampleSigned(0.035);
-    const coatingBias = random.sampleSigned(0.25);
     return buildParametricMesh(resolution[0], resolution[1], true, (u, v) => {
       // The profile runs along the outer wall, over one end, back along the inner wall and over the other end.
       let axial: number;
@@ -60,45 +57,15 @@ export function defineTube({
         ringRadius * cosine,
         ringRadius * sine * flattening + curvature * x * x,
       ];
-      let color = mixColors(
+      const color = mixColors(
         sampleRamp(colors, tone + 0.1 * sampleNoise(u * 30, seed, 0)),
         cutColor,
         0.7 * cutWeight + 0.3 * depth,
       );
-      let position = point;
-      let roughness = 0.3;
-      if (coatingColors) {
-        const amount =
-          0.42 +
-          coatingBias * 0.4 +
-          0.25 * sampleFractal([point[0] * 0.7, point[1], point[2]], 0.75, seed, 4, 0.65) -
-          0.035 * ridge +
-          0.15 * depth -
-          0.15 * cutWeight;
-        const pulp = smoothStep(0.5, 0.85, amount + 0.25 * sampleSpecks(point, 4, 0.5, seed));
-        color = mixColors(
-          color,
-          sampleRamp(coatingColors, amount + 0.25 * pulp),
-          smoothStep(0, 0.35, amount),
-        );
-        color = mixColors(
-          color,
-          '#2e2a10',
-          0.9 * sampleSpecks([point[0] * 0.6, point[1], point[2]], 5.5, 0.04, seed + 4),
-        );
-        position = addVectors(
-          point,
-          normalizeVector([0, cosine, sine]),
-          (1 - 2 * depth) *
-            pulp *
-            (0.055 - 0.014 * ridge + 0.026 * sampleFractal(point, 5, seed, 2)),
-        );
-        roughness = 0.21 - 0.05 * pulp;
-      }
       return {
-        position: isUpright ? [position[1] * Math.hypot(1, shear), position[2], x] : position,
+        position: isUpright ? [point[1] * Math.hypot(1, shear), point[2], x] : point,
         color,
-        roughness,
+        roughness: 0.3,
         specular: 0.6,
       };
     });

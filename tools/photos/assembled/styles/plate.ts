@@ -1,9 +1,9 @@
 import type { PlatingContext } from '../../plating';
-import { type Vessel, addVessel } from '../../setting/vessel';
+import { addVessel } from '../../setting/vessel';
 
 /** Height of a plate's flat base above the table. */
 export const PLATE_HEIGHT = 0.6;
 
-export function addFlatPlate(context: PlatingContext, radius: number): Vessel {
-  return addVessel(context, { radius, height: 1.5, baseFraction: 0.84 });
+export function addFlatPlate(context: PlatingContext, radius: number): void {
+  addVessel(context, { radius, height: 1.5, baseFraction: 0.84 });
 }
