@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import type { Page } from 'playwright-core';
 import { collectConsoleErrors } from './support/browser';
-import { findAccessibilityFaults, findLayoutFaults, waitUntilSettled } from './support/inspection';
+import {
+  findAccessibilityFaults,
+  findLayoutFaults,
+  findYogaFaults,
+  waitUntilSettled,
+} from './support/inspection';
 import { setUpBrowser } from './support/testSetup';
 
 const FAULTY_LAYOUTS = [
@@ -83,10 +88,92 @@ const VALID_LAYOUTS = [
   },
 ];
 
+/** The base styles that react-native-web gives a View (`div`), a Text (`p`) and a ScrollView. */
+const VIEW_STYLES = `<style>
+  div, p { position: relative; box-sizing: border-box; margin: 0; font: 16px/20px sans-serif }
+  div { display: flex; flex-direction: column; flex-shrink: 0; align-content: flex-start;
+    min-width: 0; min-height: 0 }
+  .row { flex-direction: row }
+  .scroll { flex-grow: 1; flex-shrink: 1; overflow: hidden auto; scrollbar-width: none }
+  .scroll.row { overflow: auto hidden }
+</style>`;
+
+const LONG_TEXT = 'Sesame chicken bowl with broccoli, rice and spring onions';
+
+const YOGA_DIFFERENCES = [
+  {
+    difference: 'flexGrow in a column of no set width',
+    expected: /^Yoga difference: "Add" is \d+ x 400 pt .* in Yoga and \d+ x 20 pt .* in CSS/,
+    html: '<div style="align-self: center"><div style="flex-grow: 1"><p>Add</p></div></div>',
+  },
+  {
+    difference: 'flexGrow in a row of no set width',
+    expected: /^Yoga difference: "Add" is 300 x 20 pt .* in Yoga and \d\d x 20 pt .* in CSS/,
+    html: '<div class="row" style="align-self: center"><p style="flex-grow: 1">Add</p></div>',
+  },
+  {
+    difference: 'a percentage in a horizontal ScrollView',
+    expected: /^Yoga difference: "Sesame chicken/,
+    html: `<div class="scroll row"><div class="row">
+      <div style="max-width: 100%"><p>${LONG_TEXT}</p></div></div></div>`,
+  },
+  {
+    difference: 'aspectRatio beside a margin',
+    expected: /^Yoga difference: "Photo" is .* in Yoga and 300 x 150 pt .* in CSS/,
+    html: '<div style="aspect-ratio: 2; margin-bottom: 24px"><p>Photo</p></div>',
+  },
+  {
+    difference: 'a lone child with flexGrow and flexShrink, which Yoga does not wrap',
+    expected: /^Yoga difference: "Sesame chicken/,
+    html: `<div class="row" style="flex-wrap: wrap">
+      <p style="flex-grow: 1; flex-shrink: 1">${LONG_TEXT}</p><p>500 kcal</p></div>`,
+  },
+  {
+    difference: 'flex: 1 in a column of no set height',
+    expected: /^Yoga difference: "Chicken" is 300 x 0 pt .* in Yoga and 300 x 20 pt .* in CSS/,
+    html: '<div><div style="flex: 1"><p>Chicken</p></div></div>',
+  },
+  {
+    difference: 'a text that shrinks only in CSS',
+    expected: /inside it, "Sesame chicken.*" is 300 x 40 pt .* in Yoga and 200 x/,
+    html: `<div class="row"><div style="width: 100px"></div><p>${LONG_TEXT}</p></div>`,
+  },
+];
+
+const YOGA_MATCHES = [
+  {
+    layout: 'a text with flexShrink',
+    html: `<div class="row"><div style="width: 100px"></div>
+      <p style="flex-shrink: 1">${LONG_TEXT}</p></div>`,
+  },
+  {
+    layout: 'content that is taller than its ScrollView',
+    html: '<div class="scroll"><div><div style="height: 900px"></div><p>Chicken</p></div></div>',
+  },
+  {
+    layout: 'content that is wider than its horizontal ScrollView',
+    html: `<div class="scroll row"><div class="row"><p>${LONG_TEXT}</p></div></div>`,
+  },
+  {
+    layout: 'a transformed view',
+    html: '<div style="transform: translateY(50px) scale(2)"><p>Chicken</p></div>',
+  },
+  {
+    layout: 'another split of a row between views that grow from minWidth',
+    html: `<div class="row"><div style="flex-grow: 1; min-width: 45%"><p>Method</p></div>
+      <div style="flex-grow: 1; min-width: 45%"><p>All ingredients</p></div></div>`,
+  },
+];
+
 async function showHtml(page: Page, html: string): Promise<Page> {
   const document = `<html lang="en"><title>Detector fixture</title><main>${html}</main></html>`;
   await page.goto(`data:text/html;charset=utf-8,${encodeURIComponent(document)}`);
   return page;
+}
+
+/** Shows `html` inside a View of 300 x 400 pt. */
+function showViews(page: Page, html: string): Promise<Page> {
+  return showHtml(page, `${VIEW_STYLES}<div style="width: 300px; height: 400px">${html}</div>`);
 }
 
 void describe('detectors', () => {
@@ -105,6 +192,20 @@ void describe('detectors', () => {
         await findLayoutFaults(await showHtml(await openTestPage(context), html)),
         [],
       );
+    });
+  }
+
+  for (const { difference, expected, html } of YOGA_DIFFERENCES) {
+    void it(`report ${difference}`, async context => {
+      const faults = await findYogaFaults(await showViews(await openTestPage(context), html));
+      assert.match(faults.join('\n'), expected);
+    });
+  }
+
+  for (const { layout, html } of YOGA_MATCHES) {
+    void it(`accept ${layout}`, async context => {
+      const faults = await findYogaFaults(await showViews(await openTestPage(context), html));
+      assert.deepEqual(faults, []);
     });
   }
 

@@ -3,7 +3,7 @@ import { describe, it } from 'node:test';
 import type { Page } from 'playwright-core';
 import type { AppState } from './states/types';
 import { collectConsoleErrors } from './support/browser';
-import { findAccessibilityFaults, findLayoutFaults } from './support/inspection';
+import { findAccessibilityFaults, findLayoutFaults, findYogaFaults } from './support/inspection';
 import { selectStates, selectVariants } from './support/selection';
 import { readTestSettings, setUpBrowser } from './support/testSetup';
 import { getVariantName } from './support/variants';
@@ -35,7 +35,7 @@ async function findFaults(page: Page, state: AppState): Promise<string[]> {
     offlineState,
     variants,
   )) {
-    const faults = await findLayoutFaults(page);
+    const faults = [...(await findLayoutFaults(page)), ...(await findYogaFaults(page))];
     // axe-core is slow, and its findings depend on the texts and colours in view, not on sizes.
     const auditKey = `${variant.language}-${variant.theme}-${scrollFraction}`;
     if (!auditedKeys.has(auditKey)) faults.push(...(await findAccessibilityFaults(page)));

@@ -16,7 +16,7 @@ export function listAncestors(element: Element): Element[] {
 }
 
 /** An inactive tab, or a sheet under a dialog, is a window-sized `aria-hidden` element. */
-function isInactiveScreen(element: Element): boolean {
+export function isInactiveScreen(element: Element): boolean {
   return (
     element.ariaHidden === 'true' &&
     element.clientWidth === innerWidth &&

@@ -8,6 +8,7 @@ import { trackPendingTasks, waitUntilSettled } from './settling';
 import { findSplitWords } from './splitWords';
 import { listTextRuns } from './textRuns';
 import { findSmallTouchTargets } from './touchTargets';
+import { findYogaFaults } from './yoga';
 
 function findLayoutFaults(): string[] {
   const textRuns = listTextRuns();
@@ -20,7 +21,13 @@ function findLayoutFaults(): string[] {
   ];
 }
 
-const inspector = { findAccessibilityFaults, findLayoutFaults, scrollToFraction, waitUntilSettled };
+const inspector = {
+  findAccessibilityFaults,
+  findLayoutFaults,
+  findYogaFaults,
+  scrollToFraction,
+  waitUntilSettled,
+};
 
 declare global {
   interface Window {

@@ -17,6 +17,11 @@ export function findLayoutFaults(page: Page): Promise<string[]> {
   return page.evaluate(() => window.inspector.findLayoutFaults());
 }
 
+/** Views that a phone's Yoga lays out differently from the browser's CSS. */
+export function findYogaFaults(page: Page): Promise<string[]> {
+  return page.evaluate(() => window.inspector.findYogaFaults());
+}
+
 /** The serious and critical findings of axe-core. */
 export async function findAccessibilityFaults(page: Page): Promise<string[]> {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
