@@ -1,7 +1,7 @@
 // The contract between the food library (foods/) and the code that arranges food.
 import type { MaterialName } from './materials';
-import { Random } from './random';
-import { Mesh } from './mesh';
+import type { Mesh } from './mesh';
+import type { Random } from './random';
 
 /** Selects the layout and the piece count of a food. */
 export type FoodKind =
@@ -32,11 +32,13 @@ export interface Food {
   gramsPerPiece: number;
   /** Permitted penetration into the supporting surface; approximates soft contact. */
   penetration: number;
+  /** Bounds of the random scale of a piece. */
   scaleRange?: [number, number];
   /** Maximum initial [pitch, roll] in degrees. */
   tiltRange?: [number, number];
   /** Maximum tilt in degrees added while settling; 0 disables settling. */
   settleAngle?: number;
+  /** Amplitude of the random variation in brightness between pieces. */
   tintVariation?: number;
   /** Pitch in degrees of a `slice` or `carved` piece in a row. */
   rowPitch?: number;

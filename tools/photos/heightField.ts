@@ -1,8 +1,8 @@
 // The height of the highest surface above each point of the table, on a regular grid.
+import { blurGrid } from './blur';
 import { clampValue, mixValues } from './math';
+import type { Mesh } from './mesh';
 import { IDENTITY, type Matrix3, type Vector3 } from './vector';
-import { blurGrid } from './isosurface';
-import { Mesh } from './mesh';
 
 export class HeightField {
   static readonly SIZE = 800;
@@ -30,16 +30,16 @@ export class HeightField {
     const u = HeightField.convertToCell(x),
       v = HeightField.convertToCell(y),
       index = (u | 0) + (v | 0) * HeightField.SIZE,
-      h = this.heights;
+      { heights } = this;
     return mixValues(
-      mixValues(h[index], h[index + 1], u % 1),
-      mixValues(h[index + HeightField.SIZE], h[index + HeightField.SIZE + 1], u % 1),
+      mixValues(heights[index], heights[index + 1], u % 1),
+      mixValues(heights[index + HeightField.SIZE], heights[index + HeightField.SIZE + 1], u % 1),
       v % 1,
     );
   }
   /** Raises every cell in the bounding box of each quad to that quad's mean height. */
-  rasterizeMesh(mesh: Mesh, m: Matrix3 = IDENTITY, translation: Vector3 = [0, 0, 0]): void {
-    const p = mesh.positions;
+  rasterizeMesh(mesh: Mesh, matrix: Matrix3 = IDENTITY, translation: Vector3 = [0, 0, 0]): void {
+    const { positions } = mesh;
     for (let offset = 0; offset < mesh.quads.length; offset += 4) {
       let minimumU = Infinity,
         maximumU = 0,
@@ -48,16 +48,20 @@ export class HeightField {
         height = translation[2];
       for (let corner = 0; corner < 4; corner++) {
         const index = mesh.quads[offset + corner] * 3,
-          x = p[index],
-          y = p[index + 1],
-          z = p[index + 2];
-        const u = HeightField.convertToCell(m[0] * x + m[1] * y + m[2] * z + translation[0]),
-          v = HeightField.convertToCell(m[3] * x + m[4] * y + m[5] * z + translation[1]);
+          x = positions[index],
+          y = positions[index + 1],
+          z = positions[index + 2];
+        const u = HeightField.convertToCell(
+            matrix[0] * x + matrix[1] * y + matrix[2] * z + translation[0],
+          ),
+          v = HeightField.convertToCell(
+            matrix[3] * x + matrix[4] * y + matrix[5] * z + translation[1],
+          );
         minimumU = Math.min(minimumU, u);
         maximumU = Math.max(maximumU, u);
         minimumV = Math.min(minimumV, v);
         maximumV = Math.max(maximumV, v);
-        height += (m[6] * x + m[7] * y + m[8] * z) / 4;
+        height += (matrix[6] * x + matrix[7] * y + matrix[8] * z) / 4;
       }
       for (let v = Math.ceil(minimumV); v <= maximumV; v++)
         for (let u = Math.ceil(minimumU); u <= maximumU; u++) {

@@ -1,6 +1,6 @@
 import { createNoise3D } from 'simplex-noise';
 import { smoothStep } from './math';
-import { hashInteger, hashToUnit, Random } from './random';
+import { Random, hashInteger, hashToUnit } from './random';
 import type { Vector3 } from './vector';
 
 const noiseRandom = new Random(1);

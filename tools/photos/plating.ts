@@ -1,7 +1,12 @@
 // The contract between the pipeline and a plating style.
-import { Random } from './random';
-import type { Vector3 } from './vector';
+import type { Random } from './random';
 import type { Scene } from './scene';
+import type { Vector3 } from './vector';
+
+export interface Glaze {
+  color: string;
+  rimColor: string;
+}
 
 export interface PlatingContext {
   /** Empty when the style starts. The pipeline adds the table and the cloth afterwards. */
@@ -10,7 +15,7 @@ export interface PlatingContext {
   /** Grams per serving. Throws if the recipe does not list `ingredientId`. */
   getGrams: (ingredientId: string) => number;
   /** Glaze colours that the table setting assigns to this dish. */
-  glaze: { color: string; rimColor: string };
+  glaze: Glaze;
 }
 
 /** The camera looks at `target` from -Y. */
@@ -27,3 +32,6 @@ export interface Framing {
 
 /** Adds the vessel and the food, garnish included, to `context.scene`. */
 export type PlatingStyle<Description> = (context: PlatingContext, dish: Description) => Framing;
+
+/** A random offset into the noise fields, which makes each body different. */
+export const sampleSeed = ({ random }: PlatingContext): number => random.sampleUniform(0, 50);

@@ -1,4 +1,3 @@
-import { plateRing } from './styles/ring';
 import type { PlatingStyle } from '../plating';
 import type { AssembledDish } from './dishTypes';
 import { plateBites } from './styles/bites';
@@ -11,6 +10,7 @@ import { plateOmelette } from './styles/omelette';
 import { platePancakes } from './styles/pancakes';
 import { platePlatter } from './styles/platter';
 import { platePot } from './styles/pot';
+import { plateRing } from './styles/ring';
 import { plateScoops } from './styles/scoops';
 import { plateTacos } from './styles/tacos';
 import { plateToast } from './styles/toast';

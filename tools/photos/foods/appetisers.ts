@@ -1,10 +1,7 @@
 // Small assemblies of several ingredients. Each is a cut of its main ingredient.
 import { defineAppleHalf } from '../shapes/appleHalf';
-import { defineCube } from '../shapes/cube';
-import { defineMussel } from '../shapes/mussel';
-import { defineMusselShell } from '../shapes/musselShell';
-import type { Vector3 } from '../vector';
 import { defineChunk } from '../shapes/chunk';
+import { defineCube } from '../shapes/cube';
 import {
   defineForkedFace,
   defineHollowFace,
@@ -13,17 +10,20 @@ import {
 } from '../shapes/cutFaces';
 import { defineDollop } from '../shapes/dollop';
 import { defineMeatPiece } from '../shapes/meatPiece';
+import { defineMussel } from '../shapes/mussel';
+import { defineMusselShell } from '../shapes/musselShell';
 import { defineOvoid } from '../shapes/ovoid';
 import { defineRibbon } from '../shapes/ribbon';
 import { defineRoundSlice } from '../shapes/roundSlice';
 import { defineSaladLeaf } from '../shapes/saladLeaf';
 import { defineSkewer } from '../shapes/skewer';
 import { defineStack } from '../shapes/stack';
+import type { Vector3 } from '../vector';
 import { createWholeFood } from './foodKinds';
 import { CUCUMBER_SKIN, FRESH_CHEESE, ROMAINE_LEAF, SMOKED_SALMON, TOMATO_SKIN } from './palettes';
 
 const YOLK_CREAM = ['#f4d470', '#eec050'];
-const CUCUMBER_FACE = defineRadialFace({
+const shadeCucumberFace = defineRadialFace({
   colors: ['#ccd89c', '#c4d494', '#dae4b4', '#d2e0a4', '#90b458'],
 });
 
@@ -70,7 +70,7 @@ export const CUCUMBER_BOAT = createWholeFood(
   'fruit',
   55,
   defineStack(
-    defineOvoid({ length: 11, width: 3.9, face: CUCUMBER_FACE, skinColors: CUCUMBER_SKIN }),
+    defineOvoid({ length: 11, width: 3.9, face: shadeCucumberFace, skinColors: CUCUMBER_SKIN }),
     [
       {
         shape: defineMeatPiece({
@@ -97,7 +97,7 @@ export const CUCUMBER_CANAPE = createWholeFood(
     defineRoundSlice({
       radius: 2.15,
       thickness: 1.1,
-      face: CUCUMBER_FACE,
+      face: shadeCucumberFace,
       skinColors: CUCUMBER_SKIN,
     }),
     [
@@ -121,12 +121,12 @@ export const CUCUMBER_CANAPE = createWholeFood(
   { variantCount: 3 },
 );
 
-const cherryTomato = defineOvoid({
+const buildCherryTomato = defineOvoid({
   length: 2.6,
   width: 2.6,
   skinColors: TOMATO_SKIN,
 });
-const basilLeaf = defineSaladLeaf({
+const buildBasilLeaf = defineSaladLeaf({
   length: 2.8,
   width: 3.4,
   colors: ['#729a2e', '#548222', '#3c661a'],
@@ -141,7 +141,7 @@ export const CAPRESE_SKEWER = createWholeFood(
   defineStack(
     defineSkewer({
       pieces: [
-        cherryTomato,
+        buildCherryTomato,
         defineOvoid({
           length: 2.5,
           width: 2.6,
@@ -155,7 +155,7 @@ export const CAPRESE_SKEWER = createWholeFood(
     }),
     [
       {
-        shape: basilLeaf,
+        shape: buildBasilLeaf,
         positions: [
           [-2.45, 0, 0.55],
           [2.45, 0, 0.55],
@@ -188,14 +188,11 @@ export const LETTUCE_CUP = createWholeFood(
           colors: ['#d0a878', '#b8844c', '#94582a', '#643416'],
           roughness: 0.24,
         }),
-        positions: Array.from({ length: 40 }, (_, index) => {
-          const distance = Math.sqrt(index / 40);
-          return [
-            3.2 * distance * Math.cos(index * 2.4),
-            1.5 * distance * Math.sin(index * 2.4),
-            1 - distance * distance + 0.2 * (index % 3),
-          ];
-        }),
+        positions: createDomePositions(40, [0, 0, 0], [3.2, 1.5, 1]).map(([x, y, z], index) => [
+          x,
+          y,
+          z + 0.2 * (index % 3),
+        ]),
       },
     ],
   ),

@@ -1,18 +1,18 @@
 // Fresh, frozen and dried fruit.
 import type { Food, FoodLibrary } from '../food';
-import type { Vector3 } from '../vector';
 import { defineAggregateBerry, defineBerry } from '../shapes/berry';
 import { defineCitrus } from '../shapes/citrus';
 import { defineCoredSlice } from '../shapes/coredSlice';
 import { defineCrescent } from '../shapes/crescent';
 import { defineCube } from '../shapes/cube';
 import { defineHollowFace, defineRadialFace, shadeStrawberryFace } from '../shapes/cutFaces';
-import { alignWithY } from '../shapes/geometry';
+import { alignWithY } from '../shapes/deformation';
 import { defineOvoid } from '../shapes/ovoid';
-import { defineTruffle } from '../shapes/truffle';
-import { BAKED_APPLE_HALF } from './appetisers';
 import { definePulse } from '../shapes/pulse';
 import { defineRoundSlice } from '../shapes/roundSlice';
+import { defineTruffle } from '../shapes/truffle';
+import type { Vector3 } from '../vector';
+import { BAKED_APPLE_HALF } from './appetisers';
 import { FACE_UP, createPiece, createSlice, createSmallPiece, createWholeFood } from './foodKinds';
 
 const LEMON = {

@@ -1,6 +1,6 @@
 // Rice, grains, short pasta and pieces of bread. Grains and pasta are weighed dry.
-import type { Food, FoodLibrary } from '../food';
 import { parseColor } from '../color';
+import type { Food, FoodLibrary } from '../food';
 import { defineChunk } from '../shapes/chunk';
 import { defineCluster } from '../shapes/cluster';
 import { defineCube } from '../shapes/cube';
@@ -13,8 +13,8 @@ const RICE = { colors: ['#eee6d5', '#e8dcc2'], irregularity: 0.15, roughness: 0.
 const TOAST = ['#e4c48c', '#d0a05c', '#ac7034', '#74421c'];
 const FLATBREAD = ['#f0dcac', '#ecd4a0'];
 
-const basmatiGrain = defineGrain({ ...RICE, size: [0.86, 0.23, 0.2], bend: 0.12 });
-const toastedOat = defineGrain({
+const buildBasmatiGrain = defineGrain({ ...RICE, size: [0.86, 0.23, 0.2], bend: 0.12 });
+const buildToastedOat = defineGrain({
   size: [0.85, 0.52, 0.09],
   colors: ['#f0dcb0', '#dcb272', '#b87c3a'],
   grooveColor: '#96602a',
@@ -22,7 +22,7 @@ const toastedOat = defineGrain({
   roughness: 0.4,
   segmentCount: 18,
 });
-const granolaCrumb = defineChunk({
+const buildGranolaCrumb = defineChunk({
   radius: 0.36,
   lobeCount: 12,
   lobeRadius: 0.17,
@@ -34,7 +34,12 @@ const granolaCrumb = defineChunk({
 const oatCluster = createPiece(
   'cereal',
   0.8,
-  defineCluster({ core: granolaCrumb, pieces: [toastedOat], radius: 0.46, pieceCount: 8 }),
+  defineCluster({
+    core: buildGranolaCrumb,
+    pieces: [buildToastedOat],
+    radius: 0.46,
+    pieceCount: 8,
+  }),
   { penetration: 0.3, scaleRange: [0.65, 1.25], tiltRange: [60, 180], tintVariation: 0.1 },
 );
 const createCroutons = (colors: string[]): Food =>
@@ -62,8 +67,8 @@ const createTriangles = (thickness: number, gramsPerPiece: number): Food =>
 
 export const GRAINS: FoodLibrary = {
   'basmati-rice': {
-    cooked: createGrain('starch', 0.02, basmatiGrain, 24),
-    loose: createSprinkle('starch', 0.02, basmatiGrain, { penetration: 0.08 }),
+    cooked: createGrain('starch', 0.02, buildBasmatiGrain, 24),
+    loose: createSprinkle('starch', 0.02, buildBasmatiGrain, { penetration: 0.08 }),
   },
   bulgur: {
     cooked: createGrain(
@@ -93,7 +98,10 @@ export const GRAINS: FoodLibrary = {
   },
   granola: { clusters: oatCluster },
   oats: {
-    flakes: createSprinkle('cereal', 0.1, toastedOat, { tiltRange: [25, 25], penetration: 0.06 }),
+    flakes: createSprinkle('cereal', 0.1, buildToastedOat, {
+      tiltRange: [25, 25],
+      penetration: 0.06,
+    }),
     clusters: oatCluster,
   },
   orzo: {

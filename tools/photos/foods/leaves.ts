@@ -1,8 +1,8 @@
 // Salad leaves, cooked greens and fresh herbs.
-import { buildPakChoiHalf } from '../shapes/pakChoi';
 import type { Food, FoodLibrary } from '../food';
 import { defineCrescent } from '../shapes/crescent';
 import { defineFan, defineLeaf, defineRosette } from '../shapes/leaf';
+import { buildPakChoiHalf } from '../shapes/pakChoi';
 import { defineSaladLeaf } from '../shapes/saladLeaf';
 import type { ShapeGenerator } from '../shapes/shapeGenerator';
 import { defineSprig } from '../shapes/sprig';
@@ -14,7 +14,7 @@ import { ROMAINE_LEAF } from './palettes';
 const HERB_GREENS = ['#385418', '#507422', '#6c8c2e'];
 const HERB_LEAF: Partial<Food> = { variantCount: 5, penetration: 0.1, settleAngle: 30 };
 
-const basilLeaf = defineLeaf({
+const buildBasilLeaf = defineLeaf({
   length: 3.4,
   width: 2.1,
   colors: ['#3c661a', '#548222', '#729a2e'],
@@ -22,7 +22,7 @@ const basilLeaf = defineLeaf({
   dome: 0.5,
   resolution: 40,
 });
-const mintLeaf = defineLeaf({
+const buildMintLeaf = defineLeaf({
   length: 2.6,
   width: 1.7,
   colors: ['#446824', '#5c8030', '#7c983c'],
@@ -47,7 +47,7 @@ const createChoppedHerb = (colors: string[]): Food =>
     { variantCount: 14, scaleRange: [0.45, 1.3] },
   );
 const createLobedHerb = (colors: string[]): Food => {
-  const leaflet = defineLeaf({
+  const buildLeaflet = defineLeaf({
     length: 1.35,
     width: 0.85,
     colors,
@@ -57,7 +57,7 @@ const createLobedHerb = (colors: string[]): Food => {
     crumple: 0.07,
     resolution: 22,
   });
-  return createSprinkle('leaf', 0.5, defineFan({ leaf: leaflet, leafCount: 3 }), HERB_LEAF);
+  return createSprinkle('leaf', 0.5, defineFan({ leaf: buildLeaflet, leafCount: 3 }), HERB_LEAF);
 };
 const createHerbTip = (leaf: ShapeGenerator): Food =>
   createWholeFood('leaf', 5, defineRosette({ leaf, leafScales: [1, 0.9, 0.72, 0.62, 0.34, 0.3] }), {
@@ -80,7 +80,7 @@ const createShreddedCabbage = (colors: string[], skinColor: string): Food =>
 
 export const LEAVES: FoodLibrary = {
   basil: {
-    leaves: createSprinkle('leaf', 0.9, basilLeaf, { ...HERB_LEAF, scaleRange: [0.55, 0.95] }),
+    leaves: createSprinkle('leaf', 0.9, buildBasilLeaf, { ...HERB_LEAF, scaleRange: [0.55, 0.95] }),
   },
   chives: {
     chopped: createSprinkle(
@@ -111,8 +111,8 @@ export const LEAVES: FoodLibrary = {
     chopped: createChoppedHerb(HERB_GREENS),
   },
   mint: {
-    leaves: createSprinkle('leaf', 0.7, mintLeaf, { ...HERB_LEAF, scaleRange: [0.55, 0.95] }),
-    tip: createHerbTip(mintLeaf),
+    leaves: createSprinkle('leaf', 0.7, buildMintLeaf, { ...HERB_LEAF, scaleRange: [0.55, 0.95] }),
+    tip: createHerbTip(buildMintLeaf),
   },
   'pak-choi': {
     leaves: createLeaf(

@@ -1,6 +1,5 @@
 // Cooked meat. Weights are raw.
 import type { Food, FoodLibrary } from '../food';
-import type { Vector3 } from '../vector';
 import { defineChunk } from '../shapes/chunk';
 import { defineCube } from '../shapes/cube';
 import { defineSpeckledFace } from '../shapes/cutFaces';
@@ -10,6 +9,7 @@ import { defineRibbon } from '../shapes/ribbon';
 import { defineRoundSlice } from '../shapes/roundSlice';
 import type { ShapeGenerator } from '../shapes/shapeGenerator';
 import { defineSkewer } from '../shapes/skewer';
+import type { Vector3 } from '../vector';
 import {
   FACE_UP,
   createCarvedFood,

@@ -1,11 +1,11 @@
 // Soya, seitan and pulses. Beans are weighed drained; lentils and soya mince are weighed dry.
 import type { Food, FoodLibrary } from '../food';
-import type { Vector3 } from '../vector';
 import { defineChunk } from '../shapes/chunk';
 import { type CubeOptions, defineCube } from '../shapes/cube';
 import { defineGrain } from '../shapes/grain';
 import { defineMeatPiece } from '../shapes/meatPiece';
 import { definePulse } from '../shapes/pulse';
+import type { Vector3 } from '../vector';
 import {
   createGrain,
   createPiece,

@@ -1,6 +1,5 @@
 // Roots, squash and the onion family.
 import type { FoodLibrary } from '../food';
-import type { Vector3 } from '../vector';
 import { defineCrescent } from '../shapes/crescent';
 import { defineCube } from '../shapes/cube';
 import { defineRadialFace } from '../shapes/cutFaces';
@@ -9,6 +8,7 @@ import { defineOvoid } from '../shapes/ovoid';
 import { defineRoundSlice } from '../shapes/roundSlice';
 import { defineTube } from '../shapes/tube';
 import { defineWedge } from '../shapes/wedge';
+import type { Vector3 } from '../vector';
 import { FILLED_JACKET_POTATO } from './appetisers';
 import {
   createLongPiece,
@@ -34,11 +34,11 @@ const carrotDisc = {
   skinColors: CARROT_FLESH,
   face: defineRadialFace({ colors: ['#ec9434', '#ea8c2c', '#f2a848', '#e87c22', '#e47820'] }),
 };
-const potatoFace = defineRadialFace({ colors: ['#f0d088', '#f2d490', '#ecc878'], fibre: 0.2 });
+const shadePotatoFace = defineRadialFace({ colors: ['#f0d088', '#f2d490', '#ecc878'], fibre: 0.2 });
 const newPotato = {
   length: 4.2,
   width: 3.3,
-  face: potatoFace,
+  face: shadePotatoFace,
   skinColors: ['#e0bc74', '#cc9c50', '#a87434'],
   skinRoughness: 0.32,
 };

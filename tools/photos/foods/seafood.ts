@@ -1,15 +1,15 @@
 // Fish and shellfish. Weights are raw or drained.
-import { defineMackerelFillet } from '../shapes/mackerelFillet';
-import { DRESSED_MUSSEL } from './appetisers';
 import type { Food, FoodLibrary } from '../food';
+import { defineCrustedBody } from '../shapes/crust';
 import { defineFillet } from '../shapes/fillet';
 import { defineGrain } from '../shapes/grain';
+import { defineMackerelFillet } from '../shapes/mackerelFillet';
 import { defineMeatPiece } from '../shapes/meatPiece';
 import { defineMussel } from '../shapes/mussel';
 import { definePrawn } from '../shapes/prawn';
 import { defineRibbon } from '../shapes/ribbon';
 import type { ShapeGenerator } from '../shapes/shapeGenerator';
-import { defineCrustedBody } from '../shapes/stack';
+import { DRESSED_MUSSEL } from './appetisers';
 import { FACE_UP, createCarvedFood, createPiece, createWholeFood } from './foodKinds';
 import { SMOKED_SALMON } from './palettes';
 
@@ -17,6 +17,13 @@ const SALMON_FLESH = ['#f7bb92', '#f3a474', '#ec8e5a'];
 const SALMON_CRUST = ['#f2a86e', '#e6964a', '#c8762a', '#985018', '#62320f', '#381c0a'];
 const WHITE_FLESH = ['#f4eee0', '#eee4d0', '#e4d6bc'];
 const WHITE_CRUST = ['#f2e8d0', '#eedcb0', '#e4bc74', '#c88c40', '#945422', '#5c3012'];
+
+const PRAWN: Partial<Food> = {
+  variantCount: 4,
+  tiltRange: [15, 15],
+  scaleRange: [0.92, 1.1],
+  penetration: 0.3,
+};
 
 const createFlakes = (colors: string[], gramsPerPiece: number): Food =>
   createPiece(
@@ -46,8 +53,8 @@ const defineWhiteFillet = (crustColors: string[], seasoning: number): ShapeGener
   });
 
 function createWhiteFishCuts(): Record<string, Food> {
-  const steamedFillet = defineWhiteFillet(['#d8c4a0', '#f0e8d8', '#ece0c4', '#dcc498'], 0.04);
-  const herbCrumb = defineGrain({
+  const buildPaleFillet = defineWhiteFillet(['#d8c4a0', '#f0e8d8', '#ece0c4', '#dcc498'], 0.04);
+  const buildHerbCrumb = defineGrain({
     size: [0.36, 0.26, 0.22],
     colors: ['#5c7c24', '#dcb860', '#ecc470', '#dca450', '#c88838', '#a86428'],
     irregularity: 0.45,
@@ -66,8 +73,8 @@ function createWhiteFishCuts(): Record<string, Food> {
       'meat',
       190,
       defineCrustedBody({
-        body: steamedFillet,
-        particle: herbCrumb,
+        body: buildPaleFillet,
+        particle: buildHerbCrumb,
         particleCount: 2600,
         isCovered: normal => normal[2] > 0.8,
       }),
@@ -96,7 +103,7 @@ const searedTuna = createCarvedFood(170, {
   interiorColors: ['#ecc8b0', '#dca890', '#c08c74'],
   grillMarkStrength: 0.6,
 });
-const sesameSeed = defineGrain({
+const buildSesameSeed = defineGrain({
   size: [0.3, 0.17, 0.08],
   colors: ['#ecd098', '#d8a858', '#b47430'],
   taper: 0.35,
@@ -111,18 +118,8 @@ export const SEAFOOD: FoodLibrary = {
   },
   pollock: createWhiteFishCuts(),
   prawns: {
-    seared: createPiece('meat', 13, definePrawn({ curlRadius: 1.45, browning: 0.45 }), {
-      variantCount: 4,
-      tiltRange: [15, 15],
-      scaleRange: [0.92, 1.1],
-      penetration: 0.3,
-    }),
-    poached: createPiece('meat', 12, definePrawn({ curlRadius: 1.35, browning: 0 }), {
-      variantCount: 4,
-      tiltRange: [15, 15],
-      scaleRange: [0.92, 1.1],
-      penetration: 0.3,
-    }),
+    seared: createPiece('meat', 13, definePrawn({ curlRadius: 1.45, browning: 0.45 }), PRAWN),
+    poached: createPiece('meat', 12, definePrawn({ curlRadius: 1.35, browning: 0 }), PRAWN),
   },
   salmon: {
     fillet: createWholeFood(
@@ -180,7 +177,7 @@ export const SEAFOOD: FoodLibrary = {
       revision: 1,
       shape: defineCrustedBody({
         body: searedTuna.shape,
-        particle: sesameSeed,
+        particle: buildSesameSeed,
         particleCount: 330,
         isCovered: normal => normal[0] > -0.45 && normal[0] < 0.6,
       }),

@@ -5,8 +5,8 @@ import { defineChunk } from '../shapes/chunk';
 import { defineCrescent } from '../shapes/crescent';
 import { defineCube } from '../shapes/cube';
 import { defineRadialFace, defineTomatoFace } from '../shapes/cutFaces';
+import { alignWithY } from '../shapes/deformation';
 import { defineFloret } from '../shapes/floret';
-import { alignWithY } from '../shapes/geometry';
 import { defineMushroomSlice } from '../shapes/mushroomSlice';
 import { defineOvoid } from '../shapes/ovoid';
 import { defineRoundSlice } from '../shapes/roundSlice';
@@ -32,22 +32,22 @@ const MUSHROOM = {
   capColors: ['#8c5c30', '#5c381c', '#3c2412'],
 };
 
-const courgetteFace = defineRadialFace({
+const shadeCourgetteFace = defineRadialFace({
   colors: ['#e0d898', '#dcd088', '#e8e0a4', '#e4e0a0', '#b4c464'],
   seeds: { color: '#efe6b8', radius: 0.4, width: 0.09, count: 11 },
 });
-const cucumberFace = defineRadialFace({
+const shadeCucumberFace = defineRadialFace({
   colors: ['#ccd89c', '#b0c480', '#b8cc88', '#dae4b4', '#d2e0a4', '#90b458'],
   seeds: { color: '#e8ecc8', radius: 0.36, width: 0.14, count: 12 },
 });
-const aubergineFace = defineRadialFace({
+const shadeAubergineFace = defineRadialFace({
   colors: ['#dcc488', '#d0b474', '#e0c890', '#ccb878'],
   seeds: { color: '#94683a', radius: 0.5, width: 0.06, count: 19 },
 });
 const courgetteDisc = {
   radius: 1.9,
   thickness: 0.6,
-  face: courgetteFace,
+  face: shadeCourgetteFace,
   skinColors: COURGETTE_SKIN,
   browning: 0.6,
   seasoning: 0.2,
@@ -55,7 +55,7 @@ const courgetteDisc = {
 const cucumberDisc = {
   radius: 1.8,
   thickness: 0.32,
-  face: cucumberFace,
+  face: shadeCucumberFace,
   skinColors: CUCUMBER_SKIN,
 };
 const cherryTomato = { length: 2.8, width: 2.55, skinColors: TOMATO_SKIN };
@@ -102,7 +102,7 @@ export const VEGETABLES: FoodLibrary = {
       defineRoundSlice({
         radius: 3,
         thickness: 0.8,
-        face: aubergineFace,
+        face: shadeAubergineFace,
         skinColors: AUBERGINE_SKIN,
         skinThickness: 0.2,
         browning: 0.95,

@@ -4,8 +4,8 @@ import { smoothStep } from '../math';
 import type { Mesh } from '../mesh';
 import { sampleFractal, sampleSpecks } from '../noise';
 import type { PlatingContext } from '../plating';
-import { buildRegionMesh } from './mound';
 import { type Region, growRegion } from './region';
+import { buildRegionMesh } from './regionMesh';
 
 /** Bounded by `transparent_max_bounces` in blender/render_scene.py. */
 const LAYER_COUNT = 5;

@@ -1,9 +1,9 @@
 // A sauce, marinade or glaze painted onto a piece.
 import { type Color, mixColors, parseColor } from '../color';
 import { clampValue, mixValues, smoothStep } from '../math';
+import { Mesh } from '../mesh';
 import { sampleFractal } from '../noise';
 import { scaleVector } from '../vector';
-import { Mesh } from '../mesh';
 
 const getLuminance = ([red, green, blue]: Color) => 0.3 * red + 0.59 * green + 0.11 * blue;
 

@@ -1,13 +1,13 @@
 // A thin stream of honey, oil or sauce poured in a zigzag.
+import { type Color, parseColor } from '../color';
 import type { Drizzle } from '../dish';
 import { HeightField } from '../heightField';
-import { type Color, parseColor } from '../color';
 import { mixValues, smoothMaximum, smoothStep } from '../math';
-import { sampleFractal } from '../noise';
-import { Random } from '../random';
-import { type Vector2, getLength } from '../vector';
 import { Mesh, type Surface } from '../mesh';
+import { sampleFractal } from '../noise';
 import type { PlatingContext } from '../plating';
+import type { Random } from '../random';
+import { type Vector2, getLength } from '../vector';
 import { type Region, getMinorRadius, getRegionPoint } from './region';
 
 const { SIZE, CELL_SIZE } = HeightField;

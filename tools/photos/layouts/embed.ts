@@ -1,9 +1,10 @@
 // Spreads pieces evenly over a surface and sinks them into it.
+import { findMinimum } from '../collections';
 import type { Portion } from '../dish';
+import type { PlatingContext } from '../plating';
+import { type Vector2, getLength } from '../vector';
 import { getCoveredArea, selectPieces } from './coverage';
 import { resolvePortion } from './portion';
-import { type Vector2, getLength } from '../vector';
-import type { PlatingContext } from '../plating';
 import { type Piece, addPiece, confinePose, samplePose, settlePose } from './pose';
 import { type Region, getArea, samplePoint } from './region';
 
@@ -41,11 +42,10 @@ export function embedPieces(
     .sort((a, b) => b.order - a.order);
   for (const { piece } of orderedPieces) {
     const { serving } = piece;
-    const { position } = Array.from({ length: CANDIDATE_COUNT }, () =>
+    const candidates = Array.from({ length: CANDIDATE_COUNT }, () =>
       samplePoint(region, random, serving.radius * 0.8),
-    )
-      .map(candidate => ({ position: candidate, gap: getGap(circles, candidate) }))
-      .reduce((best, next) => (next.gap > best.gap ? next : best));
+    );
+    const position = findMinimum(candidates, candidate => -getGap(circles, candidate));
     const initialPose = confinePose(scene, piece, samplePose(serving, position, random));
     const { pose, height } = settlePose(
       support,

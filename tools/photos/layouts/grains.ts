@@ -1,10 +1,10 @@
 // A mound of rice or another grain: a filler covered with clumps and single grains.
-import type { HeightField } from '../heightField';
 import { mixColors } from '../color';
+import type { HeightField } from '../heightField';
 import { sampleFractal } from '../noise';
-import type { Vector2 } from '../vector';
 import type { PlatingContext } from '../plating';
-import { addFiller } from './mound';
+import type { Vector2 } from '../vector';
+import { addFiller } from './filler';
 import { type Serving, createServing, getFootprint } from './portion';
 import { addPiece, samplePose } from './pose';
 import { type Region, getArea, getDepth, growRegion } from './region';

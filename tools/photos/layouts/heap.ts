@@ -1,16 +1,16 @@
 // A heap of one or several foods. Grains, noodles or leaves form its body when there are any.
+import { type Color, mixColors } from '../color';
 import { type Mix, isNoodles, isPortion } from '../dish';
 import type { FoodKind } from '../food';
-import { type Color, mixColors } from '../color';
 import { clampValue } from '../math';
-import { addVectors, scaleVector } from '../vector';
 import type { PlatingContext } from '../plating';
+import { addVectors, scaleVector } from '../vector';
 import { getCoveredArea, selectPieces } from './coverage';
 import { embedPieces } from './embed';
+import { addFiller } from './filler';
 import { addGrainMound } from './grains';
 import { addLeafBed } from './leaves';
 import { addPooledSauce } from './liquid';
-import { addFiller } from './mound';
 import { addNoodleNest, addStrands } from './noodles';
 import { pilePieces } from './pile';
 import { type Serving, resolvePortion } from './portion';

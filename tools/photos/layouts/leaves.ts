@@ -1,16 +1,16 @@
 // A loose bed of leaves or shreds.
 import { mixValues } from '../math';
-import { scaleVector } from '../vector';
 import type { PlatingContext } from '../plating';
+import { scaleVector } from '../vector';
 import { selectPieces } from './coverage';
 import { embedPieces } from './embed';
-import { addFiller } from './mound';
+import { addFiller } from './filler';
 import type { Serving } from './portion';
 import { type Region, getArea, getMinorRadius, growRegion } from './region';
 
 const LAYER_COUNT = 3;
 /** The fraction of a layer's height that supports later layers. */
-const FIRMNESS = 0.45;
+const SUPPORT_FRACTION = 0.45;
 
 export function addLeafBed(
   context: PlatingContext,
@@ -24,7 +24,7 @@ export function addLeafBed(
   // A bed has low density, so a thin shred counts with the whole circle around it.
   const looseServings = servings.map(serving => ({ ...serving, solidity: 1 }));
   for (let layer = 0; layer < LAYER_COUNT; layer++) {
-    const previous = heights.slice();
+    const previousHeights = heights.slice();
     const layerRegion = growRegion(region, 0.7 - layer * inset * 0.4);
     embedPieces(
       context,
@@ -33,6 +33,6 @@ export function addLeafBed(
       [0, 0.5],
     );
     for (let cell = 0; cell < heights.length; cell++)
-      heights[cell] = mixValues(previous[cell], heights[cell], FIRMNESS);
+      heights[cell] = mixValues(previousHeights[cell], heights[cell], SUPPORT_FRACTION);
   }
 }

@@ -1,15 +1,15 @@
 // Liquids as a level filling, as a mound, and as sauce between the pieces of a heap.
+import { parseColor } from '../color';
 import type { Liquid } from '../dish';
 import { HeightField } from '../heightField';
 import type { MaterialName } from '../materials';
-import { parseColor } from '../color';
 import { smoothStep } from '../math';
+import type { Mesh } from '../mesh';
 import { sampleFractal } from '../noise';
-import { Mesh } from '../mesh';
-import type { PlatingContext } from '../plating';
+import { type PlatingContext, sampleSeed } from '../plating';
 import { sampleLiquid } from './liquidSurface';
-import { buildRegionMesh, getDomeHeight } from './mound';
 import { type Region, getMinorRadius, growRegion } from './region';
+import { buildRegionMesh, getDomeHeight } from './regionMesh';
 
 const VERTEX_SPACING = 0.04;
 const MENISCUS_HEIGHT = 0.22;
@@ -19,12 +19,13 @@ const getMaterial = ({ texture }: Liquid): MaterialName =>
 
 /** Fills the vessel to `level`. `region` is the vessel's cross-section at that height. */
 export function addFilling(
-  { scene, random }: PlatingContext,
+  context: PlatingContext,
   liquid: Liquid,
   region: Region,
   level: number,
 ): Mesh {
-  const seed = random.sampleUniform(0, 50);
+  const { scene, random } = context;
+  const seed = sampleSeed(context);
   const [spiralX, spiralY] = [random.sampleSigned(1.5), random.sampleUniform(-2.2, -0.5)];
   const mesh = buildRegionMesh(growRegion(region, 0.15), VERTEX_SPACING, (x, y, inwardFraction) => {
     const surface = sampleLiquid(liquid, x - spiralX, y - spiralY, seed);
@@ -55,16 +56,17 @@ export function addMeniscus({ scene }: PlatingContext, filling: Mesh): void {
 
 /** A soft mound on the height field in `region`: mash, hummus or a spoonful of yoghurt. */
 export function addPuree(
-  { scene, random }: PlatingContext,
+  context: PlatingContext,
   liquid: Liquid,
   region: Region,
   height: number,
 ): void {
-  const seed = random.sampleUniform(0, 50);
+  const { scene } = context;
+  const seed = sampleSeed(context);
   const support = scene.heightField.createCopy(1.2);
   const [centerX, centerY] = region.center;
   const radius = getMinorRadius(region);
-  const detail = radius < 2.6 ? 1.7 : 1;
+  const detailScale = radius < 2.6 ? 1.7 : 1;
   const mesh = buildRegionMesh(
     region,
     VERTEX_SPACING,
@@ -72,8 +74,13 @@ export function addPuree(
       const radialNoise = 1 + 0.07 * sampleFractal([regularX, regularY, seed], 0.9 / radius, 1, 2);
       const x = centerX + (regularX - centerX) * radialNoise;
       const y = centerY + (regularY - centerY) * radialNoise;
-      const surface = sampleLiquid(liquid, (x - centerX) * detail, (y - centerY) * detail, seed);
-      const relief = (surface.height / detail) * smoothStep(0, 0.2, inwardFraction);
+      const surface = sampleLiquid(
+        liquid,
+        (x - centerX) * detailScale,
+        (y - centerY) * detailScale,
+        seed,
+      );
+      const relief = (surface.height / detailScale) * smoothStep(0, 0.2, inwardFraction);
       const elevation =
         (height + 0.3) * getDomeHeight(inwardFraction) ** (height < 0.5 ? 0.3 : 0.6) - 0.3 + relief;
       return { ...surface, position: [x, y, support.getHeight(x, y) + elevation] };
@@ -84,12 +91,9 @@ export function addPuree(
 }
 
 /** Sauce that collects in the hollows of the heap in `region`, most of all at its centre. */
-export function addPooledSauce(
-  { scene, random }: PlatingContext,
-  color: string,
-  region: Region,
-): void {
-  const seed = random.sampleUniform(0, 50);
+export function addPooledSauce(context: PlatingContext, color: string, region: Region): void {
+  const { scene } = context;
+  const seed = sampleSeed(context);
   const support = scene.heightField.createCopy(0.7);
   const [red, , blue] = parseColor(color);
   const isPale = blue > 0.15 && red > 0.45;

@@ -1,10 +1,10 @@
-// Colour and relief of soups, sauces, porridge, mash and yoghurt.
-import type { Liquid } from '../dish';
+// Colour and relief of thick soups, sauces, porridge, mash and yoghurt.
 import { type Color, mixColors, parseColor, raiseColor } from '../color';
+import type { Liquid } from '../dish';
 import { TAU, getFraction, smoothStep } from '../math';
+import type { Surface } from '../mesh';
 import { sampleCells, sampleFractal, sampleNoise, sampleSpecks } from '../noise';
 import { type Vector3, getLength, scaleVector } from '../vector';
-import type { Surface } from '../mesh';
 
 interface Texture {
   /** Amplitudes in centimetres of broad waves, fine pulp, embedded lumps and spoon marks. */
@@ -94,7 +94,7 @@ function getSpoonMark(x: number, y: number, phase: number, seed: number): number
 }
 
 /** Offsets the shift towards pure red that interreflection and the tone curve cause in a sauce. */
-const warmColor = ([red, green, blue]: Color): Color => [
+const compensateHueShift = ([red, green, blue]: Color): Color => [
   red * 0.97,
   0.955 * green * Math.max(1, red / green / 3) ** 0.33,
   blue * 0.85,
@@ -113,7 +113,7 @@ export function sampleLiquid(
   const grain = sampleFractal(point, 1.7, 6, 3, 0.65);
   const phase = getSpiralPhase(x, y, seed);
   let color = raiseColor(
-    oil > 0 ? warmColor(parseColor(baseColor)) : parseColor(baseColor),
+    oil > 0 ? compensateHueShift(parseColor(baseColor)) : parseColor(baseColor),
     1 + mottling * 0.42 * (0.8 * grain - 0.6 * wave),
   );
   let height =

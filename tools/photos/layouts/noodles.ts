@@ -1,13 +1,14 @@
 // Noodles: bundles of parallel strands that curl over a mound.
-import type { Noodles } from '../dish';
+import { findMinimum, sumValues } from '../collections';
 import { type Color, mixColors } from '../color';
+import type { Noodles } from '../dish';
 import { TAU, clampValue, smoothStep } from '../math';
+import { type Mesh, buildParametricMesh } from '../mesh';
 import { sampleFractal } from '../noise';
-import { Random } from '../random';
-import { type Vector2, type Vector3, getLength, scaleVector } from '../vector';
-import { Mesh, buildParametricMesh } from '../mesh';
 import type { PlatingContext } from '../plating';
-import { addFiller } from './mound';
+import type { Random } from '../random';
+import { type Vector2, type Vector3, getLength, scaleVector } from '../vector';
+import { addFiller } from './filler';
 import { type Region, getArea, getDepth, getMinorRadius, growRegion, samplePoint } from './region';
 
 const STEP_LENGTH = 0.14;
@@ -18,14 +19,14 @@ const DEFAULT_WIDTH = 0.26;
 /** A path of slowly changing curvature that turns back before it leaves `region`. */
 function tracePath(region: Region, random: Random): Vector2[] {
   let [x, y] = samplePoint(region, random, 0.9);
-  const turn = random.sampleItem([-1, 1]);
+  const turnSign = random.sampleItem([-1, 1]);
   let heading =
     Math.atan2(y - region.center[1], x - region.center[0]) +
-    turn * (TAU / 4) +
+    turnSign * (TAU / 4) +
     random.sampleSigned(1.3);
   const seed = random.sampleUniform(0, 100);
   const curvature =
-    turn / clampValue(random.sampleUniform(0.3, 0.8) * getMinorRadius(region), 1.5, 6);
+    turnSign / clampValue(random.sampleUniform(0.3, 0.8) * getMinorRadius(region), 1.5, 6);
   return Array.from({ length: POINT_COUNT }, (_, index) => {
     const steeringWeight = smoothStep(
       0.7,
@@ -54,13 +55,13 @@ function getSideDirection(path: (Vector2 | Vector3)[], index: number): Vector2 {
 
 function smoothValues(values: number[], radius: number): number[] {
   return values.map((_, index) => {
-    const window = values.slice(Math.max(0, index - radius), index + radius + 1);
-    return window.reduce((sum, value) => sum + value, 0) / window.length;
+    const neighbors = values.slice(Math.max(0, index - radius), index + radius + 1);
+    return sumValues(neighbors) / neighbors.length;
   });
 }
 
 /** Approximates the light that scatters through a strand, without which pasta looks grey. */
-const warmStrandColor = ([red, green, blue]: Color): Color => [
+const compensateScattering = ([red, green, blue]: Color): Color => [
   red,
   green * (green / red) ** 0.3,
   blue * (blue / red) ** 0.18,
@@ -92,7 +93,7 @@ function buildStrand(
     return {
       position,
       color: scaleVector(
-        warmStrandColor(mixColors(color, coating ?? color, coatingWeight)),
+        compensateScattering(mixColors(color, coating ?? color, coatingWeight)),
         brightness,
       ),
       roughness: 0.22,
@@ -109,37 +110,33 @@ export function addStrands(
   coverage: number,
 ): void {
   const { width = DEFAULT_WIDTH, isFlat } = noodles;
-  const base = scene.heightField.createCopy(0.8);
+  const support = scene.heightField.createCopy(0.8);
   const bundleSize = clampValue(Math.round(1 / width), 2, 5);
   const bundleCount = Math.ceil(
     (coverage * getArea(region)) / (bundleSize * width * POINT_COUNT * STEP_LENGTH),
   );
-  for (let bundle = 0; bundle < bundleCount; bundle++) {
-    // Of several paths, the one over the fewest strands is taken, which leaves no bare patch.
-    const { spine } = Array.from({ length: CANDIDATE_COUNT }, () => tracePath(region, random))
-      .map(path => ({
-        spine: path,
-        bareCount: path.filter(
-          ([x, y]) => scene.heightField.getHeight(x, y) < base.getHeight(x, y) + 0.1,
-        ).length,
-      }))
-      .reduce((best, next) => (next.bareCount > best.bareCount ? next : best));
-    for (let strand = 0; strand < bundleSize; strand++) {
-      const path = spine.map(([x, y], index): Vector2 => {
-        const [sideX, sideY] = getSideDirection(spine, index);
+  const isUncovered = ([x, y]: Vector2) =>
+    scene.heightField.getHeight(x, y) < support.getHeight(x, y) + 0.1;
+  for (let bundleIndex = 0; bundleIndex < bundleCount; bundleIndex++) {
+    // The path with the most uncovered points is selected, so that the strands cover the region evenly.
+    const candidates = Array.from({ length: CANDIDATE_COUNT }, () => tracePath(region, random));
+    const centerline = findMinimum(candidates, path => -path.filter(isUncovered).length);
+    for (let strandIndex = 0; strandIndex < bundleSize; strandIndex++) {
+      const path = centerline.map(([x, y], index): Vector2 => {
+        const [sideX, sideY] = getSideDirection(centerline, index);
         const offset =
-          (strand - (bundleSize - 1) / 2) * width * 1.1 +
-          0.42 * sampleFractal([index * STEP_LENGTH, strand * 3, bundle * 3], 0.14, 0, 1);
+          (strandIndex - (bundleSize - 1) / 2) * width * 1.1 +
+          0.42 * sampleFractal([index * STEP_LENGTH, strandIndex * 3, bundleIndex * 3], 0.14, 0, 1);
         return [x + sideX * offset, y + sideY * offset];
       });
       const supports = path.map(([x, y]) =>
-        Math.min(scene.heightField.getHeight(x, y), base.getHeight(x, y) + 1.3),
+        Math.min(scene.heightField.getHeight(x, y), support.getHeight(x, y) + 1.3),
       );
       const heights = smoothValues(smoothValues(supports, 5), 4);
       const points = path.map(([x, y], index): Vector3 => {
         // Both ends dip into the heap.
-        const dip = 0.7 * smoothStep(12, 0, Math.min(index, POINT_COUNT - 1 - index));
-        const height = heights[index] + (isFlat ? 0.16 : width * 0.55) - dip;
+        const sinkDepth = 0.7 * smoothStep(12, 0, Math.min(index, POINT_COUNT - 1 - index));
+        const height = heights[index] + (isFlat ? 0.16 : width * 0.55) - sinkDepth;
         return [x, y, Math.max(height, scene.vesselHeightField.getHeight(x, y) + width * 0.4)];
       });
       scene.addInstance({ mesh: buildStrand(points, noodles, random), material: 'pasta' });

@@ -1,7 +1,8 @@
 // Rigid-body piling with Rapier. Pieces are convex hulls; the existing scene is a static triangle mesh.
 import RAPIER from '@dimforge/rapier3d-compat';
-import { type Matrix3, type Vector3, transformVector } from '../vector';
+import { findMinimum } from '../collections';
 import type { Scene } from '../scene';
+import { type Matrix3, type Vector3, transformVector } from '../vector';
 
 export interface RigidPiece {
   /** Hull points in local coordinates. */
@@ -63,9 +64,7 @@ function releasePiece(world: RAPIER.World, { points, matrix, candidates }: Rigid
     const z = RELEASE_HEIGHT - (hit?.time_of_impact ?? RELEASE_HEIGHT - 8);
     return { x, y, z, cost: z + heightBias };
   });
-  const { x, y, z } = releases.reduce((best, release) =>
-    release.cost < best.cost ? release : best,
-  );
+  const { x, y, z } = findMinimum(releases, ({ cost }) => cost);
   const body = world.createRigidBody(
     RAPIER.RigidBodyDesc.dynamic()
       .setTranslation(x, y, z + 0.05)

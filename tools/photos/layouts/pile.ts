@@ -1,7 +1,7 @@
 // Piles pieces by rigid-body simulation.
 import { DEGREE } from '../math';
-import { type Vector3, getLength } from '../vector';
 import type { PlatingContext } from '../plating';
+import { type Vector3, getLength } from '../vector';
 import { type RigidPiece, simulateRigidBodies } from './physics';
 import {
   type Piece,

@@ -1,12 +1,12 @@
 // Turns a portion of a dish description into a food, a piece count and meshes.
+import type { Color } from '../color';
 import type { Portion, PortionOptions } from '../dish';
 import type { Food } from '../food';
 import { findFood, getIngredientId } from '../foodReference';
-import type { Color } from '../color';
 import { clampValue } from '../math';
-import { type Vector3, scaleVector } from '../vector';
-import { Mesh } from '../mesh';
+import type { Mesh } from '../mesh';
 import type { PlatingContext } from '../plating';
+import { type Vector3, scaleVector } from '../vector';
 import { coatColor, coatMesh, getCoatingStrength } from './coating';
 import { getVariant } from './variants';
 

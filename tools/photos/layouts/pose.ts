@@ -1,10 +1,10 @@
 // Positions one piece on a height field.
 import type { HeightField } from '../heightField';
 import { DEGREE, TAU } from '../math';
-import { Random } from '../random';
-import { type Matrix3, type Vector2, type Vector3, createRotation } from '../vector';
 import type { PlatingContext } from '../plating';
+import type { Random } from '../random';
 import type { Scene } from '../scene';
+import { type Matrix3, type Vector2, type Vector3, createRotation } from '../vector';
 import type { Serving } from './portion';
 import { getVariant } from './variants';
 
@@ -48,14 +48,15 @@ export function samplePose({ food, scale }: Serving, [x, y]: Vector2, random: Ra
 
 /** Lowest origin height at which no contact point is below `support`. */
 export function computeRestHeight(support: HeightField, piece: Piece, pose: Pose): number {
-  const m = getPoseMatrix(pose);
+  const matrix = getPoseMatrix(pose);
   let height = -Infinity;
   for (const point of getContactPoints(piece)) {
-    const x = pose.x + m[0] * point[0] + m[1] * point[1] + m[2] * point[2];
-    const y = pose.y + m[3] * point[0] + m[4] * point[1] + m[5] * point[2];
+    const x = pose.x + matrix[0] * point[0] + matrix[1] * point[1] + matrix[2] * point[2];
+    const y = pose.y + matrix[3] * point[0] + matrix[4] * point[1] + matrix[5] * point[2];
     height = Math.max(
       height,
-      support.getHeight(x, y) - (m[6] * point[0] + m[7] * point[1] + m[8] * point[2]),
+      support.getHeight(x, y) -
+        (matrix[6] * point[0] + matrix[7] * point[1] + matrix[8] * point[2]),
     );
   }
   return height;
@@ -91,15 +92,15 @@ export function settlePose(
 export function getRimClearance(
   scene: Scene,
   piece: Piece,
-  m: Matrix3,
+  matrix: Matrix3,
   x: number,
   y: number,
 ): number {
   let clearance = Infinity;
   for (const point of getContactPoints(piece)) {
     const depth = scene.getVesselDepth(
-      x + m[0] * point[0] + m[1] * point[1] + m[2] * point[2],
-      y + m[3] * point[0] + m[4] * point[1] + m[5] * point[2],
+      x + matrix[0] * point[0] + matrix[1] * point[1] + matrix[2] * point[2],
+      y + matrix[3] * point[0] + matrix[4] * point[1] + matrix[5] * point[2],
     );
     clearance = Math.min(clearance, depth);
   }

@@ -1,6 +1,6 @@
 // Areas of the table plane that a layout fills.
 import { DEGREE, clampValue } from '../math';
-import { Random } from '../random';
+import type { Random } from '../random';
 import { type Vector2, getLength } from '../vector';
 
 /** An ellipse, or any star-shaped area with the ellipse that approximates it. */
@@ -128,4 +128,15 @@ export function getOutlineDistance(region: Region, angle: number): number {
     else outside = distance;
   }
   return inside;
+}
+
+/** Turns the region so that its first radius is the longer one and points away from the camera. */
+export function orientRegion(region: Region): Region {
+  const isTransposed = region.radii[1] > region.radii[0];
+  const angle = (region.angle ?? 0) + (isTransposed ? 90 : 0);
+  return {
+    ...region,
+    radii: isTransposed ? [region.radii[1], region.radii[0]] : region.radii,
+    angle: Math.sin(angle * DEGREE) < 0 ? angle + 180 : angle,
+  };
 }

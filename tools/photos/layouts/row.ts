@@ -1,10 +1,10 @@
 // Overlapping slices in slightly curved rows.
+import type { HeightField } from '../heightField';
 import { DEGREE, clampValue } from '../math';
 import type { PlatingContext } from '../plating';
-import type { HeightField } from '../heightField';
 import type { Serving } from './portion';
 import { type Pose, addPiece, computeRestHeight, confinePose } from './pose';
-import { type Region, getRegionPoint } from './region';
+import { type Region, getRegionPoint, orientRegion } from './region';
 
 interface Row {
   count: number;
@@ -13,17 +13,6 @@ interface Row {
   offset: number;
   scale: number;
   pitchDegrees: number;
-}
-
-/** Turns the region so that its first radius is the longer one and points away from the camera. */
-export function orientRegion(region: Region): Region {
-  const isTransposed = region.radii[1] > region.radii[0];
-  const angle = (region.angle ?? 0) + (isTransposed ? 90 : 0);
-  return {
-    ...region,
-    radii: isTransposed ? [region.radii[1], region.radii[0]] : region.radii,
-    angle: Math.sin(angle * DEGREE) < 0 ? angle + 180 : angle,
-  };
 }
 
 function addRow(
@@ -62,28 +51,28 @@ function addRow(
 }
 
 /** All slices of one carved body, in order. */
-export function addCarvedRow(context: PlatingContext, serving: Serving, area: Region): void {
-  const region = orientRegion(area);
+export function addCarvedRow(context: PlatingContext, serving: Serving, bounds: Region): void {
+  const region = orientRegion(bounds);
   const { variantCount, rowPitch = 25 } = serving.food;
-  const fit = clampValue((region.radii[1] * 2) / serving.size[1], 0.85, 1.12);
+  const fitScale = clampValue((region.radii[1] * 2) / serving.size[1], 0.85, 1.12);
   const spacing = clampValue(
     (region.radii[0] * 1.75 - 2) / (variantCount - 1),
-    1.1 * fit,
-    1.4 * fit,
+    1.1 * fitScale,
+    1.4 * fitScale,
   );
   const row = {
     count: variantCount,
     spacing,
     offset: 0,
-    scale: serving.scale * fit,
+    scale: serving.scale * fitScale,
     pitchDegrees: rowPitch,
   };
   addRow(context, serving, region, context.scene.heightField.createCopy(0.7), row);
 }
 
 /** As many rows of flat slices as fill the region. */
-export function addSliceRows(context: PlatingContext, serving: Serving, area: Region): void {
-  const region = orientRegion(area);
+export function addSliceRows(context: PlatingContext, serving: Serving, bounds: Region): void {
+  const region = orientRegion(bounds);
   const [length, width, thickness] = serving.size;
   const { rowPitch = 16 } = serving.food;
   const spacing = clampValue(

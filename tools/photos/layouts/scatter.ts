@@ -1,6 +1,7 @@
 // Drops small pieces onto the height field.
-import { getLength } from '../vector';
+import { findMinimum } from '../collections';
 import type { PlatingContext } from '../plating';
+import { getLength } from '../vector';
 import type { Serving } from './portion';
 import { addPiece, confinePose, createPieces, samplePose, settlePose } from './pose';
 import { type Region, getRegionPoint, samplePoint } from './region';
@@ -45,9 +46,7 @@ export function scatterPieces(
       );
       return { pose, height, cost: height - reference.getHeight(pose.x, pose.y) };
     });
-    const { pose, height } = candidates.reduce((best, next) =>
-      next.cost < best.cost ? next : best,
-    );
+    const { pose, height } = findMinimum(candidates, ({ cost }) => cost);
     addPiece(context, piece, pose, height - penetration * pose.scale);
   }
 }

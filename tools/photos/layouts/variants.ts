@@ -1,9 +1,9 @@
 // Builds, measures and caches the meshes of a food.
-import type { Food } from '../food';
 import type { Color } from '../color';
+import type { Food } from '../food';
+import type { Mesh } from '../mesh';
 import { Random, hashInteger } from '../random';
 import { type Vector3, addVectors, crossVectors } from '../vector';
-import { Mesh } from '../mesh';
 
 export interface Variant {
   mesh: Mesh;

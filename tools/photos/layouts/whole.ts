@@ -1,14 +1,13 @@
 // Large pieces such as fillets and eggs, laid one by one with their presentation side up.
-import { computeEnvelope, drapePiece } from './drape';
 import { DEGREE, clampValue } from '../math';
-import { Random } from '../random';
-import { type Vector2, type Vector3, getLength, scaleVector } from '../vector';
 import type { PlatingContext } from '../plating';
+import type { Random } from '../random';
 import type { Scene } from '../scene';
+import { type Vector2, type Vector3, getLength, scaleVector } from '../vector';
+import { computeEnvelope, drapePiece } from './drape';
 import { type Serving, getFootprint } from './portion';
 import { type Piece, type Pose, addPiece, confinePose, createPieces, settlePose } from './pose';
-import { type Region, getArea, getRegionPoint, samplePoint } from './region';
-import { orientRegion } from './row';
+import { type Region, getArea, getRegionPoint, orientRegion, samplePoint } from './region';
 
 const MAXIMUM_COUNT = 9;
 const MAXIMUM_LENGTH = 14.5;
@@ -60,24 +59,24 @@ function shiftIntoVessel(scene: Scene, pieces: Piece[], poses: Pose[]): Pose[] {
 export function addWholePieces(
   context: PlatingContext,
   serving: Serving,
-  area: Region,
+  bounds: Region,
   sinkDepth = 0,
 ): void {
   const { scene, random } = context;
-  const region = orientRegion(area);
+  const region = orientRegion(bounds);
   const count = Math.min(serving.count, MAXIMUM_COUNT);
-  const idealFit = Math.sqrt((0.85 * getArea(region)) / (count * getFootprint(serving)));
-  const maximumFit = Math.min(serving.radius > 3 ? 1.2 : 1, MAXIMUM_LENGTH / serving.size[0]);
-  const fit = clampValue(idealFit, 0.8, maximumFit);
+  const idealScale = Math.sqrt((0.85 * getArea(region)) / (count * getFootprint(serving)));
+  const maximumScale = Math.min(serving.radius > 3 ? 1.2 : 1, MAXIMUM_LENGTH / serving.size[0]);
+  const fitScale = clampValue(idealScale, 0.8, maximumScale);
   const isElongated = serving.size[0] > serving.size[1] * 1.35 && serving.size[0] > 6;
   const { positions, yawDegrees } = isElongated
-    ? arrangeSideBySide(region, count, scaleVector(serving.size, fit))
+    ? arrangeSideBySide(region, count, scaleVector(serving.size, fitScale))
     : { positions: spreadPositions(region, count, random), yawDegrees: region.angle ?? 0 };
   const support = scene.heightField.createCopy(0.8);
   const pieces = createPieces(serving, count);
   const poses = positions.map(([x, y]) => {
     const yaw = (yawDegrees + random.sampleSigned(isElongated || count === 1 ? 5 : 50)) * DEGREE;
-    return { x, y, yaw, pitch: 0, roll: 0, scale: serving.scale * fit };
+    return { x, y, yaw, pitch: 0, roll: 0, scale: serving.scale * fitScale };
   });
   if (serving.food.isDraped) {
     const envelope = computeEnvelope(scene.heightField);

@@ -1,6 +1,6 @@
 import { replaceBlurhash } from './blurhash';
 
-const createText = (first: string, second: string) => `[
+const createRecipeText = (first: string, second: string) => `[
   { "photoKey": "soup-bowl",
     "blurhash": "${first}" },
   { "photoKey": "soup",
@@ -8,13 +8,15 @@ const createText = (first: string, second: string) => `[
 ]`;
 
 test('only the blurhash of the named photo is replaced', () => {
-  expect(replaceBlurhash(createText('a', 'b'), 'soup', 'c')).toBe(createText('a', 'c'));
+  expect(replaceBlurhash(createRecipeText('a', 'b'), 'soup', 'c')).toBe(createRecipeText('a', 'c'));
 });
 
 test('dollar signs in a blurhash are written literally', () => {
-  expect(replaceBlurhash(createText('a', 'b'), 'soup', 'U$1$$')).toBe(createText('a', 'U$1$$'));
+  expect(replaceBlurhash(createRecipeText('a', 'b'), 'soup', 'U$1$$')).toBe(
+    createRecipeText('a', 'U$1$$'),
+  );
 });
 
 test('an unknown photo key is rejected', () => {
-  expect(() => replaceBlurhash(createText('a', 'b'), 'stew', 'c')).toThrow('"stew"');
+  expect(() => replaceBlurhash(createRecipeText('a', 'b'), 'stew', 'c')).toThrow('"stew"');
 });

@@ -7,16 +7,16 @@ import { DENOISE_SCRIPT_PATH, RENDER_SCRIPT_PATH } from './paths';
 const BLENDER_COMMAND = process.env.BLENDER ?? 'blender';
 const DENOISER_PATH = resolve(process.env.OIDN_LIBRARY ?? '.denoiser/lib/libOpenImageDenoise.so');
 
-const canRun = (command: string) => spawnSync(command, ['--version']).status === 0;
+const canRunCommand = (command: string) => spawnSync(command, ['--version']).status === 0;
 
 /** One message per missing prerequisite. */
 export function findMissingTools(): string[] {
   const checks: [boolean, string][] = [
     [
-      canRun(BLENDER_COMMAND),
+      canRunCommand(BLENDER_COMMAND),
       `Blender did not start as "${BLENDER_COMMAND}". Install Blender 3.4, or set BLENDER to its path.`,
     ],
-    [canRun('python3'), 'python3 did not start. Install Python 3.'],
+    [canRunCommand('python3'), 'python3 did not start. Install Python 3.'],
     [
       existsSync(DENOISER_PATH),
       `Open Image Denoise is not at ${DENOISER_PATH}. Install version 2, and set OIDN_LIBRARY to its shared library.`,

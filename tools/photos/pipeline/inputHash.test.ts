@@ -1,5 +1,5 @@
+import type { DishInput } from './buildScene';
 import { computeInputHash } from './inputHash';
-import type { DishInput } from './renderDish';
 
 const input: DishInput = {
   id: 'peas-and-rice',

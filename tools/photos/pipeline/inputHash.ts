@@ -1,8 +1,8 @@
 // The hash of everything that one picture depends on.
 import { createHash } from 'node:crypto';
 import { getIngredientId, lookUpFood } from '../foodReference';
+import type { DishInput } from './buildScene';
 import { RENDERER_VERSION } from './quality';
-import type { DishInput } from './renderDish';
 
 /** Every string value in a description, at any depth. */
 function collectStrings(value: unknown): string[] {

@@ -2,13 +2,14 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { updateBlurhash } from './blurhash';
+import type { DishInput } from './buildScene';
 import { computeInputHash } from './inputHash';
 import type { Job } from './jobs';
 import { tryAcquireLock } from './lock';
 import { PHOTOGRAPH, readManifest, writeManifestEntry } from './manifest';
 import { PHOTO_DIRECTORY } from './paths';
 import type { QualityName } from './quality';
-import { type DishInput, renderDish } from './renderDish';
+import { renderDish } from './renderDish';
 
 export interface RunOptions {
   quality: QualityName;

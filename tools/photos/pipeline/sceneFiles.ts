@@ -2,7 +2,7 @@
 import { appendFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { MATERIALS } from '../materials';
-import { Mesh } from '../mesh';
+import type { Mesh } from '../mesh';
 import type { Scene } from '../scene';
 
 export function writeSceneFiles(scene: Scene, settings: object, outputDirectory: string): void {

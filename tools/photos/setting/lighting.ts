@@ -1,4 +1,4 @@
-// The one light that all pictures share: a window behind and to the left, and a weak fill.
+// The lighting that all pictures share: an area light behind and to the left, and ambient light.
 export const LIGHTING = {
   areaLights: [
     {

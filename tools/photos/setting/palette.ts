@@ -1,6 +1,6 @@
 // The glazes, table surfaces and cloths that pictures rotate through.
+import type { Glaze, PlatingContext } from '../plating';
 import { Random, hashString } from '../random';
-import type { PlatingContext } from '../plating';
 
 export interface TableSurface {
   pattern: 'marble' | 'plaster' | 'wood';
@@ -9,7 +9,7 @@ export interface TableSurface {
 }
 
 export interface TableSetting {
-  glaze: PlatingContext['glaze'];
+  glaze: Glaze;
   surface: TableSurface;
   /** `angle` is the direction in degrees from the vessel to the cloth. */
   cloth: { color: string; stripeColor?: string; angle: number };

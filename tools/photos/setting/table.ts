@@ -1,11 +1,11 @@
 // The table top and the cloth under the vessel.
 import { mixColors, sampleRamp } from '../color';
 import { DEGREE, evaluateGaussian, smoothStep } from '../math';
+import { type Mesh, buildParametricMesh } from '../mesh';
 import { sampleFractal, sampleNoise } from '../noise';
 import { hashToUnit } from '../random';
-import { type Vector3, createRotation, getLength, scaleVector } from '../vector';
-import { Mesh, buildParametricMesh } from '../mesh';
 import type { Scene } from '../scene';
+import { type Vector3, createRotation, getLength, scaleVector } from '../vector';
 import type { TableSetting, TableSurface } from './palette';
 
 const CLOTH_LENGTH = 34;
@@ -32,7 +32,7 @@ function getTone(pattern: TableSurface['pattern'], x: number, y: number): number
   return tone - 0.45 * vein * smoothStep(-0.6, 0.7, warp);
 }
 
-function buildTable({ pattern, colors }: TableSurface): Mesh {
+function buildTableMesh({ pattern, colors }: TableSurface): Mesh {
   // Vertex spacing grows with the distance from the vessel.
   const mapCoordinate = (t: number) => (t - 0.5) * 36 + (2 * t - 1) ** 25 * 300;
   return buildParametricMesh(
@@ -52,7 +52,7 @@ function buildTable({ pattern, colors }: TableSurface): Mesh {
   );
 }
 
-function buildCloth(
+function buildClothMesh(
   { color, stripeColor, angle }: TableSetting['cloth'],
   vesselRadius: number,
 ): Mesh {
@@ -105,11 +105,11 @@ function buildCloth(
 }
 
 export function addTable(scene: Scene, { surface, cloth }: TableSetting): void {
-  const mesh = tableCache.get(surface) ?? buildTable(surface);
+  const mesh = tableCache.get(surface) ?? buildTableMesh(surface);
   tableCache.set(surface, mesh);
   scene.addInstance(
     { mesh, material: 'matte', matrix: createRotation((cloth.angle + 20) * DEGREE, 0, 0) },
     false,
   );
-  scene.addInstance({ mesh: buildCloth(cloth, scene.vesselRadius), material: 'matte' }, false);
+  scene.addInstance({ mesh: buildClothMesh(cloth, scene.vesselRadius), material: 'matte' }, false);
 }

@@ -1,12 +1,12 @@
 // Bowls, plates, the skillet and the baking tray.
+import { mixColors, parseColor } from '../color';
 import type { VesselKind } from '../dish';
 import { type Region, createRegion } from '../layouts/region';
-import { mixColors, parseColor } from '../color';
 import { DEGREE, TAU, evaluateGaussian, mixValues, smoothStep } from '../math';
+import { type Mesh, buildParametricMesh } from '../mesh';
 import { sampleFractal, sampleNoise } from '../noise';
+import type { Glaze, PlatingContext } from '../plating';
 import { type Vector3, createRotation, getLength, scaleVector } from '../vector';
-import { Mesh, buildParametricMesh } from '../mesh';
-import type { PlatingContext } from '../plating';
 
 export interface VesselShape {
   radius: number;
@@ -73,7 +73,7 @@ function getProfile(shape: VesselShape, v: number): [number, number] {
   ];
 }
 
-function buildBody(shape: VesselShape, { color, rimColor }: PlatingContext['glaze']): Mesh {
+function buildBodyMesh(shape: VesselShape, { color, rimColor }: Glaze): Mesh {
   return buildParametricMesh(280, 170, true, (u, v) => {
     const cosine = Math.cos(u * TAU);
     const sine = Math.sin(u * TAU);
@@ -87,10 +87,10 @@ function buildBody(shape: VesselShape, { color, rimColor }: PlatingContext['glaz
     const position: Vector3 = [radius * cosine, radius * sine, height];
     const lip =
       evaluateGaussian(v - 0.228, 0.018) * (0.85 + 0.25 * sampleFractal(position, 1.5, 4, 3, 0.8));
-    const runs =
+    const glazeStreaks =
       evaluateGaussian(v - 0.25, 0.07) *
       (1 + 0.7 * sampleFractal([cosine * 9, sine * 9, radius * 0.5], 1.5, 2, 2));
-    const rimWeight = Math.min(1, lip + 0.22 * runs);
+    const rimWeight = Math.min(1, lip + 0.22 * glazeStreaks);
     return {
       position,
       color: scaleVector(
@@ -103,7 +103,7 @@ function buildBody(shape: VesselShape, { color, rimColor }: PlatingContext['glaz
   });
 }
 
-function buildHandle({ radius, height }: VesselShape): Mesh {
+function buildHandleMesh({ radius, height }: VesselShape): Mesh {
   return buildParametricMesh(32, 60, true, (u, v) => {
     const taper = Math.sqrt(1 - v ** 14);
     const halfWidth = (1.2 + 1.4 * evaluateGaussian(v, 0.12) + 0.4 * v) * taper;
@@ -129,11 +129,11 @@ export function addVessel(
       : shape.radius;
   if (shape.isSkillet) {
     const matrix = createRotation(random.sampleItem([42, 138, -42]) * DEGREE, 0, 0);
-    scene.addInstance({ mesh: buildBody(shape, CAST_IRON), material: 'stone' });
-    scene.addInstance({ mesh: buildHandle(shape), material: 'stone', matrix });
+    scene.addInstance({ mesh: buildBodyMesh(shape, CAST_IRON), material: 'stone' });
+    scene.addInstance({ mesh: buildHandleMesh(shape), material: 'stone', matrix });
   } else {
     scene.addInstance({
-      mesh: buildBody(shape, glaze),
+      mesh: buildBodyMesh(shape, glaze),
       material: 'ceramic',
       matrix: createRotation(yaw, 0, 0),
     });

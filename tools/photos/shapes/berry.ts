@@ -1,8 +1,8 @@
 import { parseColor, sampleRamp } from '../color';
 import { TAU, clampValue, evaluateGaussian, mixValues, smoothStep } from '../math';
+import { Mesh, buildParametricMesh, buildSphericalMesh, buildSweptMesh } from '../mesh';
 import { sampleFractal } from '../noise';
 import { type Vector3, addVectors, createAlignment, mixVectors, normalizeVector } from '../vector';
-import { Mesh, buildParametricMesh, buildSphericalMesh, buildSweptMesh } from '../mesh';
 import { getLatticeDirection } from './geometry';
 import type { ShapeGenerator } from './shapeGenerator';
 
@@ -22,12 +22,12 @@ export function defineBerry({
     const calyxSize = random.sampleUniform(0.27, 0.36);
     return buildSphericalMesh(60, 72, direction => {
       const [x, y, z] = direction;
-      const polar = Math.acos(z);
-      const point =
+      const polarAngle = Math.acos(z);
+      const calyxWave =
         Math.cos(5 * Math.atan2(y, x) + seed) + 0.6 * sampleFractal(direction, 4, seed, 1);
-      const lipRadius = calyxSize * (1 - 0.13 * point);
-      const lip = evaluateGaussian(polar - lipRadius, 0.06);
-      const cavity = smoothStep(lipRadius, lipRadius - 0.09, polar);
+      const lipRadius = calyxSize * (1 - 0.13 * calyxWave);
+      const lip = evaluateGaussian(polarAngle - lipRadius, 0.06);
+      const cavity = smoothStep(lipRadius, lipRadius - 0.09, polarAngle);
       const scale = radius * (1 + 0.03 * sampleFractal(direction, 0.8, seed, 2));
       const bloom =
         clampValue(
@@ -42,7 +42,9 @@ export function defineBerry({
           y * scale,
           z * scale * 0.82 +
             radius *
-              (lip * (0.07 + 0.035 * point) - 0.15 * cavity + 0.07 * evaluateGaussian(polar, 0.07)),
+              (lip * (0.07 + 0.035 * calyxWave) -
+                0.15 * cavity +
+                0.07 * evaluateGaussian(polarAngle, 0.07)),
         ],
         color: mixVectors(parseColor(skinColor), parseColor(bloomColor), bloom),
         roughness: 0.3 + 0.36 * bloom,

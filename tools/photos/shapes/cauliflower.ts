@@ -2,8 +2,9 @@ import { sampleRamp } from '../color';
 import { smoothMinimum, smoothStep } from '../math';
 import { sampleCells, sampleFractal } from '../noise';
 import { type Vector3, addVectors, getDistance, getLength, scaleVector } from '../vector';
-import { buildCenteredMesh, getLatticeDirection, getSegmentDistance } from './geometry';
+import { getLatticeDirection } from './geometry';
 import type { ShapeGenerator } from './shapeGenerator';
+import { buildCenteredMesh, getSegmentDistance } from './signedDistance';
 
 const LOBE_COUNT = 13;
 
@@ -38,7 +39,7 @@ export function defineCauliflower({
     );
     return mesh.applyShader((point, normal) => {
       const head = smoothStep(0.08, 0, getHeadDistance(point));
-      const knob = smoothStep(0.9, 0.1, sampleCells(point, 3, seed).distance);
+      const bump = smoothStep(0.9, 0.1, sampleCells(point, 3, seed).distance);
       const grain = sampleFractal(point, 6, seed, 1);
       const exposure =
         smoothStep(0.72, 1.08, getLength(point[0], point[1], point[2] * 1.2) / radius) *
@@ -47,12 +48,12 @@ export function defineCauliflower({
         0.1 +
         head *
           exposure *
-          (0.2 + 0.4 * knob + 0.42 * sampleFractal(point, 0.5, seed + 1, 2) + 0.16 * grain);
+          (0.2 + 0.4 * bump + 0.42 * sampleFractal(point, 0.5, seed + 1, 2) + 0.16 * grain);
       return {
         color: sampleRamp(colors, tone),
         roughness: 0.42,
         subsurface: 1 - 0.8 * head,
-        height: head * (0.11 * knob + 0.035 * grain),
+        height: head * (0.11 * bump + 0.035 * grain),
       };
     });
   };

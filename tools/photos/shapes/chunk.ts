@@ -1,8 +1,8 @@
 import { sampleRamp } from '../color';
+import { buildImplicitMesh } from '../isosurface';
 import { smoothMinimum } from '../math';
 import { sampleFractal } from '../noise';
 import { type Vector3, getDistance, getLength, scaleVector } from '../vector';
-import { buildImplicitMesh } from '../isosurface';
 import type { ShapeGenerator } from './shapeGenerator';
 
 /** Union of noisy lobes: mince, crumbs, cooked tomato, crumbled cheese. */

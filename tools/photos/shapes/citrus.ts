@@ -1,8 +1,8 @@
 import { type Color, mixColors, parseColor, sampleRamp } from '../color';
+import { buildImplicitMesh } from '../isosurface';
 import { TAU, getFraction, mixValues, smoothMaximum, smoothStep } from '../math';
 import { sampleCells, sampleFractal, sampleNoise } from '../noise';
 import { type Vector3, getLength, scaleVector } from '../vector';
-import { buildImplicitMesh } from '../isosurface';
 import type { ShapeGenerator } from './shapeGenerator';
 
 /** Citrus cross-section with the cut face up. A `depth` near `radius` gives half a fruit; `isHalved` gives a semicircle. */

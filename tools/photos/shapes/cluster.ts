@@ -1,5 +1,5 @@
-import { createRotation, scaleVector } from '../vector';
 import { Mesh } from '../mesh';
+import { createRotation, scaleVector } from '../vector';
 import type { ShapeGenerator } from './shapeGenerator';
 
 /** A core with smaller pieces embedded in its surface: granola. */

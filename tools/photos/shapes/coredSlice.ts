@@ -1,11 +1,11 @@
 import { mixColors, sampleRamp } from '../color';
+import { buildImplicitMesh } from '../isosurface';
 import { evaluateGaussian, smoothMaximum, smoothStep } from '../math';
 import { sampleFractal, sampleNoise } from '../noise';
 import { getLength } from '../vector';
-import { buildImplicitMesh } from '../isosurface';
 import type { ShapeGenerator } from './shapeGenerator';
 
-/** Cross-section with a three-lobed core and seeds: banana, cucumber, courgette. */
+/** Cross-section with a three-lobed core and seeds: banana. */
 export function defineCoredSlice({
   radius,
   thickness,

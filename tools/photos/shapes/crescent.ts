@@ -1,9 +1,10 @@
 import { mixColors, sampleRamp } from '../color';
 import { TAU, clampValue, mixValues, smoothStep } from '../math';
+import { buildParametricMesh } from '../mesh';
 import { sampleFractal, sampleNoise } from '../noise';
 import type { Vector3 } from '../vector';
-import { buildParametricMesh } from '../mesh';
-import { bendPoint, getSuperellipsePoint, warpPoint } from './geometry';
+import { bendPoint, warpPoint } from './deformation';
+import { getSuperellipsePoint } from './geometry';
 import { applyBrowning } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';
 

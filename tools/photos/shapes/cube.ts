@@ -2,9 +2,9 @@ import { mixColors, sampleRamp } from '../color';
 import { clampValue, evaluateGaussian, smoothMaximum, smoothStep } from '../math';
 import { sampleCells, sampleFractal } from '../noise';
 import { type Vector3, addVectors } from '../vector';
-import { buildCenteredMesh } from './geometry';
 import { applySeasoning, sampleGrillMarks } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';
+import { buildCenteredMesh } from './signedDistance';
 
 export interface CubeOptions {
   /** Edge length, or length, width and height. */

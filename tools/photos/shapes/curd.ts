@@ -2,9 +2,10 @@ import { sampleRamp } from '../color';
 import { smoothStep } from '../math';
 import { sampleFractal } from '../noise';
 import { type Vector3, scaleVector } from '../vector';
-import { buildCenteredMesh, getSuperellipsoidDistance, warpPoint } from './geometry';
+import { warpPoint } from './deformation';
 import { applySeasoning } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';
+import { buildCenteredMesh, getSuperellipsoidDistance } from './signedDistance';
 
 /** Soft, folded curd of scrambled egg. `colors` run from the ridges to the moist creases. */
 export function defineCurd({ size, colors }: { size: Vector3; colors: string[] }): ShapeGenerator {

@@ -1,10 +1,10 @@
 // Patterns of cut faces, shared by round slices and halves.
 import { mixColors, sampleRamp } from '../color';
 import { TAU, evaluateGaussian, getFraction, mixValues, smoothMinimum, smoothStep } from '../math';
+import type { Surface } from '../mesh';
 import { sampleCells, sampleFractal, sampleNoise, sampleSpecks } from '../noise';
 import { hashToUnit } from '../random';
 import { type Vector3, getLength, scaleVector } from '../vector';
-import type { Surface } from '../mesh';
 import { applyBrowning, sampleGrillMarks } from './seasoning';
 
 /** Shades a cut face. `x` and `y` are normalised so that the outline is the unit circle. */
@@ -82,18 +82,18 @@ export function defineTomatoFace(chamberCount: number): CutFace {
       0.15,
     );
     const jelly = smoothStep(-0.02, 0.04, chamberDepth);
-    const pip =
+    const seedWeight =
       jelly * smoothStep(0.42, 0.28, sampleCells(point, 2.5 * chamberCount, seed).distance);
     const flesh = sampleRamp(
       ['#eca078', '#dc6844', '#dc6040', '#c84424'],
       radius + 0.22 * sampleFractal(point, 6, seed, 2),
     );
-    const color = mixColors(mixColors(flesh, '#ac3c14', jelly), '#dca848', 0.85 * pip);
+    const color = mixColors(mixColors(flesh, '#ac3c14', jelly), '#dca848', 0.85 * seedWeight);
     return {
       color,
       roughness: mixValues(0.26, 0.1, jelly),
       specular: 0.6,
-      height: 0.03 * pip - 0.05 * jelly,
+      height: 0.03 * seedWeight - 0.05 * jelly,
     };
   };
 }

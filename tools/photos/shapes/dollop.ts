@@ -1,8 +1,8 @@
 import { mixColors, sampleRamp } from '../color';
 import { TAU, clampValue, getFraction, smoothStep } from '../math';
+import { buildSphericalMesh } from '../mesh';
 import { sampleCells, sampleFractal, sampleNoise, sampleSpecks } from '../noise';
 import { getLength } from '../vector';
-import { buildSphericalMesh } from '../mesh';
 import { applyBrowning } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';
 

@@ -1,9 +1,9 @@
 import { mixColors, sampleRamp } from '../color';
+import { buildImplicitMesh } from '../isosurface';
 import { evaluateGaussian, smoothMaximum, smoothStep } from '../math';
 import { sampleFractal, sampleNoise } from '../noise';
 import { hashToUnit } from '../random';
 import { type Vector3, getLength } from '../vector';
-import { buildImplicitMesh } from '../isosurface';
 import { applySeasoning } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';
 

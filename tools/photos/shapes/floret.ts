@@ -1,5 +1,7 @@
 import { mixColors, sampleRamp } from '../color';
+import { buildImplicitMesh } from '../isosurface';
 import { smoothMaximum, smoothMinimum, smoothStep } from '../math';
+import { Mesh, buildSphericalMesh } from '../mesh';
 import { sampleFractal } from '../noise';
 import {
   type Vector3,
@@ -10,10 +12,9 @@ import {
   normalizeVector,
   scaleVector,
 } from '../vector';
-import { buildImplicitMesh } from '../isosurface';
-import { Mesh, buildSphericalMesh } from '../mesh';
-import { getLatticeDirection, getSegmentDistance } from './geometry';
+import { getLatticeDirection } from './geometry';
 import type { ShapeGenerator } from './shapeGenerator';
+import { getSegmentDistance } from './signedDistance';
 
 /** Branching stalk with lobes of individual buds: broccoli. */
 export function defineFloret({

@@ -1,8 +1,8 @@
 import { mixColors, sampleRamp } from '../color';
 import { TAU, mixValues, smoothStep } from '../math';
+import { buildParametricMesh } from '../mesh';
 import { sampleCells, sampleFractal } from '../noise';
 import { type Vector3, getDistance, scaleVector } from '../vector';
-import { buildParametricMesh } from '../mesh';
 import { applyBrowning, applySeasoning } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';
 
@@ -36,7 +36,7 @@ export function defineFriedEgg({
       const yolkDistance = getDistance(point, yolkCenter) / yolkRadius;
       const yolk = smoothStep(1.03, 0.94, yolkDistance);
       const lump = sampleFractal(point, 0.7, seed + 1, 3);
-      const lace = sampleFractal(point, 3, seed + 2, 3, 0.8);
+      const edgeNoise = sampleFractal(point, 3, seed + 2, 3, 0.8);
       const rim = smoothStep(0.78, 1, fraction + 0.06 * lump);
       const blister =
         smoothStep(0.35, 0.1, sampleCells(point, 1.8, seed).distance) *
@@ -46,13 +46,13 @@ export function defineFriedEgg({
         0.3 * smoothStep(0.75, 0.55, fraction + 0.1 * lump) +
         0.04 * lump -
         0.08 * blister +
-        0.07 * rim * lace;
+        0.07 * rim * edgeNoise;
       const height =
         whiteHeight * smoothStep(1, 0.97, fraction) +
         0.85 * Math.max(0, 1 - (yolkDistance / 1.08) ** 2) ** 0.7;
       const white = applyBrowning(
         mixColors('#f1eee4', '#f2dfae', smoothStep(1.35, 1, yolkDistance)),
-        browning * rim * (0.6 + 0.3 * lace + 0.2 * lump),
+        browning * rim * (0.6 + 0.3 * edgeNoise + 0.2 * lump),
       );
       const color = mixColors(white, sampleRamp(YOLK_COLORS, 1.05 - yolkDistance ** 2), yolk);
       const surface = applySeasoning(

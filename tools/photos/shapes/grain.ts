@@ -1,8 +1,8 @@
 import { mixColors, sampleRamp } from '../color';
 import { evaluateGaussian } from '../math';
+import { buildSphericalMesh } from '../mesh';
 import { sampleFractal, sampleNoise } from '../noise';
 import type { Vector3 } from '../vector';
-import { buildSphericalMesh } from '../mesh';
 import type { ShapeGenerator } from './shapeGenerator';
 
 /** Deformed ellipsoid along X: rice, seeds, oats, spice flakes. */

@@ -1,8 +1,8 @@
 import { mixColors, sampleRamp } from '../color';
 import { evaluateGaussian, getFraction, smoothStep } from '../math';
+import { Mesh, buildParametricMesh } from '../mesh';
 import { sampleFractal, sampleNoise } from '../noise';
 import { type Vector3, createRotation } from '../vector';
-import { Mesh, buildParametricMesh } from '../mesh';
 import type { ShapeGenerator } from './shapeGenerator';
 
 /** Veined leaf along +X with its base at the origin. A large `crumple` gives chopped herbs. */

@@ -2,9 +2,10 @@ import { sampleRamp } from '../color';
 import { clampValue, evaluateGaussian, smoothStep } from '../math';
 import { sampleFractal, sampleNoise } from '../noise';
 import { type Vector3, scaleVector } from '../vector';
-import { buildCenteredMesh, getSuperellipsoidDistance, warpPoint } from './geometry';
+import { warpPoint } from './deformation';
 import { applySeasoning, sampleGrillMarks } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';
+import { buildCenteredMesh, getSuperellipsoidDistance } from './signedDistance';
 
 export interface MeatPieceOptions {
   size: Vector3;

@@ -1,4 +1,5 @@
 import { mixColors, parseColor, sampleRamp } from '../color';
+import { buildImplicitMesh } from '../isosurface';
 import {
   clampValue,
   evaluateGaussian,
@@ -8,9 +9,8 @@ import {
   smoothStep,
 } from '../math';
 import { sampleFractal } from '../noise';
-import { Random, hashToUnit } from '../random';
+import { type Random, hashToUnit } from '../random';
 import type { Vector3 } from '../vector';
-import { buildImplicitMesh } from '../isosurface';
 import { applySeasoning } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';
 

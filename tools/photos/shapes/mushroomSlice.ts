@@ -2,9 +2,10 @@ import { mixColors, sampleRamp } from '../color';
 import { evaluateGaussian, smoothMaximum, smoothStep } from '../math';
 import { sampleFractal } from '../noise';
 import { getLength } from '../vector';
-import { buildCenteredMesh, warpPoint } from './geometry';
+import { warpPoint } from './deformation';
 import { applySeasoning } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';
+import { buildCenteredMesh } from './signedDistance';
 
 /** Lengthwise slice of a cooked mushroom: cap, gills and stem. */
 export function defineMushroomSlice({

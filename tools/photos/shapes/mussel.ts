@@ -1,7 +1,7 @@
 import { mixColors, sampleRamp } from '../color';
 import { evaluateGaussian, smoothStep } from '../math';
-import { sampleFractal } from '../noise';
 import { buildSphericalMesh } from '../mesh';
+import { sampleFractal } from '../noise';
 import type { ShapeGenerator } from './shapeGenerator';
 
 const FLESH_COLORS = ['#f2c484', '#eca050', '#dc7c34'];

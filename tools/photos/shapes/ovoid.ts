@@ -1,12 +1,12 @@
 import { mixColors, sampleRamp } from '../color';
 import { clampValue, evaluateGaussian, smoothMaximum, smoothStep } from '../math';
+import type { Surface } from '../mesh';
 import { sampleCells, sampleFractal } from '../noise';
 import { type Vector3, getLength } from '../vector';
-import type { Surface } from '../mesh';
 import type { CutFace } from './cutFaces';
-import { buildCenteredMesh } from './geometry';
 import { applyBrowning, applySeasoning } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';
+import { buildCenteredMesh } from './signedDistance';
 
 export interface OvoidOptions {
   length: number;

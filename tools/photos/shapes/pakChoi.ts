@@ -11,7 +11,7 @@ const STALK_LENGTH = 6;
 /** Position of each stalk across the head, from -1 to 1. */
 const STALK_OFFSETS = [-1, 1, -0.5, 0.5, 0];
 
-const blade = defineSaladLeaf({
+const buildBlade = defineSaladLeaf({
   length: 5.2,
   width: 3.2,
   colors: ['#587c24', '#3c641c', '#2c5018'],
@@ -47,7 +47,7 @@ export const buildPakChoiHalf: ShapeGenerator = random => {
   for (const offset of STALK_OFFSETS) {
     mesh.appendMesh(buildStalkMesh(offset, random.sampleUniform(0, 99)));
     mesh.appendMesh(
-      blade(random, 0),
+      buildBlade(random, 0),
       createRotation(offset * 0.25 + random.sampleSigned(0.1), 0, -offset * 0.35, 0.95),
       [1.5 + random.sampleSigned(0.4), offset * 1.15, 0.45 * (1 - offset * offset)],
     );

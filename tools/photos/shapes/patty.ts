@@ -2,9 +2,10 @@ import { mixColors, sampleRamp } from '../color';
 import { smoothStep } from '../math';
 import { sampleCells, sampleFractal } from '../noise';
 import { type Vector3, getLength, scaleVector } from '../vector';
-import { buildCenteredMesh, warpPoint } from './geometry';
+import { warpPoint } from './deformation';
 import { applySeasoning, sampleGrillMarks } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';
+import { buildCenteredMesh } from './signedDistance';
 
 export interface PattyOptions {
   size: Vector3;
@@ -17,7 +18,7 @@ export interface PattyOptions {
   grillMarkStrength?: number;
 }
 
-/** Browned body of a minced mixture: meatballs, kofte, burgers, falafel, fritters. */
+/** Browned body of a minced mixture: meatballs, kofte. */
 export function definePatty({
   size,
   colors,

@@ -1,9 +1,9 @@
 import { sampleRamp } from '../color';
 import { TAU, evaluateGaussian, getFraction, mixValues, smoothStep } from '../math';
+import { buildParametricMesh, buildSphericalMesh } from '../mesh';
 import { sampleFractal } from '../noise';
 import { type Vector3, createRotation } from '../vector';
-import { buildParametricMesh, buildSphericalMesh } from '../mesh';
-import { warpPoint } from './geometry';
+import { warpPoint } from './deformation';
 import { applyBrowning, applySeasoning } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';
 

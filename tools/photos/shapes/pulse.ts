@@ -1,8 +1,8 @@
 import { mixColors, sampleRamp } from '../color';
 import { clampValue, evaluateGaussian, smoothStep } from '../math';
+import { buildSphericalMesh } from '../mesh';
 import { sampleFractal } from '../noise';
 import { type Vector3, getDistance } from '../vector';
-import { buildSphericalMesh } from '../mesh';
 import { applyBrowning } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';
 

@@ -1,9 +1,9 @@
 import { mixColors, sampleRamp } from '../color';
 import { TAU, clampValue, evaluateGaussian, getFraction, smoothStep } from '../math';
+import { buildParametricMesh } from '../mesh';
 import { sampleFractal, sampleNoise } from '../noise';
 import type { Vector3 } from '../vector';
-import { buildParametricMesh } from '../mesh';
-import { bendPoint } from './geometry';
+import { bendPoint } from './deformation';
 import type { ShapeGenerator } from './shapeGenerator';
 
 export interface RibbonOptions {

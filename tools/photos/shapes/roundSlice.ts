@@ -3,9 +3,9 @@ import { clampValue, evaluateGaussian, smoothMaximum, smoothStep } from '../math
 import { sampleFractal, sampleNoise } from '../noise';
 import { getLength } from '../vector';
 import type { CutFace } from './cutFaces';
-import { buildCenteredMesh } from './geometry';
 import { applyBrowning, applySeasoning, sampleGrillMarks } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';
+import { buildCenteredMesh } from './signedDistance';
 
 export interface RoundSliceOptions {
   radius: number;

@@ -1,8 +1,8 @@
 import { type Color, mixColors, sampleRamp } from '../color';
 import { getFraction, smoothStep } from '../math';
+import type { Surface } from '../mesh';
 import { sampleFractal, sampleSpecks } from '../noise';
 import type { Vector3 } from '../vector';
-import type { Surface } from '../mesh';
 
 /** Adds ground pepper, paprika and dried herb specks; `amount` 1 is a dense rub. */
 export function applySeasoning(

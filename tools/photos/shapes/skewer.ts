@@ -1,7 +1,7 @@
 import { sampleRamp } from '../color';
 import { smoothStep } from '../math';
-import { createRotation } from '../vector';
 import { buildSweptMesh } from '../mesh';
+import { createRotation } from '../vector';
 import type { ShapeGenerator } from './shapeGenerator';
 
 const STICK_COLORS = ['#d8b884', '#c49c62', '#7c5430'];

@@ -1,8 +1,8 @@
 import { sampleRamp } from '../color';
 import { evaluateGaussian, smoothStep } from '../math';
+import { buildSphericalMesh, buildSweptMesh } from '../mesh';
 import { sampleFractal } from '../noise';
 import { type Vector3, addVectors, createRotation } from '../vector';
-import { buildSphericalMesh, buildSweptMesh } from '../mesh';
 import { applyBrowning } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';
 

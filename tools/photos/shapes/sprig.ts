@@ -1,6 +1,6 @@
 import { sampleRamp } from '../color';
-import { type Vector3, addVectors } from '../vector';
 import { Mesh, buildSweptMesh } from '../mesh';
+import { type Vector3, addVectors } from '../vector';
 import type { ShapeGenerator } from './shapeGenerator';
 
 /** Recursively branching filaments: dill, fennel fronds. */

@@ -1,7 +1,7 @@
 import { mixColors, sampleRamp } from '../color';
 import { evaluateGaussian, mixValues, smoothStep } from '../math';
-import { sampleFractal, sampleNoise } from '../noise';
 import { buildSweptMesh } from '../mesh';
+import { sampleFractal, sampleNoise } from '../noise';
 import type { ShapeGenerator } from './shapeGenerator';
 
 /** Solid curved sweep along X: green beans, grated cheese. `browning` is the strength of blistered patches. */

@@ -1,8 +1,8 @@
 import { mixColors, sampleRamp } from '../color';
 import { TAU } from '../math';
+import { buildParametricMesh } from '../mesh';
 import { sampleNoise } from '../noise';
 import type { Vector3 } from '../vector';
-import { buildParametricMesh } from '../mesh';
 import type { ShapeGenerator } from './shapeGenerator';
 
 /** Hollow tube with diagonal ends: penne, spring onion, chilli rings. `isUpright` aligns the axis with Z instead of X. */

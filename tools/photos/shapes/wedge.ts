@@ -1,8 +1,8 @@
 import { mixColors, sampleRamp } from '../color';
+import { buildImplicitMesh } from '../isosurface';
 import { clampValue, evaluateGaussian, mixValues, smoothMaximum, smoothStep } from '../math';
 import { sampleCells, sampleFractal, sampleNoise } from '../noise';
 import { type Vector3, getLength } from '../vector';
-import { buildImplicitMesh } from '../isosurface';
 import { applySeasoning } from './seasoning';
 import type { ShapeGenerator } from './shapeGenerator';
 

@@ -1,5 +1,4 @@
 // Clear soups: food below the surface shows through the broth, and toppings lie on it in groups.
-import { WHITE_GLAZE_COLOR, applyWhiteGlaze } from '../setting/palette';
 import { parseColor } from '../color';
 import { type BrothDish, type Portion, isNoodles, isPortion } from '../dish';
 import { addBroth } from '../layouts/broth';
@@ -7,12 +6,13 @@ import { getCoveredArea, selectPieces } from '../layouts/coverage';
 import { embedPieces, embedPortions } from '../layouts/embed';
 import { addFinish } from '../layouts/finish';
 import { addMeniscus } from '../layouts/liquid';
-import { buildRegionMesh } from '../layouts/mound';
 import { addStrands } from '../layouts/noodles';
 import { resolvePortion } from '../layouts/portion';
 import { type Region, createSector, getArea, growRegion } from '../layouts/region';
+import { buildRegionMesh } from '../layouts/regionMesh';
 import { addWholePieces } from '../layouts/whole';
 import type { PlatingContext, PlatingStyle } from '../plating';
+import { WHITE_GLAZE_COLOR, applyWhiteGlaze } from '../setting/palette';
 import { addVessel } from '../setting/vessel';
 import { frameVessel } from './framing';
 

@@ -1,7 +1,7 @@
-import { plateBroth } from './broth';
 import { plateAssembledDish } from '../assembled';
 import type { Dish } from '../dish';
 import type { PlatingStyle } from '../plating';
+import { plateBroth } from './broth';
 import { plateCream } from './cream';
 import { plateMainAndSides } from './plate';
 import { plateSectors } from './sectors';

@@ -1,4 +1,5 @@
 // Shares a vessel among components according to the recipe's grams.
+import { sumValues } from '../collections';
 import { type Component, isNoodles, isPortion, isPuree } from '../dish';
 import { getComponentKind } from '../layouts/component';
 import { getFootprint, resolvePortion } from '../layouts/portion';
@@ -16,13 +17,14 @@ export interface Sector {
 const OVERLAP = 0.45;
 
 /** Cooked weight divided by the dry weight that recipes state for grains and noodles. */
-const SWELLING = 2.4;
+const COOKED_WEIGHT_RATIO = 2.4;
 
 /** The area in square centimetres that a component would cover on a plate. */
 export function estimateArea(context: PlatingContext, component: Component): number {
   const getHeapArea = (grams: number) => 2.2 * grams ** (2 / 3);
   if (isPuree(component)) return getHeapArea(context.getGrams(component.puree)) * 0.85;
-  if (isNoodles(component)) return getHeapArea(context.getGrams(component.noodles) * SWELLING);
+  if (isNoodles(component))
+    return getHeapArea(context.getGrams(component.noodles) * COOKED_WEIGHT_RATIO);
   if (!isPortion(component))
     return (
       component.mix.reduce((sum, item) => sum + estimateArea(context, item) ** 1.5, 0) ** (2 / 3)
@@ -34,7 +36,7 @@ export function estimateArea(context: PlatingContext, component: Component): num
     case 'carved':
       return 85;
     case 'grain':
-      return getHeapArea(serving.grams * SWELLING);
+      return getHeapArea(serving.grams * COOKED_WEIGHT_RATIO);
     case 'leaf':
       return getHeapArea(serving.grams * 2);
     default:
@@ -48,9 +50,9 @@ export function divideAngle(
   startAngle: number,
   totalSpan: number,
 ): { angle: number; span: number }[] {
-  const areaSum = areas.reduce((sum, area) => sum + area, 0);
+  const areaSum = sumValues(areas);
   const weights = areas.map(area => Math.max(area, (0.5 * areaSum) / areas.length));
-  const weightSum = weights.reduce((sum, weight) => sum + weight, 0);
+  const weightSum = sumValues(weights);
   let boundary = startAngle;
   return weights.map(weight => {
     const span = (totalSpan * weight) / weightSum;
@@ -62,7 +64,7 @@ export function divideAngle(
 /** The first component lies in front, left or right of the centre, and takes about half at most. */
 export function partitionVessel(context: PlatingContext, components: Component[]): Sector[] {
   const [firstArea, ...otherAreas] = components.map(component => estimateArea(context, component));
-  const otherAreaSum = otherAreas.reduce((sum, area) => sum + area, 0);
+  const otherAreaSum = sumValues(otherAreas);
   const maximumFirstArea = otherAreaSum * (otherAreas.length > 1 ? 0.95 : 1.35);
   const areas =
     otherAreas.length > 0
@@ -83,26 +85,4 @@ export function createOverlappingSector(floor: Region, { angle, span }: Sector):
   if (span >= 360) return floor;
   const sector = createSector(growRegion(floor, -OVERLAP), angle, span);
   return createRegion((x, y) => getDepth(sector, x, y) + OVERLAP);
-}
-
-const LAYING_ORDER = [
-  'puree',
-  'grain',
-  'noodles',
-  'leaf',
-  'mix',
-  'piece',
-  'long',
-  'slice',
-  'carved',
-  'whole',
-  'sprinkle',
-];
-
-/** Soft components come first, so that firm ones lean on them. */
-export function sortByLayingOrder<Entry extends { component: Component }>(
-  entries: Entry[],
-): Entry[] {
-  const getRank = ({ component }: Entry) => LAYING_ORDER.indexOf(getComponentKind(component));
-  return [...entries].sort((a, b) => getRank(a) - getRank(b));
 }

@@ -1,21 +1,18 @@
 // A plate with a main component in front and sides behind it.
-import { applyWhiteGlaze } from '../setting/palette';
-import { addPuddle } from '../layouts/broth';
 import { type PlateDish, isPuree } from '../dish';
 import { HeightField } from '../heightField';
+import { addPuddle } from '../layouts/broth';
 import { addComponent, getComponentKind } from '../layouts/component';
 import { addFinish } from '../layouts/finish';
 import { addPuree } from '../layouts/liquid';
 import { type Region, createRegion, getDepth, growRegion } from '../layouts/region';
 import type { PlatingContext, PlatingStyle } from '../plating';
+import { applyWhiteGlaze } from '../setting/palette';
 import { addVessel } from '../setting/vessel';
-import { frameVessel, prepareFloor } from './framing';
-import {
-  type Sector,
-  createOverlappingSector,
-  partitionVessel,
-  sortByLayingOrder,
-} from './partition';
+import { prepareFloor } from './floor';
+import { frameVessel } from './framing';
+import { sortByLayingOrder } from './layingOrder';
+import { type Sector, createOverlappingSector, partitionVessel } from './partition';
 
 const SAUCE_DEPTH = 0.4;
 /** Degrees by which the sides reach around each end of a solid main component. */

@@ -5,8 +5,10 @@ import { addFinish } from '../layouts/finish';
 import { growRegion } from '../layouts/region';
 import type { PlatingStyle } from '../plating';
 import { addVessel } from '../setting/vessel';
-import { frameVessel, isDeep, prepareFloor } from './framing';
-import { createOverlappingSector, partitionVessel, sortByLayingOrder } from './partition';
+import { isDeep, prepareFloor } from './floor';
+import { frameVessel } from './framing';
+import { sortByLayingOrder } from './layingOrder';
+import { createOverlappingSector, partitionVessel } from './partition';
 
 const canFormBed = (component: Component) =>
   ['grain', 'noodles', 'leaf'].includes(getComponentKind(component));

@@ -6,7 +6,8 @@ import { addHeap } from '../layouts/heap';
 import { type Region, createEllipse, getArea, growRegion } from '../layouts/region';
 import type { PlatingContext, PlatingStyle } from '../plating';
 import { addVessel } from '../setting/vessel';
-import { frameVessel, isDeep, prepareFloor } from './framing';
+import { isDeep, prepareFloor } from './floor';
+import { frameVessel } from './framing';
 import { estimateArea } from './partition';
 
 function addTop(context: PlatingContext, top: Component, floor: Region) {

@@ -1,8 +1,8 @@
 // Slices of bread.
 import { mixColors, sampleRamp } from '../../color';
 import { smoothStep } from '../../math';
+import type { Mesh } from '../../mesh';
 import { sampleFractal } from '../../noise';
-import { Mesh } from '../../mesh';
 import { type Outline, createSuperellipse, perturbOutline } from '../geometry/outlines';
 import { buildSlabMesh } from '../geometry/slab';
 import { selectSurface } from '../surfaces/blend';

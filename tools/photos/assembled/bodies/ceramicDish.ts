@@ -1,10 +1,10 @@
 // Straight-sided ovenware: ramekins, mugs and baking dishes.
 import { mixColors, parseColor } from '../../color';
 import { TAU, evaluateGaussian, smoothStep } from '../../math';
+import { type Mesh, buildParametricMesh } from '../../mesh';
 import { sampleFractal } from '../../noise';
+import type { Glaze } from '../../plating';
 import { type Vector2, scaleVector } from '../../vector';
-import { Mesh, buildParametricMesh } from '../../mesh';
-import type { PlatingContext } from '../../plating';
 import { createArc, createSuperellipse } from '../geometry/outlines';
 import { type WallProfile, buildWallMesh } from '../geometry/wall';
 
@@ -47,7 +47,7 @@ function buildHandleMesh(center: Vector2, isUpright: boolean, color: string): Me
   });
 }
 
-export function buildCeramicDishMesh(dish: CeramicDish, glaze: PlatingContext['glaze']): Mesh {
+export function buildCeramicDishMesh(dish: CeramicDish, glaze: Glaze): Mesh {
   const { radii, height, fluteCount, handle } = dish;
   const lipRadius = WALL_THICKNESS / 2;
   const profile: WallProfile = [

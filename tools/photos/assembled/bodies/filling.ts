@@ -1,19 +1,15 @@
 // The visible top of the contents of a container.
 import { smoothStep } from '../../math';
+import type { Mesh } from '../../mesh';
 import { sampleFractal } from '../../noise';
-import { getLength } from '../../vector';
-import { Mesh } from '../../mesh';
 import type { Outline } from '../geometry/outlines';
-import { buildSlabMesh } from '../geometry/slab';
+import { buildSlabMesh, getDomeRelief } from '../geometry/slab';
 import { type Batter, sampleBatter } from '../surfaces/batters';
 import { type Paste, samplePaste } from '../surfaces/pastes';
 import { sampleSwirl } from '../surfaces/swirl';
 
 /** Height of a filling's edge above the origin of its mesh. */
 export const FILLING_THICKNESS = 0.5;
-
-const getDome = (x: number, y: number, inset: number) =>
-  1 - (getLength(x, y) / (getLength(x, y) + inset)) ** 2;
 
 /** `stiffness` is 0 for a level liquid and 1 for a cream that holds a peak. */
 export function buildCreamTopMesh(
@@ -25,7 +21,7 @@ export function buildCreamTopMesh(
   const swirlDepth = paste.texture === 'smooth' || paste.texture === 'aerated' ? 0.62 : 0.2;
   const getRelief = (x: number, y: number, inset: number) =>
     stiffness *
-    (0.75 * getDome(x, y, inset) +
+    (0.75 * getDomeRelief(x, y, inset) +
       0.12 * sampleFractal([x, y, 0], 0.3, seed, 2) +
       swirlDepth * smoothStep(0, 0.7, inset) * sampleSwirl(x + 0.5, y + 0.8, 1.55, seed));
   const slab = {
@@ -43,7 +39,7 @@ export function buildCreamTopMesh(
 
 export function buildBakedTopMesh(outline: Outline, batter: Batter, seed: number): Mesh {
   const getRelief = (x: number, y: number, inset: number) =>
-    batter.rise * getDome(x, y, inset) ** 0.75 +
+    batter.rise * getDomeRelief(x, y, inset) ** 0.75 +
     0.12 * smoothStep(0, 1, inset) * sampleFractal([x, y, 0], 0.3, seed, 2);
   const slab = {
     outline,

@@ -1,8 +1,8 @@
 // Jars and drinking glasses as thin shells.
 import { mixColors } from '../../color';
-import { DEGREE, TAU, evaluateGaussian, mixValues, smoothStep } from '../../math';
+import { clampValue, evaluateGaussian, mixValues, smoothStep } from '../../math';
+import type { Mesh } from '../../mesh';
 import type { Vector2 } from '../../vector';
-import { Mesh, buildParametricMesh } from '../../mesh';
 import { createArc, createSuperellipse } from '../geometry/outlines';
 import { type WallProfile, buildWallMesh } from '../geometry/wall';
 
@@ -27,11 +27,11 @@ export const GLASSES = {
 export type GlassName = keyof typeof GLASSES;
 
 export const BASE_HEIGHT = 0.5;
-const WALL_THICKNESS = 0.24;
+export const WALL_THICKNESS = 0.24;
 
 /** Inner radius at height `z`. */
 export function getGlassRadius({ height, radius, taper, cornerRadius }: Glass, z: number): number {
-  const cornerDepth = Math.min(1, Math.max(0, 1 - (z - BASE_HEIGHT) / cornerRadius));
+  const cornerDepth = clampValue(1 - (z - BASE_HEIGHT) / cornerRadius);
   const cornerInset = cornerRadius * (1 - Math.sqrt(1 - 0.9 * cornerDepth ** 2));
   return radius * mixValues(taper, 1, z / height) - cornerInset;
 }
@@ -71,38 +71,4 @@ export function buildGlassMesh(glass: Glass): Mesh {
     roughness: 0.04,
     specular: 0.6,
   }));
-}
-
-/** Start and end in degrees of the glints along the lip. */
-const LIP_GLINTS = [
-  [-172, -98],
-  [-62, -22],
-  [12, 84],
-  [112, 168],
-];
-
-function buildGlintMesh(radius: number, z: number, [start, end]: number[]): Mesh {
-  return buildParametricMesh(6, 60, true, (u, v) => {
-    const angle = mixValues(start, end, v) * DEGREE;
-    const thickness = 0.026 * Math.sin(v * Math.PI);
-    const distance = radius + thickness * Math.sin(u * TAU);
-    return {
-      position: [
-        distance * Math.cos(angle),
-        distance * Math.sin(angle),
-        z + thickness * Math.cos(u * TAU),
-      ],
-      color: [0.9, 0.92, 0.92],
-    };
-  });
-}
-
-/** The bright lines that refraction draws along the lip and the base, which a thin shell lacks. */
-export function buildGlintsMesh(glass: Glass): Mesh {
-  const mesh = new Mesh();
-  for (const arc of LIP_GLINTS)
-    mesh.appendMesh(buildGlintMesh(glass.radius + WALL_THICKNESS / 2, glass.height + 0.13, arc));
-  return mesh.appendMesh(
-    buildGlintMesh(getGlassRadius(glass, 0) + WALL_THICKNESS, 0.2, [-150, -50]),
-  );
 }

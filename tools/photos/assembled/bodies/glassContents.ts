@@ -1,9 +1,9 @@
 // The layers that show through the wall of a glass.
 import type { Color } from '../../color';
 import { evaluateGaussian, mixValues, smoothStep } from '../../math';
+import type { Mesh, Surface } from '../../mesh';
 import { sampleFractal } from '../../noise';
 import { type Vector3, getLength } from '../../vector';
-import { Mesh, type Surface } from '../../mesh';
 import type { GlassDish } from '../dishTypes';
 import { createSuperellipse } from '../geometry/outlines';
 import { type WallProfile, buildWallMesh } from '../geometry/wall';
@@ -15,28 +15,28 @@ import { BASE_HEIGHT, type Glass, sampleGlassProfile } from './glass';
 type Layers = GlassDish['layers'];
 
 /** Offsets the blue of the skylight, which dominates on the shaded side of the glass. */
-const WARMTH: Color = [1, 0.97, 0.95];
+const WHITE_BALANCE_GAIN: Color = [1, 0.97, 0.95];
 
 function sampleLayers(point: Vector3, layers: Layers, level: number, seed: number): Surface {
   const shareSum = layers.reduce((sum, [, share]) => sum + share, 0);
   const [x, y, z] = point;
-  const sampleFrom = (index: number, bottom: number): Surface => {
+  const sampleLayer = (index: number, bottom: number): Surface => {
     const [paste, share] = layers[index];
     if (index === layers.length - 1) return samplePaste(point, paste, seed);
     const top = bottom + ((level - BASE_HEIGHT) * share) / shareSum;
     const wave =
       0.2 * sampleFractal(point, 0.24, seed + index * 3, 2) +
       0.1 * sampleFractal(point, 1.1, seed + index, 3, 0.7);
-    const smear =
+    const blendWidth =
       0.05 + 0.3 * smoothStep(-0.2, 1, sampleFractal([x, y, z * 0.3], 0.6, seed - index, 2));
-    const weight = smoothStep(top - smear, top + smear, z + wave);
+    const weight = smoothStep(top - blendWidth, top + blendWidth, z + wave);
     return selectSurface(
       () => samplePaste(point, paste, seed),
-      () => sampleFrom(index + 1, top),
+      () => sampleLayer(index + 1, top),
       weight,
     );
   };
-  return sampleFrom(0, BASE_HEIGHT);
+  return sampleLayer(0, BASE_HEIGHT);
 }
 
 /** The side of the contents, from the glass's base up to `level`. */
@@ -54,16 +54,19 @@ export function buildContentsMesh(
     const [x, y, z] = point;
     const surface = sampleLayers(point, layers, level, seed);
     const crease = evaluateGaussian(sampleFractal([x, y, z * 2.2], 0.2, seed + 7, 2), 0.07);
-    const looseness = smoothStep(0, 0.7, sampleFractal(point, 0.3, seed + 9, 1));
+    const pocketDensity = smoothStep(0, 0.7, sampleFractal(point, 0.3, seed + 9, 1));
     const airPocket =
-      looseness * Math.max(isDrink ? 0 : crease, samplePores(point, 2.6, seed) ** 2);
+      pocketDensity * Math.max(isDrink ? 0 : crease, samplePores(point, 2.6, seed) ** 2);
     // A vertical wall reflects no light source, so highlights are baked into the vertex colours.
     const cosine = x / getLength(x, y);
     const highlight = 0.14 * evaluateGaussian(cosine + 0.66, 0.13);
     const shading = 0.93 - 0.09 * cosine;
     const color = surface.color.map((channel, index) =>
       mixValues(
-        channel ** (1 + 0.6 * airPocket) * shading * WARMTH[index] * (1 - 0.12 * airPocket),
+        channel ** (1 + 0.6 * airPocket) *
+          shading *
+          WHITE_BALANCE_GAIN[index] *
+          (1 - 0.12 * airPocket),
         1.2,
         highlight,
       ),

@@ -1,7 +1,7 @@
 import { sampleRamp } from '../../color';
 import { evaluateGaussian, smoothStep } from '../../math';
+import type { Mesh } from '../../mesh';
 import { sampleFractal } from '../../noise';
-import { Mesh } from '../../mesh';
 import { createSuperellipse, perturbOutline } from '../geometry/outlines';
 import { buildSlabMesh } from '../geometry/slab';
 import { mixSurfaces } from '../surfaces/blend';
@@ -22,26 +22,31 @@ export function buildPancakeMesh(shape: PancakeShape, seed: number): Mesh {
   const outline = perturbOutline(createSuperellipse(radius), radius * 0.028, 0.2, seed);
   const slab = { outline, thickness, edgeRadius: Math.min(0.62, thickness * 0.48), spacing: 0.05 };
   return buildSlabMesh(slab, ({ point, inset, heightFraction }) => {
-    const lace = sampleFractal(point, 1.5, seed, 4, 0.75);
-    const patch = sampleFractal(point, 0.3, seed + 1, 2);
-    const face = smoothStep(0.03, 0.36, inset + 0.04 * lace + 0.05 * patch);
-    const ring = evaluateGaussian(inset - thickness * 0.55 + 0.1 * patch, 0.22);
-    const seam = evaluateGaussian(heightFraction - 0.46 + 0.12 * patch + 0.04 * lace, 0.09);
+    const fineNoise = sampleFractal(point, 1.5, seed, 4, 0.75);
+    const coarseNoise = sampleFractal(point, 0.3, seed + 1, 2);
+    const face = smoothStep(0.03, 0.36, inset + 0.04 * fineNoise + 0.05 * coarseNoise);
+    const ring = evaluateGaussian(inset - thickness * 0.55 + 0.1 * coarseNoise, 0.22);
+    const seam = evaluateGaussian(
+      heightFraction - 0.46 + 0.12 * coarseNoise + 0.04 * fineNoise,
+      0.09,
+    );
     const pore = samplePores(point, 2.6, seed) * (1 - 0.72 * face);
-    const faceBrowning = 0.5 + 0.12 * smoothStep(0.8, 2.2, inset) + 0.1 * patch + 0.075 * lace;
-    const browning = 0.12 + 0.05 * lace + face * (faceBrowning - 0.1 + 0.14 * ring - 0.9 * pore);
+    const faceBrowning =
+      0.5 + 0.12 * smoothStep(0.8, 2.2, inset) + 0.1 * coarseNoise + 0.075 * fineNoise;
+    const browning =
+      0.12 + 0.05 * fineNoise + face * (faceBrowning - 0.1 + 0.14 * ring - 0.9 * pore);
     const surface = {
       color: sampleRamp(COLORS, browning + (0.3 * pore + 0.1 * seam) * (1 - face)),
       roughness: 0.62 - 0.17 * face,
       specular: 0.1 + 0.12 * face,
-      height: (0.035 * lace - 0.07 * seam) * (1 - face) + 0.006 * lace - 0.09 * pore,
+      height: (0.035 * fineNoise - 0.07 * seam) * (1 - face) + 0.006 * fineNoise - 0.09 * pore,
     };
     // Fruit is dotted onto the cooking pancake, so little of it reaches the side.
-    const dotted = applyInclusions(surface, point, inclusions, seed);
+    const surfaceWithFruit = applyInclusions(surface, point, inclusions, seed);
     return mixSurfaces(
       surface,
-      dotted,
-      Math.max(smoothStep(0.1, 0.4, inset), smoothStep(0.35, 0.5, patch)),
+      surfaceWithFruit,
+      Math.max(smoothStep(0.1, 0.4, inset), smoothStep(0.35, 0.5, coarseNoise)),
     );
   }).mapPositions(([x, y, z]) => {
     const edgeWeight = (x * x + y * y) / radius ** 2;

@@ -1,7 +1,7 @@
 // A slice of ham rolled along Z, centred on the origin.
 import { TAU, smoothStep } from '../../math';
+import { type Mesh, buildParametricMesh } from '../../mesh';
 import { sampleFractal, sampleNoise } from '../../noise';
-import { Mesh, buildParametricMesh } from '../../mesh';
 import { sampleHam } from '../surfaces/sheets';
 
 const TURN_COUNT = 2.2;

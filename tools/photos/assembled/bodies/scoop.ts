@@ -1,11 +1,11 @@
 import { mixColors } from '../../color';
 import { evaluateGaussian, smoothStep } from '../../math';
+import { type Mesh, buildSphericalMesh } from '../../mesh';
 import { sampleFractal } from '../../noise';
 import { scaleVector } from '../../vector';
-import { Mesh, buildSphericalMesh } from '../../mesh';
 import { type Paste, samplePaste } from '../surfaces/pastes';
 
-/** A ball with the torn ridges that a scoop leaves, and a ragged skirt below its equator. */
+/** A ball with the torn ridges that a scoop leaves, and a ragged flange below its equator. */
 export function buildScoopMesh(radius: number, paste: Paste, seed: number): Mesh {
   return buildSphericalMesh(400, 200, direction => ({
     position: scaleVector(direction, radius),
@@ -13,7 +13,7 @@ export function buildScoopMesh(radius: number, paste: Paste, seed: number): Mesh
   })).applyShader(point => {
     const surface = samplePaste(point, paste, seed);
     const lump = sampleFractal(point, 0.75, seed, 3, 0.55);
-    const skirt = evaluateGaussian(point[2] / radius + 0.42 + 0.07 * lump, 0.15);
+    const flange = evaluateGaussian(point[2] / radius + 0.42 + 0.07 * lump, 0.15);
     const ridge = sampleFractal(
       [point[0] * 0.36, point[1] + 0.15 * lump, point[2]],
       2.3,
@@ -33,7 +33,7 @@ export function buildScoopMesh(radius: number, paste: Paste, seed: number): Mesh
         0.08 * sampleFractal(point, 0.25, seed, 2) +
         0.015 * ridge -
         0.1 * tear +
-        skirt * (0.36 + 0.26 * lump),
+        flange * (0.36 + 0.26 * lump),
     };
   });
 }

@@ -1,9 +1,9 @@
 // Layers and spoonfuls of a paste.
 import { smoothStep } from '../../math';
-import { type Vector2, getLength } from '../../vector';
-import { Mesh } from '../../mesh';
+import type { Mesh } from '../../mesh';
+import type { Vector2 } from '../../vector';
 import { type Outline, createSuperellipse, perturbOutline } from '../geometry/outlines';
-import { buildSlabMesh } from '../geometry/slab';
+import { buildSlabMesh, getDomeRelief } from '../geometry/slab';
 import { type Paste, samplePaste } from '../surfaces/pastes';
 import { sampleSwirl } from '../surfaces/swirl';
 
@@ -30,7 +30,7 @@ export function buildDollopMesh([radius, height]: Vector2, paste: Paste, seed: n
     edgeRadius: 0.29,
     spacing: 0.04,
     getRelief: (x: number, y: number, inset: number) => {
-      const dome = Math.max(0, 1 - (getLength(x, y) / (getLength(x, y) + inset)) ** 2) ** 0.9;
+      const dome = Math.max(0, getDomeRelief(x, y, inset)) ** 0.9;
       return (
         (height - 0.6) * dome + 0.5 * smoothStep(0, 0.7, inset) * sampleSwirl(x, y, 1.25, seed)
       );

@@ -1,9 +1,9 @@
 // Syrup that pools on a round body, runs down its sides and collects on the plate.
-import { type Color, parseColor } from '../../color';
+import { parseColor, raiseColor } from '../../color';
 import { DEGREE, evaluateGaussian, smoothStep } from '../../math';
+import type { Mesh, Surface } from '../../mesh';
 import { sampleFractal } from '../../noise';
 import { type Vector3, getLength } from '../../vector';
-import { Mesh, type Surface } from '../../mesh';
 import { buildCoatingMesh } from '../geometry/coating';
 import { createSuperellipse, perturbOutline } from '../geometry/outlines';
 import { buildSlabMesh } from '../geometry/slab';
@@ -25,7 +25,7 @@ const STREAMS = [
 
 function getSyrupSurface(color: string, depth: number): Surface {
   return {
-    color: parseColor(color).map(channel => channel ** (1.1 * Math.sqrt(depth))) as Color,
+    color: raiseColor(parseColor(color), 1.1 * Math.sqrt(depth)),
     roughness: 0.09,
     specular: 0.8 * smoothStep(0, 0.25, depth),
     height: 0.012 + 0.15 * Math.sqrt(depth),

@@ -1,5 +1,5 @@
-import type { Vector3 } from '../../vector';
 import { Mesh, type Surface } from '../../mesh';
+import type { Vector3 } from '../../vector';
 
 /** Copies the quads of `source` where `getCoverage` is positive and shades them as a coating. */
 export function buildCoatingMesh(

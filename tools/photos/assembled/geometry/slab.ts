@@ -1,6 +1,6 @@
 // An outline extruded upwards with rounded edges: the body of most baked and spread food.
+import { type Mesh, type Surface, buildParametricMesh } from '../../mesh';
 import { type Vector3, getLength } from '../../vector';
-import { Mesh, type Surface, buildParametricMesh } from '../../mesh';
 import { type Outline, getPerimeter, resampleOutline } from './outlines';
 
 export interface SlabShape {
@@ -81,3 +81,7 @@ export function buildSlabMesh(shape: SlabShape, shader: SlabShader): Mesh {
     return shader({ point, normal, inset: insets[index++], heightFraction });
   });
 }
+
+/** A parabolic relief that is 1 at the origin and 0 on the outline. */
+export const getDomeRelief = (x: number, y: number, inset: number): number =>
+  1 - (getLength(x, y) / (getLength(x, y) + inset)) ** 2;

@@ -1,7 +1,7 @@
 // A vertical profile swept along an outline: the walls of containers and their contents.
 import { mixValues } from '../../math';
+import { type Mesh, type Shader, buildParametricMesh } from '../../mesh';
 import { type Vector2, getLength } from '../../vector';
-import { Mesh, type Shader, buildParametricMesh } from '../../mesh';
 import { type Outline, getPerimeter, resampleOutline } from './outlines';
 
 /** Points of [radial offset from the outline, height], from the bottom of the outer face. */

@@ -1,8 +1,9 @@
 import { createEllipse } from '../../layouts/region';
 import type { PlatingStyle } from '../../plating';
 import type { BiteDish } from '../dishTypes';
-import { addFlatPlate } from './plate';
-import { addTablePieces, addToppings } from './toppings';
+import { addFlatPlate } from './flatPlate';
+import { addTablePieces } from './loosePieces';
+import { addToppings } from './toppings';
 
 export const plateBites: PlatingStyle<BiteDish> = (context, dish) => {
   const { plateRadius } = dish;

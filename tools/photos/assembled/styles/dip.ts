@@ -3,14 +3,13 @@ import { addFinish } from '../../layouts/finish';
 import { resolvePortion } from '../../layouts/portion';
 import { createEllipse } from '../../layouts/region';
 import { DEGREE } from '../../math';
-import type { PlatingStyle } from '../../plating';
+import { type PlatingStyle, sampleSeed } from '../../plating';
 import { buildCeramicDishMesh } from '../bodies/ceramicDish';
 import { FILLING_THICKNESS, buildCreamTopMesh } from '../bodies/filling';
 import type { DipDish } from '../dishTypes';
 import { createSuperellipse } from '../geometry/outlines';
 import { addSliceFan, isWedge } from './fan';
-import { PLATE_HEIGHT, addFlatPlate } from './plate';
-import { sampleSeed } from './toppings';
+import { PLATE_HEIGHT, addFlatPlate } from './flatPlate';
 
 const RADIUS = 4.7;
 const HEIGHT = 3;

@@ -1,18 +1,17 @@
-import { embedPortions } from '../../layouts/embed';
 import { addComponent } from '../../layouts/component';
+import { embedPortions } from '../../layouts/embed';
 import { addFinish } from '../../layouts/finish';
 import { createEllipse } from '../../layouts/region';
 import { DEGREE, TAU, smoothStep } from '../../math';
+import type { Mesh } from '../../mesh';
 import { sampleFractal } from '../../noise';
+import { type PlatingStyle, sampleSeed } from '../../plating';
 import { type Vector2, createRotation, getLength } from '../../vector';
-import { Mesh } from '../../mesh';
-import type { PlatingStyle } from '../../plating';
 import type { FrittataDish } from '../dishTypes';
 import { WEDGE_TIP_FRACTION, createWedge, perturbOutline } from '../geometry/outlines';
 import { buildSlabMesh } from '../geometry/slab';
 import { type Batter, sampleBatter } from '../surfaces/batters';
-import { PLATE_HEIGHT, addFlatPlate } from './plate';
-import { sampleSeed } from './toppings';
+import { PLATE_HEIGHT, addFlatPlate } from './flatPlate';
 
 const RADIUS = 7.8;
 const THICKNESS = 2.5;

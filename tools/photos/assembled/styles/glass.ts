@@ -1,16 +1,18 @@
-import { createEllipse } from '../../layouts/region';
 import { mixColors } from '../../color';
+import { createEllipse } from '../../layouts/region';
 import { TAU, smoothStep } from '../../math';
-import { type Vector3, addVectors } from '../../vector';
-import { Mesh, buildSweptMesh } from '../../mesh';
-import type { PlatingStyle } from '../../plating';
+import { type Mesh, buildSweptMesh } from '../../mesh';
+import { type PlatingStyle, sampleSeed } from '../../plating';
 import type { Scene } from '../../scene';
+import { type Vector3, addVectors } from '../../vector';
 import { FILLING_THICKNESS, buildCreamTopMesh } from '../bodies/filling';
-import { GLASSES, buildGlassMesh, buildGlintsMesh, getGlassRadius } from '../bodies/glass';
+import { GLASSES, buildGlassMesh, getGlassRadius } from '../bodies/glass';
 import { buildContentsMesh } from '../bodies/glassContents';
+import { buildGlintsMesh } from '../bodies/glassGlints';
 import type { GlassDish } from '../dishTypes';
 import { createSuperellipse } from '../geometry/outlines';
-import { addTablePieces, addToppings, sampleSeed } from './toppings';
+import { addTablePieces } from './loosePieces';
+import { addToppings } from './toppings';
 
 function buildStrawMesh(level: number, side: number, stripeColor: string): Mesh {
   const getCenter = (t: number): Vector3 => [

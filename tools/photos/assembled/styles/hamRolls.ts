@@ -1,18 +1,18 @@
+import { sampleRamp } from '../../color';
 import { addFinish } from '../../layouts/finish';
 import { createEllipse } from '../../layouts/region';
-import { sampleRamp } from '../../color';
 import { DEGREE, smoothStep } from '../../math';
+import type { Mesh } from '../../mesh';
 import { sampleFractal } from '../../noise';
+import { type PlatingContext, type PlatingStyle, sampleSeed } from '../../plating';
 import { type Vector3, addVectors, createRotation, transformVector } from '../../vector';
-import { Mesh } from '../../mesh';
-import type { PlatingContext, PlatingStyle } from '../../plating';
 import { buildHamRollMesh } from '../bodies/roll';
 import type { RollDish } from '../dishTypes';
 import { createSuperellipse, perturbOutline } from '../geometry/outlines';
 import { buildSlabMesh } from '../geometry/slab';
 import { type Paste, samplePaste } from '../surfaces/pastes';
-import { PLATE_HEIGHT, addFlatPlate } from './plate';
-import { addLoosePieces, sampleSeed } from './toppings';
+import { PLATE_HEIGHT, addFlatPlate } from './flatPlate';
+import { addLoosePieces } from './loosePieces';
 
 const FILLING_RADIUS = 1.2;
 const OUTER_RADIUS = 1.66;

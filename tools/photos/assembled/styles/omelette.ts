@@ -2,16 +2,16 @@ import { embedPortions } from '../../layouts/embed';
 import { addFinish } from '../../layouts/finish';
 import { createEllipse, createRegion } from '../../layouts/region';
 import { DEGREE, smoothStep } from '../../math';
+import type { Mesh } from '../../mesh';
 import { sampleFractal } from '../../noise';
+import { type PlatingStyle, sampleSeed } from '../../plating';
 import { type Vector3, createRotation, getLength, transformVector } from '../../vector';
-import { Mesh } from '../../mesh';
-import type { PlatingStyle } from '../../plating';
 import type { OmeletteDish } from '../dishTypes';
 import { createArc, createRoundedPolygon, perturbOutline } from '../geometry/outlines';
 import { buildSlabMesh } from '../geometry/slab';
 import { sampleOmelette } from '../surfaces/sheets';
-import { PLATE_HEIGHT, addFlatPlate } from './plate';
-import { addLoosePieces, sampleSeed } from './toppings';
+import { PLATE_HEIGHT, addFlatPlate } from './flatPlate';
+import { addLoosePieces } from './loosePieces';
 
 const RADIUS = 8.9;
 /** Y coordinate of the fold; the open edge faces the camera. */

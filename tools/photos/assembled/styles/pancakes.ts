@@ -1,11 +1,12 @@
 import { createEllipse } from '../../layouts/region';
+import { type PlatingContext, type PlatingStyle, sampleSeed } from '../../plating';
 import { type Vector3, addVectors } from '../../vector';
-import type { PlatingContext, PlatingStyle } from '../../plating';
 import { buildPancakeMesh } from '../bodies/pancake';
 import { buildPuddleMesh, buildSyrupMesh } from '../bodies/syrup';
 import type { PancakeDish } from '../dishTypes';
-import { PLATE_HEIGHT, addFlatPlate } from './plate';
-import { addLoosePieces, addToppings, sampleSeed } from './toppings';
+import { PLATE_HEIGHT, addFlatPlate } from './flatPlate';
+import { addLoosePieces } from './loosePieces';
+import { addToppings } from './toppings';
 
 const SIZES = {
   large: { radius: 5.5, thickness: 1.25, count: 5 },

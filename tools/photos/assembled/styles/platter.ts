@@ -3,14 +3,14 @@ import { addDrizzle } from '../../layouts/drizzle';
 import { addFinish } from '../../layouts/finish';
 import { createEllipse, createRegion, createSector, growRegion } from '../../layouts/region';
 import { DEGREE } from '../../math';
-import { createRotation, getLength } from '../../vector';
-import type { PlatingContext, PlatingStyle } from '../../plating';
+import { type PlatingContext, type PlatingStyle, sampleSeed } from '../../plating';
 import { addVessel } from '../../setting/vessel';
 import { frameVessel } from '../../styles/framing';
-import { divideAngle, estimateArea, sortByLayingOrder } from '../../styles/partition';
+import { sortByLayingOrder } from '../../styles/layingOrder';
+import { divideAngle, estimateArea } from '../../styles/partition';
+import { createRotation, getLength } from '../../vector';
 import { BREADS, type Bread, buildBreadMesh } from '../bodies/bread';
 import type { PlatterDish } from '../dishTypes';
-import { sampleSeed } from './toppings';
 
 const BREAD_SCALE = 0.8;
 
@@ -32,7 +32,7 @@ export const platePlatter: PlatingStyle<PlatterDish> = (context, dish) => {
   const vessel = addVessel(context, 'plate');
   const angle = context.random.sampleItem([58, 122]) * DEGREE;
   addBread(context, BREADS[dish.bread], angle);
-  const area = createRegion((x, y) =>
+  const foodRegion = createRegion((x, y) =>
     Math.min(
       vessel.radius - 1.2 - getLength(x, y),
       3.9 - x * Math.cos(angle) - y * Math.sin(angle),
@@ -42,13 +42,15 @@ export const platePlatter: PlatingStyle<PlatterDish> = (context, dish) => {
   const entries = divideAngle(areas, angle / DEGREE + 20, 320).map((sector, index) => ({
     component: components[index],
     region:
-      components.length > 1 ? createSector(area, sector.angle, sector.span + 8, [0, 0]) : area,
+      components.length > 1
+        ? createSector(foodRegion, sector.angle, sector.span + 8, [0, 0])
+        : foodRegion,
   }));
   for (const { component, region } of sortByLayingOrder(entries))
     addComponent(context, component, region, 1);
-  if (dish.drizzle) addDrizzle(context, dish.drizzle, growRegion(area, -0.4));
+  if (dish.drizzle) addDrizzle(context, dish.drizzle, growRegion(foodRegion, -0.4));
   const [x, y] = entries[0].region.center;
   if (top) addComponent(context, top, createEllipse(x, y, 6.2, 3.8, angle / DEGREE + 90));
-  addFinish(context, { garnish: dish.garnish }, growRegion(area, -0.8));
+  addFinish(context, { garnish: dish.garnish }, growRegion(foodRegion, -0.8));
   return frameVessel(context, vessel);
 };

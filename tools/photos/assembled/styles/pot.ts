@@ -1,14 +1,15 @@
 import { embedPortions } from '../../layouts/embed';
 import { createEllipse } from '../../layouts/region';
 import { DEGREE } from '../../math';
-import { type Vector2, createRotation } from '../../vector';
-import type { PlatingContext, PlatingStyle } from '../../plating';
+import { type PlatingContext, type PlatingStyle, sampleSeed } from '../../plating';
 import { addVessel } from '../../setting/vessel';
+import { type Vector2, createRotation } from '../../vector';
 import { CERAMIC_DISHES, buildCeramicDishMesh } from '../bodies/ceramicDish';
 import { FILLING_THICKNESS, buildBakedTopMesh, buildCreamTopMesh } from '../bodies/filling';
 import type { PotDish } from '../dishTypes';
 import { createSuperellipse } from '../geometry/outlines';
-import { addTablePieces, addToppings, sampleSeed } from './toppings';
+import { addTablePieces } from './loosePieces';
+import { addToppings } from './toppings';
 
 interface Opening {
   radii: Vector2;

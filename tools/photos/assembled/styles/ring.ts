@@ -6,7 +6,7 @@ import { createEllipse } from '../../layouts/region';
 import { TAU } from '../../math';
 import type { PlatingStyle } from '../../plating';
 import type { RingDish } from '../dishTypes';
-import { PLATE_HEIGHT, addFlatPlate } from './plate';
+import { PLATE_HEIGHT, addFlatPlate } from './flatPlate';
 
 const PLATE_RADIUS = 10;
 const RING_RADIUS = 5.9;

@@ -1,12 +1,11 @@
 import { embedPortions } from '../../layouts/embed';
 import { addFinish } from '../../layouts/finish';
 import { createEllipse } from '../../layouts/region';
-import { type Vector3, createRotation } from '../../vector';
-import type { PlatingStyle } from '../../plating';
+import { type PlatingStyle, sampleSeed } from '../../plating';
 import { addVessel } from '../../setting/vessel';
+import { type Vector3, createRotation } from '../../vector';
 import { buildScoopMesh } from '../bodies/scoop';
 import type { ScoopDish } from '../dishTypes';
-import { sampleSeed } from './toppings';
 
 const BOWL = { radius: 6.6, height: 3.8, baseFraction: 0.3 };
 const SCOOP_RADIUS = 2.7;

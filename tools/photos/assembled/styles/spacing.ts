@@ -1,9 +1,13 @@
-// Lays pieces next to each other without intersections; those that do not fit are left out.
+// Lays pieces next to each other without intersections; those that do not fit are omitted.
+import type { Portion } from '../../dish';
+import { getCoveredArea, selectPieces } from '../../layouts/coverage';
+import { resolvePortion } from '../../layouts/portion';
 import { type Piece, addPiece, confinePose, samplePose, settlePose } from '../../layouts/pose';
-import { type Region, samplePoint } from '../../layouts/region';
-import { getLength } from '../../vector';
+import { type Region, getArea, samplePoint } from '../../layouts/region';
 import type { PlatingContext } from '../../plating';
+import { getLength } from '../../vector';
 
+const MAXIMUM_PIECE_COUNT = 40;
 const ATTEMPT_COUNT = 90;
 /** Smallest distance between two pieces, divided by the sum of their radii. */
 const MINIMUM_SEPARATION = 0.84;
@@ -11,7 +15,7 @@ const MINIMUM_SEPARATION = 0.84;
 const MAXIMUM_STEP = 0.35;
 
 /** `sinkFraction` is the fraction of a piece's thickness that lies below the surface. */
-export function spacePieces(
+function spacePieces(
   context: PlatingContext,
   pieces: Piece[],
   region: Region,
@@ -53,4 +57,23 @@ export function spacePieces(
     circles.push({ x: pose.x, y: pose.y, radius: serving.radius });
     addPiece(context, piece, pose, height - sinkFraction * Math.min(...serving.size));
   }
+}
+
+/** Spaces the portions over at most `coverage` of `region`. */
+export function spacePortions(
+  context: PlatingContext,
+  portions: Portion[],
+  region: Region,
+  coverage: number,
+  sinkFraction: number,
+): void {
+  if (portions.length === 0) return;
+  const servings = portions.map(portion => resolvePortion(context, portion));
+  const area = Math.min(getCoveredArea(servings), getArea(region) * coverage);
+  spacePieces(
+    context,
+    selectPieces(servings, area).slice(0, MAXIMUM_PIECE_COUNT),
+    region,
+    sinkFraction,
+  );
 }

@@ -1,20 +1,19 @@
-import { addFiller } from '../../layouts/mound';
+import { embedPortions } from '../../layouts/embed';
+import { addFiller } from '../../layouts/filler';
+import { addFinish } from '../../layouts/finish';
 import { resolvePortion } from '../../layouts/portion';
 import { addPiece, createPieces, samplePose } from '../../layouts/pose';
-import { embedPortions } from '../../layouts/embed';
-import { addFinish } from '../../layouts/finish';
 import { createEllipse, getRegionPoint } from '../../layouts/region';
 import { DEGREE } from '../../math';
+import type { Mesh } from '../../mesh';
 import { sampleFractal } from '../../noise';
+import { type PlatingContext, type PlatingStyle, sampleSeed } from '../../plating';
 import { createRotation } from '../../vector';
-import { Mesh } from '../../mesh';
-import type { PlatingContext, PlatingStyle } from '../../plating';
 import type { TacoDish } from '../dishTypes';
 import { createSuperellipse, perturbOutline } from '../geometry/outlines';
 import { buildSlabMesh } from '../geometry/slab';
 import { sampleTortilla } from '../surfaces/sheets';
-import { PLATE_HEIGHT, addFlatPlate } from './plate';
-import { sampleSeed } from './toppings';
+import { PLATE_HEIGHT, addFlatPlate } from './flatPlate';
 
 const RADIUS = 6.4;
 const BEND_RADIUS = 2.85;

@@ -1,14 +1,15 @@
 import { createEllipse } from '../../layouts/region';
 import { DEGREE } from '../../math';
+import { type PlatingContext, type PlatingStyle, sampleSeed } from '../../plating';
 import { createRotation } from '../../vector';
-import type { PlatingContext, PlatingStyle } from '../../plating';
 import { BREADS, type Bread, buildBreadMesh, createBreadOutline } from '../bodies/bread';
 import { buildSpreadMesh } from '../bodies/spread';
 import type { ToastDish } from '../dishTypes';
 import { scaleOutline } from '../geometry/outlines';
 import type { Paste } from '../surfaces/pastes';
-import { PLATE_HEIGHT, addFlatPlate } from './plate';
-import { addLoosePieces, addToppings, sampleSeed } from './toppings';
+import { PLATE_HEIGHT, addFlatPlate } from './flatPlate';
+import { addLoosePieces } from './loosePieces';
+import { addToppings } from './toppings';
 
 /** Two open sandwiches side by side. */
 function addSpreadSlices(context: PlatingContext, dish: ToastDish, bread: Bread, spread: Paste) {

@@ -1,9 +1,9 @@
 // Baked mixtures: a browned top crust over a crumb.
 import { sampleRamp } from '../../color';
 import { evaluateGaussian, smoothStep } from '../../math';
+import type { Surface } from '../../mesh';
 import { sampleFractal } from '../../noise';
 import type { Vector3 } from '../../vector';
-import type { Surface } from '../../mesh';
 import { selectSurface } from './blend';
 import { type Crumb, sampleCrumb } from './crumb';
 import { type InclusionName, applyInclusions } from './inclusions';

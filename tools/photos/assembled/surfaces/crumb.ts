@@ -1,9 +1,9 @@
 // Porous interior of bread, cake and set egg.
 import { sampleRamp } from '../../color';
 import { smoothStep } from '../../math';
+import type { Surface } from '../../mesh';
 import { sampleCells, sampleFractal } from '../../noise';
 import type { Vector3 } from '../../vector';
-import type { Surface } from '../../mesh';
 
 export interface Crumb {
   /** From the cell walls to the bottom of a pore. */

@@ -1,9 +1,9 @@
 // Pieces that are mixed into a batter or a cream, drawn as relief and colour on its surface.
 import { mixColors, sampleRamp } from '../../color';
 import { smoothStep } from '../../math';
+import type { Surface } from '../../mesh';
 import { sampleCells, sampleFractal, sampleNoise } from '../../noise';
 import type { Vector3 } from '../../vector';
-import type { Surface } from '../../mesh';
 import { mixSurfaces } from './blend';
 
 interface Inclusion {

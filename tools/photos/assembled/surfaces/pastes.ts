@@ -1,9 +1,9 @@
 // Soft food without a shape of its own: creams, spreads, soaked oats and compotes.
 import { mixColors, sampleRamp } from '../../color';
 import { evaluateGaussian } from '../../math';
+import type { Surface } from '../../mesh';
 import { sampleFractal } from '../../noise';
 import { type Vector3, getLength } from '../../vector';
-import type { Surface } from '../../mesh';
 import { type InclusionName, applyInclusions } from './inclusions';
 import { TEXTURES, type TextureName } from './textures';
 

@@ -1,9 +1,9 @@
 // Thin food that can be folded or rolled.
 import { mixColors, sampleRamp } from '../../color';
 import { evaluateGaussian, smoothStep } from '../../math';
+import type { Surface } from '../../mesh';
 import { sampleFractal, sampleSpecks } from '../../noise';
 import type { Vector3 } from '../../vector';
-import type { Surface } from '../../mesh';
 import { samplePores } from './crumb';
 
 const TORTILLA_COLORS = ['#f2dcac', '#e8c888', '#d0a060', '#a46830', '#643818'];
@@ -29,14 +29,17 @@ export function sampleOmelette(point: Vector3, seed: number): Surface {
   const ridge =
     1 - Math.abs(sampleFractal([point[0] * 0.7, point[1], point[2]], 0.65, seed, 3, 0.6));
   const patch = smoothStep(-0.8, 0.6, sampleFractal(point, 0.18, seed + 1, 2));
-  const lace = smoothStep(0.3, 1, ridge) * patch;
+  const ridgeBrowning = smoothStep(0.3, 1, ridge) * patch;
   const curd = sampleFractal(point, 0.7, seed + 2, 4, 0.5);
   const pore = samplePores(point, 1.8, seed);
   return {
-    color: sampleRamp(OMELETTE_COLORS, 0.16 + 0.2 * patch + 0.46 * lace * (1 - pore) + 0.1 * curd),
-    roughness: 0.3 + 0.12 * lace,
+    color: sampleRamp(
+      OMELETTE_COLORS,
+      0.16 + 0.2 * patch + 0.46 * ridgeBrowning * (1 - pore) + 0.1 * curd,
+    ),
+    roughness: 0.3 + 0.12 * ridgeBrowning,
     specular: 0.36,
-    height: 0.035 * lace + 0.06 * curd - 0.04 * pore,
+    height: 0.035 * ridgeBrowning + 0.06 * curd - 0.04 * pore,
   };
 }
 

@@ -1,11 +1,7 @@
-// Converts the denoised linear image to a JPEG: highlights, tone curve, local contrast, sharpening and grain.
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import sharp from 'sharp';
+// Converts the denoised linear image to sRGB bytes: highlights, tone curve, local contrast and grain.
+import { blurGrid } from '../blur';
 import { clampValue, mixValues, smoothStep } from '../math';
 import { Random } from '../random';
-import { blurGrid } from '../isosurface';
-import { MAXIMUM_FILE_BYTES } from './quality';
 
 const SHOULDER_START = 0.6;
 const NEUTRAL_LUMA = 0.38;
@@ -14,10 +10,6 @@ const CONTRAST = 0.26;
 const LOCAL_CONTRAST = 0.16;
 const SATURATION = 0.93;
 const GRAIN_DEVIATION = 1.1;
-const JPEG_QUALITIES = [86, 82, 78, 74, 68, 60, 50];
-
-const readPass = (sceneDirectory: string, name: string) =>
-  new Float32Array(new Uint8Array(readFileSync(join(sceneDirectory, `${name}.raw`))).buffer);
 
 const getLuma = (pixels: Float32Array, offset: number) =>
   0.3 * pixels[offset] + 0.59 * pixels[offset + 1] + 0.11 * pixels[offset + 2];
@@ -89,26 +81,13 @@ function convertToBytes(pixels: Float32Array, resolution: number): Buffer {
   return bytes;
 }
 
-/** Returns the JPEG of the highest quality that fits in `MAXIMUM_FILE_BYTES`. */
-export async function encodePicture(
-  sceneDirectory: string,
-  outputSize: number,
+/** Overwrites `pixels`. */
+export function applyToneMapping(
+  { pixels, albedo, highlight }: Record<'pixels' | 'albedo' | 'highlight', Float32Array>,
+  resolution: number,
   exposure: number,
-): Promise<Buffer> {
-  const pixels = readPass(sceneDirectory, 'output');
-  const resolution = Math.sqrt(pixels.length / 3);
-  addHighlights(pixels, readPass(sceneDirectory, 'albedo'), readPass(sceneDirectory, 'highlight'));
+): Buffer {
+  addHighlights(pixels, albedo, highlight);
   applyToneCurve(pixels, exposure * computeAutoExposure(pixels, resolution));
-  const bytes = convertToBytes(pixels, resolution);
-  const image = sharp(bytes, { raw: { width: resolution, height: resolution, channels: 3 } })
-    .flip()
-    .resize(outputSize)
-    .sharpen({ sigma: 0.6, m1: 0.4, m2: 0.6 });
-  for (const quality of JPEG_QUALITIES) {
-    const jpeg = await image.clone().jpeg({ quality, mozjpeg: true }).toBuffer();
-    if (jpeg.length <= MAXIMUM_FILE_BYTES) return jpeg;
-  }
-  throw new Error(
-    `The JPEG exceeds MAXIMUM_FILE_BYTES (${MAXIMUM_FILE_BYTES}) at quality ${Math.min(...JPEG_QUALITIES)}`,
-  );
+  return convertToBytes(pixels, resolution);
 }

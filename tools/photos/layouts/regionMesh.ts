@@ -1,10 +1,6 @@
-// Continuous surfaces over a region, and the filler mound that supports a heap from inside.
-import type { Color } from '../color';
+// Continuous surfaces over a region.
 import { TAU, clampValue } from '../math';
-import { sampleFractal } from '../noise';
-import { scaleVector } from '../vector';
-import { Mesh, type Vertex, buildParametricMesh } from '../mesh';
-import type { PlatingContext } from '../plating';
+import { type Mesh, type Vertex, buildParametricMesh } from '../mesh';
 import { type Region, getOutlineDistance } from './region';
 
 /**
@@ -41,31 +37,3 @@ export function buildRegionMesh(
 /** Height of a unit dome. */
 export const getDomeHeight = (inwardFraction: number): number =>
   1 - (1 - clampValue(inwardFraction)) ** 2.2;
-
-/** The filler has the colour of the food on it, so that it looks like more food through any gap. */
-export function addFiller(
-  { scene }: PlatingContext,
-  region: Region,
-  height: number,
-  color: Color,
-): void {
-  const support = scene.heightField.createCopy(0.6);
-  const mesh = buildRegionMesh(
-    region,
-    0.12,
-    (x, y, inwardFraction) => {
-      const lumps = sampleFractal([x, y, 0], 0.4, 2, 2);
-      const grit = sampleFractal([x, y, 0], 2, 5, 1);
-      const elevation =
-        (height * (1 + 0.14 * lumps) + 0.1 + 0.08 * grit) * getDomeHeight(inwardFraction);
-      return {
-        position: [x, y, support.getHeight(x, y) + elevation - 0.04],
-        color: scaleVector(color, 0.8 + 0.2 * grit),
-        roughness: 0.4,
-        specular: 0.2,
-      };
-    },
-    0.3,
-  );
-  scene.addInstance({ mesh, material: 'crumb' });
-}
