@@ -1,8 +1,8 @@
 import { PASTES } from '../assembled/pasteLibrary';
 import { BATTERS } from '../assembled/surfaces/batters';
 import type { DishTable } from '../dish';
-import { CHOCOLATE_SHAVINGS, HONEY, MAPLE_SYRUP, PEANUT_BUTTER } from './toppings';
 import { YOGHURT } from './colors';
+import { CHOCOLATE_SHAVINGS, HONEY, MAPLE_SYRUP, PEANUT_BUTTER } from './toppings';
 
 export const DISHES: DishTable = {
   'chocolate-quark-mousse': {

@@ -1,6 +1,5 @@
 import type { DishTable } from '../dish';
 import {
-  EGG_NOODLE,
   HERB_FLECK,
   PAPRIKA_RUB,
   RICE_NOODLE,

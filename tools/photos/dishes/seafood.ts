@@ -1,12 +1,5 @@
 import type { DishTable } from '../dish';
-import {
-  RICE_NOODLE,
-  SPAGHETTI,
-  TOMATO_SAUCE,
-  TOMATO_STEW,
-  YOGHURT,
-  YOGHURT_DRIZZLE,
-} from './colors';
+import { RICE_NOODLE, SPAGHETTI, TOMATO_SAUCE, TOMATO_STEW, YOGHURT_DRIZZLE } from './colors';
 
 export const DISHES: DishTable = {
   'salmon-potato-wedges': {
@@ -30,7 +23,7 @@ export const DISHES: DishTable = {
   'miso-salmon-sesame-greens': {
     style: 'plate',
     main: { food: 'salmon', coating: '#c06c24' },
-    sides: [{ food: 'pak-choi:halves', share: 0.8, scale: 0.82 }, 'broccoli'],
+    sides: [{ food: 'pak-choi', scale: 0.8 }, 'broccoli'],
     garnish: ['sesame-seeds'],
   },
   'smoked-salmon-pea-spaghetti': {

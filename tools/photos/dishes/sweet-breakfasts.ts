@@ -2,8 +2,8 @@ import { PASTES } from '../assembled/pasteLibrary';
 import { BATTERS } from '../assembled/surfaces/batters';
 import type { Paste } from '../assembled/surfaces/pastes';
 import type { DishTable } from '../dish';
-import { CHOCOLATE_SHAVINGS, HONEY, MAPLE_SYRUP } from './toppings';
 import { YOGHURT } from './colors';
+import { CHOCOLATE_SHAVINGS, HONEY, MAPLE_SYRUP } from './toppings';
 
 const SEEDED_OATS: Paste = { ...PASTES.oats, inclusions: ['scatteredChia'] };
 

@@ -1,6 +1,5 @@
 import { BATTERS } from '../assembled/surfaces/batters';
 import type { DishTable, Liquid } from '../dish';
-
 import { EGG_NOODLE, HERB_FLECK, SOY_GLAZE, YOGHURT } from './colors';
 
 const HERB_YOGHURT: Liquid = { ...YOGHURT, flecks: ['#88ac50', HERB_FLECK] };
