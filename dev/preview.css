@@ -68,6 +68,10 @@ body.phone-insets::before {
     600 15px system-ui,
     sans-serif;
 }
+/* The app asks for a light status bar over a photo. */
+body.phone-insets:has(#statusBarScrim:not([style*='display: none'] *))::before {
+  mix-blend-mode: normal;
+}
 body.phone-insets::after {
   content: '';
   bottom: 8px;

@@ -26,6 +26,8 @@ export function injectServiceFault(
       return { ...services, speaker: { ...services.speaker, speak: rejectCall } };
     case 'links':
       return { ...services, links: { ...services.links, openUrl: rejectCall } };
+    case 'file-picker':
+      return { ...services, filePicker: { pickFile: rejectCall } };
     case 'photo-cache':
       return { ...services, photoCache: { ...services.photoCache, getLastUri: throwError } };
     case null:

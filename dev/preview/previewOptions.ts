@@ -18,7 +18,7 @@ const STORAGE_FAULTS = [
 export type StorageFault = (typeof STORAGE_FAULTS)[number];
 
 /** `photo-cache` throws during rendering, which shows the crash screen. The others reject. */
-const FAILING_SERVICES = ['sharing', 'speaker', 'links', 'photo-cache'] as const;
+const FAILING_SERVICES = ['sharing', 'speaker', 'links', 'file-picker', 'photo-cache'] as const;
 export type FailingService = (typeof FAILING_SERVICES)[number];
 
 export interface PreviewOptions {

@@ -1,6 +1,6 @@
 import { buildScenario } from '../../dev/scenarios';
 import type { Language } from '../../src/domain/language';
-import { serializeBackup } from '../../src/storage/backup';
+import { MAX_BACKUP_BYTES, serializeBackup } from '../../src/storage/backup';
 import { START_TIME, WILDCARD } from '../support/AppDriver';
 import { expectText, tapButton, tapTab } from './steps';
 import type { AppState, Step } from './types';
@@ -46,6 +46,20 @@ export const BACKUP_STATES: AppState[] = [
     tab: 'me',
     steps: [importBackup(() => '')],
     getReadyIndicator: expectText('backup.errors.empty'),
+  },
+  {
+    name: 'import-too-large-dialog',
+    parameters: { scenario: 'pro-empty' },
+    tab: 'me',
+    steps: [importBackup(text => text.padEnd(MAX_BACKUP_BYTES + 1))],
+    getReadyIndicator: expectText('backup.errors.tooLarge'),
+  },
+  {
+    name: 'import-unreadable-dialog',
+    parameters: { scenario: 'pro-empty', failing: 'file-picker' },
+    tab: 'me',
+    steps: [tapButton('backup.import')],
+    getReadyIndicator: expectText('backup.errors.unreadable'),
   },
   {
     name: 'import-truncated-dialog',

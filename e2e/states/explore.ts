@@ -58,13 +58,13 @@ export const EXPLORE_STATES: AppState[] = [
   {
     name: 'explore-hidden-by-diet',
     parameters: { scenario: 'pro-strict-diet' },
-    getReadyIndicator: expectText('explore.resultCount', { shown: WILDCARD, total: WILDCARD }),
+    getReadyIndicator: expectText('diet.noMeals'),
   },
   {
     name: 'favourites',
     parameters: { scenario: 'pro-full-week' },
     tab: 'favourites',
-    getReadyIndicator: expectText('common.mealCount', { count: 6 }),
+    getReadyIndicator: expectText('favourites.count', { count: 6 }),
     scrollFractions: [1],
   },
   {
@@ -77,7 +77,7 @@ export const EXPLORE_STATES: AppState[] = [
     name: 'favourites-locked',
     parameters: { scenario: 'subscription-expired' },
     tab: 'favourites',
-    getReadyIndicator: expectText('common.mealCount', { count: 6 }),
+    getReadyIndicator: expectText('favourites.count', { count: 6 }),
   },
   {
     name: 'favourites-diet-conflict',

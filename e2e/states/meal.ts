@@ -189,7 +189,7 @@ export const MEAL_STATES: AppState[] = [
     name: 'cook-ingredients',
     parameters: { scenario: 'free', link: FREE_MEAL_LINK },
     steps: [tapButton('cook.title'), tapTab('meal.ingredients'), tickFirstIngredient],
-    getReadyIndicator: expectText('cook.next'),
+    getReadyIndicator: expectText('cook.goToStep', { number: 1 }),
   },
   {
     name: 'cook-timers',

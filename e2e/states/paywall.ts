@@ -30,7 +30,7 @@ export const PAYWALL_STATES: AppState[] = [
     parameters: { scenario: 'free', billingDelayMs: PENDING_DELAY_MS },
     tab: 'plan',
     steps: [tapButton('pro.unlock')],
-    getReadyIndicator: app => app.page.getByRole('progressbar', { name: app.t('common.loading') }),
+    getReadyIndicator: expectText('paywall.loadingPrices'),
   },
   {
     name: 'paywall-offline',

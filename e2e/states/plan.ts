@@ -10,6 +10,7 @@ const openQuickEntry: Step = app =>
   app.tapControl(`${app.t('slots.dinner')}${WILDCARD}${LONG_QUICK_MEAL.name}`);
 const selectTomorrow: Step = app => app.tapControl(app.formatter.formatLongDate(TOMORROW), 'radio');
 const openQuickEntryMenu: Step = app => openOptions(app, LONG_QUICK_MEAL.name);
+/** Only a suggestion's name has the dot between its calories and its protein. */
 const selectLastSwap: Step = app => app.tapControl(`${WILDCARD} · ${WILDCARD}`);
 
 export const PLAN_STATES: AppState[] = [
@@ -205,7 +206,7 @@ export const PLAN_STATES: AppState[] = [
   {
     name: 'today-answer-sheet',
     parameters: { scenario: 'pro-full-week', link: 'gramwise://today' },
-    getReadyIndicator: expectText('voice.speakAgain'),
+    getReadyIndicator: expectText('slots.breakfast'),
   },
   {
     name: 'today-answer-empty-without-speech',

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { ColorRole } from '../constants/colors';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../constants/spacing';
+import { typography } from '../constants/typography';
 import { useLayout } from '../hooks/useLayout';
 import { useColors } from '../hooks/useTheme';
 import { AppText } from './AppText';
@@ -26,6 +27,8 @@ interface ButtonProps {
   variant?: keyof typeof VARIANTS;
   /** Left out on a narrow screen, so that two buttons still fit side by side. */
   icon?: IconName;
+  /** Shows `icon` alone, with `label` as the spoken name, to leave a row to its main button. */
+  isIconOnly?: boolean;
   isDisabled?: boolean;
   /** Shows a spinner in place of the icon, and disables the button. */
   isLoading?: boolean;
@@ -36,6 +39,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  isIconOnly,
   isDisabled,
   isLoading,
 }: ButtonProps): ReactElement {
@@ -51,21 +55,24 @@ export function Button({
       aria-busy={isLoading}
       style={[
         styles.button,
-        isInRow && styles.inRow,
+        isInRow && !isIconOnly && styles.inRow,
         { backgroundColor: colors[background] },
         isDisabled && styles.disabled,
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[content]} aria-hidden />}
-      {icon && !isLoading && !isNarrow && <Icon name={icon} color={content} />}
-      <AppText variant="button" color={content} isCentered style={styles.label}>
-        {label}
-      </AppText>
+      {icon && isIconOnly && <Icon name={icon} size={28} color={content} />}
+      {icon && !isIconOnly && !isLoading && !isNarrow && <Icon name={icon} color={content} />}
+      {!isIconOnly && (
+        <AppText variant="button" color={content} isCentered style={styles.label}>
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 }
 
-interface TextButtonProps extends Omit<ButtonProps, 'variant'> {
+interface TextButtonProps extends Omit<ButtonProps, 'variant' | 'isIconOnly'> {
   color?: ColorRole;
 }
 
@@ -88,7 +95,13 @@ export function TextButton({
     >
       {isLoading && <ActivityIndicator color={colors[color]} aria-hidden />}
       {icon && !isLoading && <Icon name={icon} size={18} color={color} />}
-      <AppText variant="bodyStrong" color={color} isCentered style={styles.label}>
+      <AppText
+        variant="bodyStrong"
+        color={color}
+        maxFontSizeMultiplier={typography.button.maxScale}
+        isCentered
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

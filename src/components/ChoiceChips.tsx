@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 import { Chip } from './Chip';
 import { Column, Row } from './Flex';
@@ -11,6 +12,11 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
+interface ChoiceChipsProps<Value> extends ChoiceProps<Value> {
+  /** Lays the chips out in two equal columns, so that four choices leave none alone in a row. */
+  isGrid?: boolean;
+}
+
 /** A labelled single choice among a few short options. */
 export function ChoiceChips<Value>({
   label,
@@ -18,7 +24,8 @@ export function ChoiceChips<Value>({
   value,
   getChoiceLabel,
   onChange,
-}: ChoiceProps<Value>): ReactElement {
+  isGrid,
+}: ChoiceChipsProps<Value>): ReactElement {
   return (
     <Column gap="xs">
       <AppText variant="label" color="textMuted">
@@ -32,9 +39,12 @@ export function ChoiceChips<Value>({
             label={getChoiceLabel(choice)}
             isSelected={choice === value}
             onPress={() => onChange(choice)}
+            style={isGrid && styles.gridChip}
           />
         ))}
       </Row>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ gridChip: { flexGrow: 1, minWidth: '45%' } });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../constants/spacing';
+import { useLayout } from '../hooks/useLayout';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -26,17 +27,22 @@ export function EmptyState({
   isCompact,
   children,
 }: EmptyStateProps): ReactElement {
+  const { fontScale, hasRoomForDecoration } = useLayout();
+  const isSmall = isCompact || !hasRoomForDecoration;
   return (
-    <Column gap="xs" style={[styles.container, isCompact && styles.compact]}>
-      <IconTile name={icon} size={isCompact ? 48 : 72} tone={tone} />
+    <Column
+      gap="xs"
+      style={[styles.container, { maxWidth: 360 * fontScale }, isSmall && styles.compact]}
+    >
+      <IconTile name={icon} size={isSmall ? 48 : 72} tone={tone} />
       <AppText variant="subheading" role="heading" isCentered style={styles.title}>
         {title}
       </AppText>
-      <AppText color="textMuted" isCentered>
+      <AppText color="textMuted" maxFontSizeMultiplier={1.5} isCentered>
         {message}
       </AppText>
       {children && (
-        <Column gap="xs" style={styles.actions}>
+        <Column gap="xs" style={[styles.actions, { maxWidth: 280 * fontScale }]}>
           {children}
         </Column>
       )}
@@ -49,10 +55,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignSelf: 'center',
     width: '100%',
-    maxWidth: 360,
     paddingVertical: 56,
   },
   compact: { paddingVertical: spacing.xs },
   title: { marginTop: spacing.xs },
-  actions: { width: '100%', maxWidth: 280, marginTop: spacing.sm },
+  actions: { width: '100%', marginTop: spacing.sm },
 });

@@ -20,12 +20,12 @@ interface GoalStepperProps {
 
 /** A large number that can be typed, or stepped with the buttons beside it. */
 export function GoalStepper({ label, input, step }: GoalStepperProps): ReactElement {
-  const { t, formatInteger } = useFormatter();
+  const { t, formatInteger, formatInputValue } = useFormatter();
   const { min, max, unit } = input.rule;
   // A typed number outside the range steps to the nearest limit.
   const value = parseNumberInput(input.text, { ...input.rule, min: 0, max: Infinity }) ?? min;
   const changeValue = (change: number): void =>
-    input.setText(formatInteger(clampNumber(value + change, min, max)));
+    input.setText(formatInputValue(clampNumber(value + change, min, max)));
 
   return (
     <Card style={styles.card}>

@@ -4,21 +4,29 @@ import { spacing } from '../constants/spacing';
 import { FOCUSES } from '../domain/settings';
 import { useFormatter } from '../hooks/useFormatter';
 import type { GoalsInput } from '../hooks/useGoalsInput';
+import { useLayout } from '../hooks/useLayout';
 import { AppText } from './AppText';
 import { useCardStyles } from './Card';
 import { GoalStepper } from './GoalStepper';
 import { Icon } from './Icon';
 import { Column, Row } from './Flex';
+import { layoutStyles } from './layoutStyles';
 import { Touchable } from './Touchable';
 
 const FOCUS_ICONS = { cut: 'trending-down', maintain: 'remove', bulk: 'trending-up' } as const;
 
 export function GoalsForm({ input }: { input: GoalsInput }): ReactElement {
   const { t } = useFormatter();
+  const { isNarrow, isLargeText } = useLayout();
   const cardStyles = useCardStyles();
   return (
     <Column gap="sm">
-      <Row wrap role="radiogroup" aria-label={t('goals.focus')}>
+      <Row
+        gap="xs"
+        style={isLargeText && styles.stacked}
+        role="radiogroup"
+        aria-label={t('goals.focus')}
+      >
         {FOCUSES.map(focus => {
           const isSelected = focus === input.focus;
           const color = isSelected ? 'primary' : 'text';
@@ -29,10 +37,15 @@ export function GoalsForm({ input }: { input: GoalsInput }): ReactElement {
               label={t(`goals.focuses.${focus}`)}
               aria-checked={isSelected}
               onPress={() => input.setFocus(focus)}
-              style={[cardStyles.surface, styles.focusCard, isSelected && cardStyles.selected]}
+              style={[
+                cardStyles.surface,
+                styles.focusCard,
+                isLargeText ? styles.focusRow : layoutStyles.fill,
+                isSelected && cardStyles.selected,
+              ]}
             >
               <Icon name={FOCUS_ICONS[focus]} color={color} />
-              <AppText variant="bodyStrong" color={color}>
+              <AppText variant={isNarrow && !isLargeText ? 'label' : 'bodyStrong'} color={color}>
                 {t(`goals.focuses.${focus}`)}
               </AppText>
             </Touchable>
@@ -47,11 +60,15 @@ export function GoalsForm({ input }: { input: GoalsInput }): ReactElement {
 
 const styles = StyleSheet.create({
   focusCard: {
-    flexGrow: 1,
-    minWidth: '30%',
     alignItems: 'center',
     gap: 4,
     paddingVertical: 14,
-    paddingHorizontal: spacing.xs,
+  },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  focusRow: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.md,
   },
 });

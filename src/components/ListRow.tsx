@@ -33,7 +33,12 @@ export function ListRow({
   const content = (
     <>
       {icon && !isLargeText && <IconTile name={icon} tone={isDestructive ? 'danger' : 'primary'} />}
-      <Row fill wrap spread style={listRowStyles.texts}>
+      <Row
+        fill
+        wrap={!isLargeText}
+        spread
+        style={[listRowStyles.texts, isLargeText && listRowStyles.stackedTexts]}
+      >
         <AppText color={isDestructive ? 'danger' : 'text'} style={listRowStyles.label}>
           {label}
         </AppText>
@@ -55,11 +60,8 @@ export function ListRow({
       style={listRowStyles.row}
     >
       {content}
-      {isLoading ? (
-        <ActivityIndicator color={colors.primary} aria-hidden />
-      ) : (
-        <Icon name="chevron-forward" size={16} color="textMuted" />
-      )}
+      {isLoading && <ActivityIndicator color={colors.primary} aria-hidden />}
+      {!isLoading && !isDestructive && <Icon name="chevron-forward" size={16} color="textMuted" />}
     </Touchable>
   );
 }
@@ -74,5 +76,6 @@ export const listRowStyles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   texts: { rowGap: 0 },
+  stackedTexts: { flexDirection: 'column', alignItems: 'stretch' },
   label: { flexShrink: 1 },
 });

@@ -25,7 +25,8 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const colors = useColors();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
+  const isStacked = isLargeText || isNarrow;
   return (
     <View role="alert" style={[styles.notice, { backgroundColor: colors[`${tone}Surface`] }]}>
       <View style={styles.row}>
@@ -33,9 +34,9 @@ export function Notice({
         <AppText variant="note" color={tone} maxFontSizeMultiplier={1.6} style={layoutStyles.fill}>
           {message}
         </AppText>
-        {!isLargeText && children}
+        {!isStacked && children}
       </View>
-      {isLargeText && children}
+      {isStacked && children}
     </View>
   );
 }

@@ -4,12 +4,18 @@ import { radius } from '../constants/spacing';
 import { createStylesHook } from '../hooks/useTheme';
 import { Icon } from './Icon';
 
+interface RoundTickProps {
+  isTicked: boolean;
+  /** Draws the tick in outline, for something that is only partly done. */
+  isPartial?: boolean;
+}
+
 /** Decorative: the surrounding control carries the checked state. */
-export function RoundTick({ isTicked }: { isTicked: boolean }): ReactElement {
+export function RoundTick({ isTicked, isPartial }: RoundTickProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.circle, isTicked && styles.ticked]}>
-      {isTicked && <Icon name="checkmark" size={16} color="onPrimary" />}
+    <View style={[styles.circle, isTicked && styles.ticked, isPartial && styles.partial]}>
+      {isTicked && <Icon name="checkmark" size={16} color={isPartial ? 'warning' : 'onPrimary'} />}
     </View>
   );
 }
@@ -24,5 +30,6 @@ const useStyles = createStylesHook(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  partial: { borderColor: colors.warning, backgroundColor: colors.warningSurface },
   ticked: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

@@ -1,7 +1,10 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../constants/spacing';
 import { createStylesHook } from '../hooks/useTheme';
@@ -31,8 +34,11 @@ export function useContentStyle(): StyleProp<ViewStyle> {
 
 export function ScreenScrollView({ children }: { children: ReactNode }): ReactElement {
   const contentStyle = useContentStyle();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scrollRef);
   return (
     <KeyboardAwareScrollView
+      ref={scrollRef}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       style={layoutStyles.fill}

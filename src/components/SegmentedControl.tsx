@@ -25,7 +25,12 @@ export function SegmentedControl<Value>({
           onPress={() => onChange(choice)}
           style={[styles.segment, choice === value && styles.selected]}
         >
-          <AppText variant="label" color={choice === value ? 'text' : 'textMuted'} isCentered>
+          <AppText
+            variant="label"
+            color={choice === value ? 'text' : 'textMuted'}
+            maxFontSizeMultiplier={1.35}
+            isCentered
+          >
             {getChoiceLabel(choice)}
           </AppText>
         </Touchable>
@@ -37,18 +42,15 @@ export function SegmentedControl<Value>({
 const useStyles = createStylesHook(colors => ({
   track: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     padding: 2,
     borderRadius: radius.sheet,
     backgroundColor: colors.track,
   },
   segment: {
-    flexGrow: 1,
-    minWidth: '45%',
-    maxWidth: '100%',
+    flex: 1,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.sheet,
   },
   selected: { backgroundColor: colors.surface, boxShadow: shadows.card },

@@ -9,11 +9,12 @@ export function StatusBarScrim(): ReactElement {
   const colors = useColors();
   const { top } = useSafeAreaInsets();
   return (
-    <View pointerEvents="none" aria-hidden style={[styles.scrim, { height: top * 1.7 }]}>
+    <View pointerEvents="none" aria-hidden style={[styles.scrim, { height: top * 2 }]}>
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id="statusBarScrim" x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0} stopColor={colors.onPhotoControl} stopOpacity={0.6} />
+            <Stop offset={0} stopColor={colors.onPhotoControl} stopOpacity={0.7} />
+            <Stop offset={0.45} stopColor={colors.onPhotoControl} stopOpacity={0.55} />
             <Stop offset={1} stopColor={colors.onPhotoControl} stopOpacity={0} />
           </LinearGradient>
         </Defs>

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing } from '../constants/spacing';
+import { typography } from '../constants/typography';
+import { useLayout } from '../hooks/useLayout';
 import { AppText } from './AppText';
 import { layoutStyles } from './layoutStyles';
 import { Row } from './Flex';
@@ -15,13 +17,18 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, caption, isFullWidth, children }: TabHeaderProps): ReactElement {
+  const { isNarrow } = useLayout();
   return (
     <View style={[layoutStyles.column, styles.header, isFullWidth && styles.fullWidth]}>
       <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
         {caption}
       </AppText>
       <Row wrap spread gap="xs" style={styles.titleRow}>
-        <AppText variant="title" role="heading">
+        <AppText
+          variant="title"
+          role="heading"
+          maxFontSizeMultiplier={isNarrow ? 1 : typography.title.maxScale}
+        >
           {title}
         </AppText>
         <Row gap="xs">{children}</Row>
@@ -32,6 +39,6 @@ export function TabHeader({ title, caption, isFullWidth, children }: TabHeaderPr
 
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  titleRow: { minHeight: MIN_TOUCH_SIZE },
+  titleRow: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center' },
   fullWidth: { maxWidth: '100%' },
 });

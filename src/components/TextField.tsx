@@ -5,6 +5,7 @@ import type { TextInputProps } from 'react-native';
 import { radius, spacing } from '../constants/spacing';
 import { fonts } from '../constants/typography';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useFormatter } from '../hooks/useFormatter';
 import { createStylesHook, useColors, useIsDark } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -33,9 +34,15 @@ export function BareInput({ style, ...inputProps }: BareInputProps): ReactElemen
   const styles = useStyles();
   const colors = useColors();
   const isDark = useIsDark();
+  const { t } = useFormatter();
+  const { inputMode, returnKeyType } = inputProps;
+  const isNumeric = inputMode === 'numeric' || inputMode === 'decimal';
+  const returnLabel = returnKeyType === 'next' ? t('common.continue') : t('common.done');
   return (
     <TextInput
       returnKeyType="done"
+      // The button over an iOS number pad is otherwise in English.
+      inputAccessoryViewButtonLabel={isNumeric ? returnLabel : undefined}
       maxFontSizeMultiplier={1.5}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       placeholderTextColor={colors.textMuted}

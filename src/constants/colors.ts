@@ -8,6 +8,8 @@ const fixedColors = {
   onSummaryMuted: '#c3cedd',
   onSummaryAccent: '#6ee79a',
   onSummaryWarning: '#fbbf24',
+  alarmSurface: '#fbbf24',
+  onAlarm: '#0f172a',
   switchThumb: '#ffffff',
   highDay: '#f59e0b',
   protein: '#4ade80',

@@ -20,7 +20,7 @@ export function useNumberInput(rule: NumberRule, initialValue?: number): NumberI
   const formatter = useFormatter();
   const [typedText, setTypedText] = useState<string | null>(null);
   const [isErrorVisible, setIsErrorVisible] = useState(false);
-  const initialText = initialValue === undefined ? '' : formatter.formatDecimal(initialValue);
+  const initialText = initialValue === undefined ? '' : formatter.formatInputValue(initialValue);
   const text = typedText ?? initialText;
   const value = parseNumberInput(text, rule);
 

@@ -15,7 +15,7 @@ export interface DateFormatter {
   formatWeekday: (date: DateKey) => string;
   /** "Tue" */
   formatShortWeekday: (date: DateKey) => string;
-  /** "Tuesday, Thursday", cased for use inside a sentence. */
+  /** "Monday, Tuesday and Thursday", cased for use inside a sentence. */
   formatWeekdayList: (dates: readonly DateKey[]) => string;
   /** "12 Jan" */
   formatDayMonth: (date: DateKey) => string;
@@ -41,8 +41,11 @@ export function createDateFormatter(language: Language, t: TFunction): DateForma
   return {
     formatWeekday: date => capitalizeText(formatPattern(date, 'cccc')),
     formatShortWeekday: date => capitalizeText(formatPattern(date, 'ccc')).replace('.', ''),
-    formatWeekdayList: dates =>
-      Array.from(new Set(dates), date => formatPattern(date, 'cccc')).join(', '),
+    formatWeekdayList: dates => {
+      const others = Array.from(new Set(dates), date => formatPattern(date, 'cccc'));
+      const last = others.pop() ?? '';
+      return others.length === 0 ? last : t('common.listEnd', { others: others.join(', '), last });
+    },
     formatDayMonth: date => formatPattern(date, patterns.dayMonth),
     formatDate: date => formatPattern(date, patterns.dayMonthYear),
     formatLongDate: date => capitalizeText(formatPattern(date, patterns.weekdayDayMonth)),

@@ -30,7 +30,8 @@ export const getFormatter = weakMapMemoize((language: Language): Formatter => {
     language,
     t,
     getRecipeTitle,
-    getRecipeSteps: recipe => getLocalized(recipe.steps, language),
+    getRecipeSteps: recipe =>
+      getLocalized(recipe.steps, language).map(step => step.replace(/ °C/g, '\u00a0°C')),
     getIngredientName: ingredientId => {
       const ingredient = catalogue.ingredientsById.get(ingredientId);
       return ingredient ? getLocalized(ingredient.names, language) : '';

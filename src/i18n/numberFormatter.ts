@@ -13,6 +13,8 @@ export interface NumberFormatter {
   formatInteger: (value: number) => string;
   /** Up to two decimals. */
   formatDecimal: (value: number) => string;
+  /** As `formatDecimal`, without digit grouping: a backspace would turn "3,000" into 3.00. */
+  formatInputValue: (value: number) => string;
   formatKcal: (kcal: number) => string;
   formatSignedKcal: (kcal: number) => string;
   formatGrams: (grams: number) => string;
@@ -75,6 +77,7 @@ export function createNumberFormatter(language: Language, t: TFunction): NumberF
   return {
     formatInteger,
     formatDecimal,
+    formatInputValue: createRoundingFormat(language, 0, 2, { useGrouping: false }),
     formatKcal,
     formatGrams,
     formatIngredientGrams,

@@ -77,12 +77,12 @@ describe('plurals without Intl.PluralRules, as on Hermes', () => {
   });
 
   it.each([
-    ['fr', 0, '0 portion'],
-    ['fr', 1.5, '1,5 portion'],
-    ['fr', 2, '2 portions'],
-    ['es', 1, '1 ración'],
-    ['es', 1.5, '1,5 raciones'],
-    ['de', 0, '0 Portionen'],
+    ['fr', 0, '0\u00a0portion'],
+    ['fr', 1.5, '1,5\u00a0portion'],
+    ['fr', 2, '2\u00a0portions'],
+    ['es', 1, '1\u00a0ración'],
+    ['es', 1.5, '1,5\u00a0raciones'],
+    ['de', 0, '0\u00a0Portionen'],
   ] as const)('in %s, a count of %d reads "%s"', (language, count, expectedText) => {
     expect(createUncachedI18n(language).t('units.portions', { count })).toBe(expectedText);
   });

@@ -88,8 +88,8 @@ describe('import', () => {
     await pickFile(await launchOnMe(), createPickedFile(BACKUP_TEXT));
 
     expect(screen.getByText(/^The backup from \d+ Jan 2027 replaces/)).toBeOnTheScreen();
-    expect(getTextAfter('Planned meals')).toBe('1 now, 3 in the backup');
-    expect(getTextAfter('Favourites')).toBe('0 now, 1 in the backup');
+    expect(screen.getByLabelText('Planned meals, 1 now, 3 in the backup')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Favourites, 0 now, 1 in the backup')).toBeOnTheScreen();
   });
 
   test('Cancel changes nothing', async () => {
@@ -158,12 +158,12 @@ describe('import', () => {
     [
       'a weight of 825 kg',
       createBackupFile({ weights: [{ date: MONDAY, kg: 825 }] }),
-      /out of range, under “Weights, 11 Jan 2027”/,
+      /out of range under “Weights, 11 Jan 2027”/,
     ],
     [
       'seven entries on a day',
       createBackupFile({ planEntries: buildQuickEntries(MONDAY, 7) }),
-      /out of range, under “Planned meals/,
+      /out of range under “Planned meals/,
     ],
     ['an unreadable file', { sizeBytes: 100, readText: failRead }, /^It couldn’t be opened/],
     ['21 MB, unread', { sizeBytes: 21_000_000, readText: failRead }, /^It is too large/],

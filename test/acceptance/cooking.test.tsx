@@ -70,7 +70,7 @@ describe('Mark cooked', () => {
 
     await pressButton('Cooked');
 
-    expect(screen.getByText(/^A cooked meal in your plan counts for today/)).toBeOnTheScreen();
+    expect(screen.getByText(/^This meal is ticked in your plan/)).toBeOnTheScreen();
     expect(readCookLogs(services)).toEqual([TODAY_LOG]);
   });
 
@@ -137,10 +137,20 @@ describe('cook mode', () => {
     await pressTab('Ingredients');
 
     await pressCheckbox('Chicken breast, 400 g');
+    await pressButton('Go to step 1');
     await pressButton('Next');
     await pressTab('Ingredients');
 
     expect(getControl('checkbox', 'Chicken breast, 400 g')).toBeChecked();
+  });
+
+  test('the ingredients lead back to the step from which they were opened', async () => {
+    await launchCookMode();
+    await pressTab('Ingredients');
+
+    await pressButton('Go to step 1');
+
+    expect(screen.getByText(RICE_BOWL.steps.en[0])).toBeOnTheScreen();
   });
 
   test('the screen stays awake only while it is open', async () => {
@@ -200,6 +210,27 @@ describe('cook mode', () => {
     expect(services.speaker.utterances).toEqual([
       { text: 'Time’s up for step 1.', language: 'en' },
     ]);
+  });
+
+  test('an ended timer rings again every 20 seconds', async () => {
+    const services = await launchCookMode();
+    await startTimer(firstMinutes);
+    await advancePastFirstTimer(services);
+
+    await advanceTime(services, 40_000);
+
+    expect(services.device.vibrationCount).toBe(3);
+  });
+
+  test('an ended timer stops ringing once it is dismissed', async () => {
+    const services = await launchCookMode();
+    await startTimer(firstMinutes);
+    await advancePastFirstTimer(services);
+
+    await pressButton('Stop the timer for step 1');
+    await advanceTime(services, 40_000);
+
+    expect(services.device.vibrationCount).toBe(1);
   });
 
   test('a stopped timer does not ring', async () => {

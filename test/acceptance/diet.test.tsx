@@ -89,6 +89,25 @@ describe('Explore says how many meals are hidden', () => {
   });
 });
 
+test('Explore names the diet as the cause when it hides every meal', async () => {
+  await launchApp(
+    buildFreeUser({ diet: { dislikedIngredientIds: INGREDIENTS.map(({ id }) => id) } }),
+  );
+
+  expect(screen.getByText('No meals fit your diet')).toBeOnTheScreen();
+});
+
+test('the Bulk collection counts only the meals that fit the diet', async () => {
+  const expectedCount = RECIPES.filter(
+    ({ isBulk, ingredients }) =>
+      isBulk && !listIngredients(ingredients).some(matchSources(['pork'])),
+  ).length;
+
+  await launchApp(buildFreeUser({ diet: { diet: 'noPork' } }));
+
+  expect(screen.getByText(`${expectedCount} meals, 650 to 949 kcal`)).toBeOnTheScreen();
+});
+
 describe('exclusions apply', () => {
   const diet = { diet: 'vegan' } as const;
 
@@ -141,7 +160,7 @@ test('exclusions that leave no meal are named as the cause of the shortfall', as
 
   await pressButton('Fill my week');
 
-  expect(screen.getByText(/short\. Your diet settings leave too few meals/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Your diet settings leave too few meals/)).toBeOnTheScreen();
   expect(queryControl('button', 'Use this plan')).not.toBeOnTheScreen();
 });
 

@@ -230,6 +230,16 @@ describe('favourites', () => {
 
     expect(listMealTitles()).toEqual([SOUVLAKI.titles.en]);
   });
+
+  test('Undo restores a removed favourite', async () => {
+    await launchApp(buildFreeUser({ favourites: [RICE_BOWL] }));
+    await pressTab('Favourites');
+    await pressCheckbox(`Favourite: ${RICE_BOWL.titles.en}`);
+
+    await pressButton('Undo');
+
+    expect(listMealTitles()).toEqual([RICE_BOWL.titles.en]);
+  });
 });
 
 describe('a locked meal shows no ingredient and no step', () => {

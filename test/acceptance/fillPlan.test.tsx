@@ -143,10 +143,18 @@ describe('Fill my week', () => {
     expect(listAccessibleNames('button', /^Fill/)).toEqual([]);
   });
 
+  test('the preview counts the days that are on target', async () => {
+    await openPreview();
+
+    expect(screen.getByText('6 of 6')).toBeOnTheScreen();
+  });
+
   test('goals that cannot be met give the closest plan, with what is short and why', async () => {
     await openPreview({ settings: { kcalGoal: 1200, proteinGoal: 400 } });
 
-    expect(screen.getByText(/^On 6 days, protein is about \d+ g short\. No mix/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^On 6 days, protein is about \d+ g a day short\. No mix/),
+    ).toBeOnTheScreen();
     expect(getControl('button', 'Use this plan')).toBeEnabled();
   });
 });
@@ -221,7 +229,7 @@ describe('options', () => {
     await pressButton('Fill this day');
     await pressButton('Options');
 
-    expect(getControl('radio', 'Automatic')).toBeChecked();
+    expect(getControl('radio', 'Auto')).toBeChecked();
     expect(getControl('radio', '30 min')).toBeChecked();
     expect(getControl('switch', 'Cook once, eat twice')).toBeChecked();
   });

@@ -135,6 +135,12 @@ describe('ticks', () => {
     expect(getControl('checkbox', 'Chicken breast, 600 g, 200 g more')).toBeChecked();
   });
 
+  test('a row that needs more does not count as ticked', async () => {
+    await launchOnGrocery({ entries: [buildEntry(RICE_BOWL, { scale: 2 })], tickedGrams });
+
+    expect(screen.getByText(/^0 of \d+ items ticked$/)).toBeOnTheScreen();
+  });
+
   test('a tap on "200 g more" ticks the rest, and the next tap unticks', async () => {
     await launchOnGrocery({ entries: [buildEntry(RICE_BOWL, { scale: 2 })], tickedGrams });
 

@@ -245,7 +245,7 @@ describe('batch cooking', () => {
   test('the same meal within three days shows the summed grams and how to store it', async () => {
     await launchOnEntry(buildEntry(SOUVLAKI), buildEntry(SOUVLAKI, { date: FRIDAY, scale: 1.5 }));
 
-    await pressSwitch('Cook once for Tuesday, Friday');
+    await pressSwitch('Cook once for Tuesday and Friday');
 
     expect(getTextAfter('Chicken breast')).toBe('500 g');
     expect(screen.getByText(/eat them within three days/)).toBeOnTheScreen();
@@ -253,7 +253,7 @@ describe('batch cooking', () => {
 
   test('the day still counts only its own portion', async () => {
     await launchOnEntry(buildEntry(SOUVLAKI), buildEntry(SOUVLAKI, { date: FRIDAY }));
-    await pressSwitch('Cook once for Tuesday, Friday');
+    await pressSwitch('Cook once for Tuesday and Friday');
 
     await pressButton('Back');
 
@@ -263,7 +263,7 @@ describe('batch cooking', () => {
   test('rice is to be eaten by the next day', async () => {
     await launchOnEntry(buildEntry(RICE_BOWL), buildEntry(RICE_BOWL, { date: WEDNESDAY }));
 
-    await pressSwitch('Cook once for Tuesday, Wednesday');
+    await pressSwitch('Cook once for Tuesday and Wednesday');
 
     expect(screen.getByText(/eat them by the next day/)).toBeOnTheScreen();
   });

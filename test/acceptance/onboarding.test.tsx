@@ -82,7 +82,7 @@ describe('onboarding', () => {
 
     await pressButton('Decrease Calories');
 
-    expect(getField('Calories')).toHaveDisplayValue('5,000');
+    expect(getField('Calories')).toHaveDisplayValue('5000');
   });
 
   test('Back keeps the typed goals', async () => {
@@ -115,7 +115,7 @@ describe('onboarding', () => {
     const services = await launchAtGoalsStep();
     await pressButton('Continue');
 
-    await typeText('Start weight (optional)', text);
+    await typeText('Starting weight (optional)', text);
     await pressButton('Explore meals');
 
     expect(getHeading('Explore')).toBeOnTheScreen();
@@ -126,7 +126,7 @@ describe('onboarding', () => {
     await launchAtGoalsStep();
     await pressButton('Continue');
 
-    await typeText('Start weight (optional)', '825');
+    await typeText('Starting weight (optional)', '825');
     await pressButton('Explore meals');
 
     expect(screen.getByText('Enter a number from 25 to 350.')).toBeOnTheScreen();

@@ -95,6 +95,12 @@ describe('day totals', () => {
     },
   );
 
+  test('a day over its calorie goal says by how much', async () => {
+    await launchOnTab('Plan', buildSubscriber({ entries: [buildQuickEntry({ kcal: 2500 })] }));
+
+    expect(screen.getByText('0 kcal eaten · 500 kcal over')).toBeOnTheScreen();
+  });
+
   test('the status follows the planned protein, beside the cooked share', async () => {
     const entries = [buildQuickEntry({ protein: 100 }), buildQuickEntry({ cooked: true })];
 

@@ -6,6 +6,7 @@ import {
   buildSubscriber,
   choosePlanOption,
   getDaySummary,
+  getField,
   getHeading,
   launchOnTab,
   listPlanEntries,
@@ -39,6 +40,23 @@ test('a double tap on Add counts the entry once in the day', async () => {
   await pressButtonTwice('Add');
 
   expect(getDaySummary('Tuesday')).toContain('1 meal, 1,200 of 2,000 kcal, 43 g protein');
+});
+
+test('the meal picker offers a quick entry when its search finds no meal', async () => {
+  await launchOnTab('Plan', buildSubscriber());
+  await pressButton('Add meal');
+
+  await typeText('Search', 'doughnut');
+
+  expect(screen.getByText('Quick entry')).toBeOnTheScreen();
+});
+
+test('stored calories are edited without digit grouping', async () => {
+  await launchOnTab('Plan', buildSubscriber({ entries: [buildQuickEntry({ kcal: 3000 })] }));
+
+  await openEntry('Snack');
+
+  expect(getField('Calories')).toHaveDisplayValue('3000');
 });
 
 test('each invalid field shows its error, and nothing is added', async () => {

@@ -132,6 +132,33 @@ describe('history', () => {
     expect(listAccessibleNames('button', /kg/)).toEqual(['79.4 kg, Mon 11 Jan 2027']);
   });
 
+  test('a correction can be undone', async () => {
+    const services = await openHistory();
+    await pressButton(/^80.0 kg/);
+    await typeText('Weight', '79,4');
+    await pressButton('Save');
+
+    await pressButton('Undo');
+
+    expect(readWeights(services)).toMatchObject([{ kg: 80 }]);
+  });
+
+  test('weights are grouped by month, the latest first', async () => {
+    await launchOnMe({ 20: 81, 2: 80.5, 1: 80 });
+
+    await pressButton('Weight history');
+
+    expect(listTexts(/^\w+ 202\d$/)).toEqual(['January 2027', 'December 2026']);
+  });
+
+  test('each weight shows its change from the previous one', async () => {
+    await launchOnMe({ 2: 80.5, 1: 80.2 });
+
+    await pressButton('Weight history');
+
+    expect(screen.getByText('−0.3 kg')).toBeOnTheScreen();
+  });
+
   test('deleting a weight can be undone', async () => {
     const services = await openHistory();
     await pressButton(/^80.0 kg/);

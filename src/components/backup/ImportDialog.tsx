@@ -11,11 +11,8 @@ import { getFormatter } from '../../i18n/getFormatter';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { importBackup } from '../../store/thunks/dataThunks';
 import { Button } from '../Button';
-import { ListGroup } from '../ListGroup';
-import { ListRow } from '../ListRow';
 import { Dialog } from '../overlay/Dialog';
-
-const SECTIONS = ['plan', 'weights', 'cookLog', 'favourites'] as const;
+import { CountComparison } from './CountComparison';
 
 /** Shows what a valid backup holds and what it replaces, and imports it on confirmation. */
 export function ImportDialog({
@@ -25,7 +22,7 @@ export function ImportDialog({
   data: UserData;
   exportedAt: string;
 }): ReactElement {
-  const { t, formatDate, formatInteger } = useFormatter();
+  const { t, formatDate } = useFormatter();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const { closeOverlay } = useOverlay();
@@ -47,24 +44,12 @@ export function ImportDialog({
   return (
     <Dialog
       icon="download-outline"
+      tone="warning"
       title={t('backup.confirmTitle')}
       message={t('backup.confirmMessage', {
         date: formatDate(formatDateKey(new Date(exportedAt))),
       })}
-      details={
-        <ListGroup>
-          {SECTIONS.map(section => (
-            <ListRow
-              key={section}
-              label={t(`backup.sections.${section}`)}
-              value={t('backup.currentAndNew', {
-                current: formatInteger(currentCounts[section]),
-                backup: formatInteger(backupCounts[section]),
-              })}
-            />
-          ))}
-        </ListGroup>
-      }
+      details={<CountComparison currentCounts={currentCounts} backupCounts={backupCounts} />}
     >
       <Button label={t('common.cancel')} variant="secondary" onPress={closeOverlay} />
       <Button label={t('backup.confirm')} onPress={confirmImport} />

@@ -34,7 +34,12 @@ export function CornerLock(): ReactElement {
   );
 }
 
-export function CornerHeart({ recipe }: { recipe: Recipe }): ReactElement {
+interface CornerHeartProps {
+  recipe: Recipe;
+  onRemoved?: (recipe: Recipe) => void;
+}
+
+export function CornerHeart({ recipe, onRemoved }: CornerHeartProps): ReactElement {
   const styles = useStyles();
   const { t, getRecipeTitle } = useFormatter();
   const [isFavourite, toggleFavourite] = useFavourite(recipe.id);
@@ -46,7 +51,10 @@ export function CornerHeart({ recipe }: { recipe: Recipe }): ReactElement {
         value: getRecipeTitle(recipe),
       })}
       aria-checked={isFavourite}
-      onPress={toggleFavourite}
+      onPress={() => {
+        toggleFavourite();
+        if (isFavourite) onRemoved?.(recipe);
+      }}
       style={styles.corner}
     >
       {isFavourite ? (

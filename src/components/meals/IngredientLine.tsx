@@ -10,13 +10,13 @@ import { IngredientAmountText } from './IngredientAmountText';
 /** An ingredient's name opposite its grams, for use inside a row. */
 export function IngredientLine({ amount }: { amount: IngredientAmount }): ReactElement {
   const { getIngredientName, formatIngredientGrams } = useFormatter();
-  const { maxNameScale } = useLayout();
+  const { isLargeText, maxNameScale } = useLayout();
   return (
-    <Row fill wrap spread style={listRowStyles.texts}>
+    <Row fill wrap={isLargeText} spread style={listRowStyles.texts}>
       <AppText maxFontSizeMultiplier={maxNameScale} style={listRowStyles.label}>
         {getIngredientName(amount.ingredientId)}
       </AppText>
-      <IngredientAmountText amount={amount} formatWeight={formatIngredientGrams} />
+      <IngredientAmountText amount={amount} formatWeight={formatIngredientGrams} isRightAligned />
     </Row>
   );
 }

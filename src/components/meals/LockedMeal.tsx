@@ -5,7 +5,8 @@ import { useFavourite } from '../../hooks/useFavourite';
 import { useFormatter } from '../../hooks/useFormatter';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { EmptyState } from '../EmptyState';
+import { Notice } from '../Notice';
+import { ProBenefits } from '../ProBenefits';
 import { MealPage } from './MealPage';
 
 /** The screen for a locked recipe: its photo and title, and the way to unlock it. */
@@ -26,13 +27,9 @@ export function LockedMeal({ recipe }: { recipe: Recipe }): ReactElement {
         />
       }
     >
+      <Notice tone="primary" icon="lock-closed-outline" message={t('meal.lockedMessage')} />
       <Card>
-        <EmptyState
-          icon="lock-closed-outline"
-          title={t('pro.name')}
-          message={t('meal.lockedMessage')}
-          isCompact
-        />
+        <ProBenefits />
       </Card>
     </MealPage>
   );

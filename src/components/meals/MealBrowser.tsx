@@ -17,6 +17,7 @@ import { Touchable } from '../Touchable';
 import { FilterChips } from './FilterChips';
 import type { MealCardActions } from './MealCard';
 import { MealGrid } from './MealGrid';
+import { NoDietMatches } from './NoDietMatches';
 
 interface MealBrowserProps extends MealCardActions {
   query: string;
@@ -39,6 +40,7 @@ export function MealBrowser({
   const { recipes, hiddenCount } = useAppSelector(state => selectRecipeResults(state, query));
   const hasQuery = query.trim() !== '';
   const hasFilters = activeFilters.length > 0;
+  const isEmptyByDiet = recipes.length === 0 && !hasQuery && !hasFilters;
   const hiddenMessage = t('explore.hiddenByDiet', { count: hiddenCount });
 
   const clearCriteria = (): void => {
@@ -48,16 +50,16 @@ export function MealBrowser({
 
   const header = (
     <Column>
-      {banner && <Column style={styles.banner}>{banner}</Column>}
-      {hasFilters && recipes.length > 0 && (
+      {banner}
+      {hasFilters && (
         <Row wrap spread style={styles.activeFilters}>
           <AppText variant="note" color="textMuted" style={layoutStyles.shrink}>
             {activeFilters.map(filterId => t(`filters.${filterId}`)).join(' · ')}
           </AppText>
-          <TextButton label={t('common.clear')} onPress={clearCriteria} />
+          {recipes.length > 0 && <TextButton label={t('common.clear')} onPress={clearCriteria} />}
         </Row>
       )}
-      {hiddenCount > 0 && (
+      {hiddenCount > 0 && !isEmptyByDiet && (
         <Touchable
           label={hiddenMessage}
           onPress={() => navigation.navigate('Diet')}
@@ -73,18 +75,15 @@ export function MealBrowser({
     </Column>
   );
 
-  const filterHint = hasFilters ? t('explore.noMatchesHint') : t('diet.description');
-  const emptyState = (
+  const emptyState = isEmptyByDiet ? (
+    <NoDietMatches />
+  ) : (
     <EmptyState
       icon={hasQuery ? 'search-outline' : 'funnel-outline'}
       title={hasQuery ? t('explore.noSearchResults') : t('explore.noMatches')}
-      message={hasQuery ? t('explore.noSearchResultsHint') : filterHint}
+      message={hasQuery ? t('explore.noSearchResultsHint') : t('explore.noMatchesHint')}
     >
-      {hasQuery || hasFilters ? (
-        <Button label={t('common.clear')} onPress={clearCriteria} />
-      ) : (
-        <Button label={t('diet.title')} onPress={() => navigation.navigate('Diet')} />
-      )}
+      <Button label={t('common.clear')} onPress={clearCriteria} />
     </EmptyState>
   );
 
@@ -105,8 +104,7 @@ export function MealBrowser({
 }
 
 const styles = StyleSheet.create({
-  activeFilters: { rowGap: 0 },
-  banner: { marginBottom: spacing.sm },
+  activeFilters: { rowGap: 0, minHeight: MIN_TOUCH_SIZE },
   hiddenRow: {
     flexDirection: 'row',
     alignItems: 'center',

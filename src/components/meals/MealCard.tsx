@@ -5,6 +5,7 @@ import { radius, spacing } from '../../constants/spacing';
 import type { Recipe } from '../../domain/catalogue';
 import { isRecipeLocked } from '../../domain/recipeAccess';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
 import { useAppSelector } from '../../store/hooks';
 import { selectExcludedRecipeIds } from '../../store/selectors/recipeSelectors';
 import { selectIsPro } from '../../store/selectors/sessionSelectors';
@@ -18,12 +19,12 @@ import { DietConflictLabel } from './DietConflictLabel';
 import { RecipePhoto } from './RecipePhoto';
 
 const SMALL_CARD_WIDTH = 165;
-const PHOTO_ASPECT_RATIO = 1.1;
 
 export interface MealCardActions {
   onOpen: (recipe: Recipe) => void;
   /** When set, an add button takes the place of the heart. */
   onAdd?: (recipe: Recipe) => void;
+  onFavouriteRemoved?: (recipe: Recipe) => void;
 }
 
 interface MealCardProps extends MealCardActions {
@@ -36,12 +37,16 @@ export const MealCard = memo(function MealCard({
   width,
   onOpen,
   onAdd,
+  onFavouriteRemoved,
 }: MealCardProps): ReactElement {
   const cardStyles = useCardStyles();
   const { t, getRecipeTitle, formatKcal, formatProtein, formatDuration } = useFormatter();
+  const { isLargeText } = useLayout();
   const isLocked = useAppSelector(state => isRecipeLocked(recipe, selectIsPro(state)));
   const hasDietConflict = useAppSelector(state => selectExcludedRecipeIds(state).has(recipe.id));
 
+  // At large text a card spans the screen, and its texts need the height.
+  const photoHeight = { height: width / (isLargeText ? 1.7 : 1.1) };
   const isSmall = width < SMALL_CARD_WIDTH;
   const title = getRecipeTitle(recipe);
   const protein = formatProtein(recipe.proteinPerServing);
@@ -59,7 +64,7 @@ export const MealCard = memo(function MealCard({
   const renderCorner = (): ReactElement => {
     if (isLocked) return <CornerLock />;
     if (onAdd) return <CornerAddButton recipe={recipe} onPress={() => onAdd(recipe)} />;
-    return <CornerHeart recipe={recipe} />;
+    return <CornerHeart recipe={recipe} onRemoved={onFavouriteRemoved} />;
   };
 
   return (
@@ -69,7 +74,7 @@ export const MealCard = memo(function MealCard({
         onPress={() => onOpen(recipe)}
         style={styles.button}
       >
-        <RecipePhoto recipe={recipe} style={styles.photo} />
+        <RecipePhoto recipe={recipe} style={[styles.photo, photoHeight]} />
         <View style={[styles.texts, isSmall && styles.smallTexts]}>
           <AppText variant={isSmall ? 'label' : 'bodyStrong'} maxFontSizeMultiplier={1.8}>
             {title}
@@ -84,7 +89,7 @@ export const MealCard = memo(function MealCard({
             </AppText>
           </Row>
         </View>
-        <View style={styles.photoOverlay}>
+        <View style={[styles.photoOverlay, photoHeight]}>
           <Pill icon="time-outline" text={duration} color="onSummary" background="photoBadge" />
         </View>
       </Touchable>
@@ -96,8 +101,6 @@ export const MealCard = memo(function MealCard({
 const styles = StyleSheet.create({
   button: { flexGrow: 1 },
   photo: {
-    width: '100%',
-    aspectRatio: PHOTO_ASPECT_RATIO,
     borderTopLeftRadius: radius.card - 1,
     borderTopRightRadius: radius.card - 1,
   },
@@ -105,7 +108,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     width: '100%',
-    aspectRatio: PHOTO_ASPECT_RATIO,
     justifyContent: 'flex-end',
     padding: 8,
   },

@@ -39,6 +39,7 @@ export function MealGrid({
   scrollResetKey,
   onOpen,
   onAdd,
+  onFavouriteRemoved,
 }: MealGridProps): ReactElement {
   const { photoCache } = useServices();
   const { bottom } = useSafeAreaInsets();
@@ -52,8 +53,16 @@ export function MealGrid({
     [photoCache],
   );
   const renderCard: ListRenderItem<Recipe> = useCallback(
-    ({ item }) => <MealCard recipe={item} width={cardWidth} onOpen={onOpen} onAdd={onAdd} />,
-    [cardWidth, onAdd, onOpen],
+    ({ item }) => (
+      <MealCard
+        recipe={item}
+        width={cardWidth}
+        onOpen={onOpen}
+        onAdd={onAdd}
+        onFavouriteRemoved={onFavouriteRemoved}
+      />
+    ),
+    [cardWidth, onAdd, onFavouriteRemoved, onOpen],
   );
 
   return (

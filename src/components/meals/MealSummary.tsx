@@ -59,19 +59,22 @@ export function MealSummary({ meal, caption, children }: MealSummaryProps): Reac
       {!isLargeText && <MealThumbnail meal={meal} size={isNarrow ? 44 : 58} />}
       <Column fill>
         {captions.length > 0 && (
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.6}>
             {captions.join(' · ')}
           </AppText>
         )}
-        <AppText variant={isNarrow ? 'label' : 'bodyStrong'} maxFontSizeMultiplier={1.6}>
+        <AppText
+          variant={isNarrow && !isLargeText ? 'label' : 'bodyStrong'}
+          maxFontSizeMultiplier={isNarrow ? 1.45 : 1.6}
+        >
           {formatter.getMealName(meal)}
         </AppText>
         {boosters !== undefined && (
-          <AppText variant="caption" color="primary">
+          <AppText variant="caption" color="primary" maxFontSizeMultiplier={1.6}>
             {boosters}
           </AppText>
         )}
-        <AppText variant="caption" color="textMuted">
+        <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.6}>
           {formatter.formatIntake(calculateIntake([meal], catalogue))}
         </AppText>
         {children}

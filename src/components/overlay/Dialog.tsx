@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Animated, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing } from '../../constants/spacing';
+import { useLayout } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 import { ButtonRow } from '../Button';
 import { EmptyState } from '../EmptyState';
@@ -17,7 +18,7 @@ interface DialogProps {
   tone?: TileTone;
   /** Shown between the message and the buttons. */
   details?: ReactNode;
-  /** The buttons. */
+  /** The buttons, which stay in view while the rest scrolls. */
   children: ReactNode;
 }
 
@@ -25,18 +26,21 @@ interface DialogProps {
 export function Dialog({ details, children, ...texts }: DialogProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useLayout();
   const opacity = useContext(OverlayProgressContext);
   return (
     <View
       pointerEvents="box-none"
       style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}
     >
-      <Animated.View style={[styles.panel, { opacity }]}>
+      <Animated.View style={[styles.panel, { maxWidth: 380 * fontScale, opacity }]}>
         <ScrollView contentContainerStyle={styles.content}>
           <EmptyState {...texts} isCompact />
           {details}
-          <ButtonRow>{children}</ButtonRow>
         </ScrollView>
+        <View style={styles.buttons}>
+          <ButtonRow>{children}</ButtonRow>
+        </View>
       </Animated.View>
     </View>
   );
@@ -47,12 +51,12 @@ const useStyles = createStylesHook(colors => ({
   panel: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 380,
     overflow: 'hidden',
     borderRadius: radius.sheet,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.md, padding: spacing.md },
+  content: { gap: spacing.md, padding: spacing.md, paddingBottom: spacing.xs },
+  buttons: { padding: spacing.md, paddingTop: spacing.sm },
 }));

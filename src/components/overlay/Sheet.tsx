@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, spacing } from '../../constants/spacing';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radius, spacing } from '../../constants/spacing';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLayout } from '../../hooks/useLayout';
 import { useOverlay } from '../../hooks/useOverlay';
@@ -48,7 +48,7 @@ export function Sheet({ title, caption, children, footer }: SheetProps): ReactEl
         ]}
       >
         <Row style={styles.header}>
-          <Column fill>
+          <Column fill style={styles.titles}>
             <AppText variant="subheading" role="heading" maxFontSizeMultiplier={1.3}>
               {title}
             </AppText>
@@ -72,7 +72,7 @@ const useStyles = createStylesHook(colors => ({
   panel: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 560,
+    maxWidth: MAX_CONTENT_WIDTH,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     borderWidth: 1,
@@ -80,6 +80,12 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  header: { padding: spacing.md, paddingBottom: spacing.sm },
-  footer: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  header: { alignItems: 'flex-start', padding: spacing.md, paddingBottom: spacing.sm },
+  titles: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  footer: {
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { spacing } from '../../constants/spacing';
 
 // Leaves the focused field's label in view.
@@ -12,7 +13,8 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactEle
   const contentRef = useRef<View>(null);
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+    // React Native's own event ignores an Android modal's window, and a change of focus.
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
       if (!contentRef.current) return;
       TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_x, y) =>
         scrollRef.current?.scrollTo({ y: Math.max(0, y - LABEL_CLEARANCE) }),
@@ -31,5 +33,10 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
 });

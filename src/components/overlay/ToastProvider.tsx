@@ -19,9 +19,8 @@ import { Row } from '../Flex';
 
 const TOAST_DURATION_MS = 4000;
 const UNDO_TOAST_DURATION_MS = 8000;
-// Clears the raised tab button and a screen's footer, whose buttons stack at large text sizes.
+// Clears the raised tab button and a screen's footer.
 const BOTTOM_CLEARANCE = 88;
-const LARGE_TEXT_BOTTOM_CLEARANCE = 140;
 
 const TONE_ICONS = {
   success: { name: 'checkmark-circle', color: 'onSummaryAccent' },
@@ -34,7 +33,6 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void }): Rea
   const { t } = useFormatter();
   const { isLargeText } = useLayout();
   const { bottom } = useSafeAreaInsets();
-  const clearance = isLargeText ? LARGE_TEXT_BOTTOM_CLEARANCE : BOTTOM_CLEARANCE;
   const opacity = useAnimatedNumber(1, 0);
   useAnnouncement(toast.onUndo ? `${toast.message}, ${t('common.undo')}` : toast.message);
   const undoAction = useSingleCall(() => {
@@ -46,7 +44,10 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void }): Rea
   );
 
   return (
-    <View pointerEvents="box-none" style={[styles.container, { bottom: bottom + clearance }]}>
+    <View
+      pointerEvents="box-none"
+      style={[styles.container, { bottom: bottom + BOTTOM_CLEARANCE }]}
+    >
       <Animated.View
         role="alert"
         pointerEvents={toast.onUndo ? 'auto' : 'none'}
@@ -54,7 +55,12 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void }): Rea
       >
         <Row>
           <Icon {...TONE_ICONS[toast.tone]} />
-          <AppText variant="label" color="onSummary" style={[layoutStyles.fill, styles.message]}>
+          <AppText
+            variant="label"
+            color="onSummary"
+            maxFontSizeMultiplier={1.6}
+            style={[layoutStyles.fill, styles.message]}
+          >
             {toast.message}
           </AppText>
           {!isLargeText && undoButton}
@@ -67,24 +73,30 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide: () => void }): Rea
 
 /** Shows one toast at a time; a new one replaces the last. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const [shown, setShown] = useState<{ key: number; toast: Toast } | null>(null);
+  const [activeToast, setActiveToast] = useState<{ key: number; toast: Toast } | null>(null);
   const [showToast] = useState(
-    (): ShowToast => toast => setShown(current => ({ key: (current?.key ?? 0) + 1, toast })),
+    (): ShowToast => toast => setActiveToast(current => ({ key: (current?.key ?? 0) + 1, toast })),
   );
 
   useEffect(() => {
-    if (!shown) return;
+    if (!activeToast) return;
     const timer = setTimeout(
-      () => setShown(null),
-      shown.toast.onUndo ? UNDO_TOAST_DURATION_MS : TOAST_DURATION_MS,
+      () => setActiveToast(null),
+      activeToast.toast.onUndo ? UNDO_TOAST_DURATION_MS : TOAST_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [shown]);
+  }, [activeToast]);
 
   return (
     <ToastContext value={showToast}>
       {children}
-      {shown && <ToastView key={shown.key} toast={shown.toast} onHide={() => setShown(null)} />}
+      {activeToast && (
+        <ToastView
+          key={activeToast.key}
+          toast={activeToast.toast}
+          onHide={() => setActiveToast(null)}
+        />
+      )}
     </ToastContext>
   );
 }
@@ -97,6 +109,8 @@ const useStyles = createStylesHook(colors => ({
     paddingHorizontal: spacing.md,
     paddingVertical: 3,
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.toastSurface,
     boxShadow: shadows.floating,
   },

@@ -1,19 +1,23 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { radius, spacing } from '../../constants/spacing';
-import { getWeekDates, parseDateKey } from '../../domain/dates';
+import { typography } from '../../constants/typography';
+import { getWeekDates } from '../../domain/dates';
 import type { DateKey } from '../../domain/dates';
 import { getEntriesOnDate, MAX_ENTRIES_PER_DAY } from '../../domain/planEntry';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLayout } from '../../hooks/useLayout';
+import { createStylesHook } from '../../hooks/useTheme';
 import { useWeekLabel } from '../../hooks/useWeekLabel';
 import { useAppSelector } from '../../store/hooks';
 import { selectWeek } from '../../store/selectors/planSelectors';
+import { selectToday } from '../../store/selectors/sessionSelectors';
 import { AppText } from '../AppText';
 import { useCardStyles } from '../Card';
 import { layoutStyles } from '../layoutStyles';
 import { Column, Row } from '../Flex';
 import { Touchable } from '../Touchable';
+import { DayNumber } from './DayNumber';
 import { WeekArrows } from './WeekArrows';
 
 interface DayPickerProps {
@@ -34,9 +38,11 @@ export function DayPicker({
   movedEntryId,
   onPressDate,
 }: DayPickerProps): ReactElement {
+  const styles = useStyles();
   const cardStyles = useCardStyles();
   const { t, formatShortWeekday, formatLongDate } = useFormatter();
   const { isNarrow, isLargeText } = useLayout();
+  const today = useAppSelector(selectToday);
   const weekLabel = useWeekLabel(weekStart);
   const entries = useAppSelector(state => selectWeek(state, weekStart).entries);
 
@@ -64,12 +70,18 @@ export function DayPicker({
         <AppText variant="caption" color={color} maxFontSizeMultiplier={1.5}>
           {formatShortWeekday(date)}
         </AppText>
-        <AppText variant="subheading" color={isSelected || isFull ? color : 'text'}>
-          {parseDateKey(date).getDate()}
-        </AppText>
-        <AppText variant="tab" color={isFull ? 'warning' : color}>
-          {isFull ? t('plan.full') : `${entryCount}/${MAX_ENTRIES_PER_DAY}`}
-        </AppText>
+        <DayNumber date={date} isToday={date === today} isSelected={isSelected} />
+        {isFull ? (
+          <AppText variant="tab" color="warning">
+            {t('plan.full')}
+          </AppText>
+        ) : (
+          <Row style={styles.dots}>
+            {Array.from({ length: entryCount }, (_, index) => (
+              <View key={index} style={styles.dot} />
+            ))}
+          </Row>
+        )}
       </Touchable>
     );
   };
@@ -77,7 +89,12 @@ export function DayPicker({
   return (
     <Column gap="xs">
       <Row gap="xs">
-        <AppText variant="label" color="textMuted" style={layoutStyles.fill}>
+        <AppText
+          variant="label"
+          color="textMuted"
+          maxFontSizeMultiplier={1.3}
+          style={layoutStyles.fill}
+        >
           {weekLabel}
         </AppText>
         <WeekArrows onShift={onShiftWeek} />
@@ -89,8 +106,10 @@ export function DayPicker({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(colors => ({
   days: { rowGap: 4, columnGap: 4 },
   day: { alignItems: 'center', paddingVertical: spacing.xs, borderRadius: radius.tile },
   quarterWidth: { width: '23.5%' },
-});
+  dots: { height: typography.tab.lineHeight, columnGap: 2 },
+  dot: { width: 5, height: 5, borderRadius: radius.full, backgroundColor: colors.accent },
+}));

@@ -45,7 +45,7 @@ export function PositionSheet({
   const selectedDate = useAppSelector(selectSelectedDate);
   const [dates, setDates] = useState(initialDate ? [initialDate] : []);
   const [weekStart, setWeekStart] = useState(getWeekStart(initialDate ?? selectedDate));
-  const [chosenSlot, setSlot] = useState<Slot | null>(null);
+  const [chosenSlot, setChosenSlot] = useState<Slot | null>(null);
   const [error, setError] = useState<string | null>(null);
   const isSingleDay = movedEntryId !== undefined;
 
@@ -86,7 +86,7 @@ export function PositionSheet({
         />
         {error !== null && <FieldError message={error} />}
       </Column>
-      <SlotChips slot={slot} onChange={setSlot} />
+      <SlotChips slot={slot} onChange={setChosenSlot} />
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { radius, spacing } from '../../constants/spacing';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../AppText';
 import { BenefitList } from '../BenefitList';
 import type { Benefit } from '../BenefitList';
@@ -23,22 +24,27 @@ interface ProOfferProps {
 export function ProOffer({ tabTitle, headline, benefits }: ProOfferProps): ReactElement {
   const { t } = useFormatter();
   const navigation = useAppNavigation();
+  const { hasRoomForDecoration, isLargeText } = useLayout();
+  const unlockButton = (
+    <Button
+      label={t('pro.unlock')}
+      icon="lock-open-outline"
+      onPress={() => navigation.navigate('Paywall')}
+    />
+  );
   return (
     <Screen>
       <TabHeader title={tabTitle} caption={t('pro.name')} />
       <ScreenScrollView>
         <Card style={styles.card}>
-          <PhotoStrip style={styles.photos} />
+          <PhotoStrip style={[styles.photos, { aspectRatio: hasRoomForDecoration ? 1.6 : 4 }]} />
           <Column gap="md" style={styles.texts}>
             <AppText variant="heading" role="heading">
               {headline}
             </AppText>
+            {isLargeText && unlockButton}
             <BenefitList benefits={benefits} />
-            <Button
-              label={t('pro.unlock')}
-              icon="lock-open-outline"
-              onPress={() => navigation.navigate('Paywall')}
-            />
+            {!isLargeText && unlockButton}
           </Column>
         </Card>
       </ScreenScrollView>
@@ -49,7 +55,6 @@ export function ProOffer({ tabTitle, headline, benefits }: ProOfferProps): React
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
   photos: {
-    aspectRatio: 1.9,
     borderTopLeftRadius: radius.card - 1,
     borderTopRightRadius: radius.card - 1,
   },

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import type { TextInput } from 'react-native';
 import type { DateKey } from '../../domain/dates';
 import { QUICK_KCAL_RULE, QUICK_PROTEIN_RULE } from '../../domain/numberInput';
 import type { QuickEntry, QuickMeal, Slot } from '../../domain/planEntry';
@@ -31,7 +32,7 @@ interface QuickEntrySheetProps {
 }
 
 export function QuickEntrySheet({ date, entry, onSaved }: QuickEntrySheetProps): ReactElement {
-  const { t, formatDecimal, formatLongDate, formatWeekdayList } = useFormatter();
+  const { t, formatInputValue, formatLongDate, formatWeekdayList } = useFormatter();
   const dispatch = useAppDispatch();
   const { closeOverlay } = useOverlay();
   const { reportChange } = usePlanFeedback();
@@ -40,15 +41,21 @@ export function QuickEntrySheet({ date, entry, onSaved }: QuickEntrySheetProps):
   const kcalInput = useNumberInput(QUICK_KCAL_RULE, entry?.kcal);
   const proteinInput = useNumberInput(QUICK_PROTEIN_RULE, entry?.protein);
   const [slot, setSlot] = useState<Slot>(entry?.slot ?? 'snack');
-  useUnsavedInputGuard(nameInput.isChanged || kcalInput.isChanged || proteinInput.isChanged);
+  const isSlotChanged = entry !== undefined && slot !== entry.slot;
+  useUnsavedInputGuard(
+    nameInput.isChanged || kcalInput.isChanged || proteinInput.isChanged || isSlotChanged,
+  );
+  const nameFieldRef = useRef<TextInput>(null);
+  const kcalFieldRef = useRef<TextInput>(null);
+  const proteinFieldRef = useRef<TextInput>(null);
 
   const { isLargeText } = useLayout();
   const numberFieldStyle = isLargeText ? styles.fullWidth : layoutStyles.fill;
 
   const fillFields = (meal: QuickMeal): void => {
     nameInput.setText(meal.name);
-    kcalInput.setText(formatDecimal(meal.kcal));
-    proteinInput.setText(formatDecimal(meal.protein));
+    kcalInput.setText(formatInputValue(meal.kcal));
+    proteinInput.setText(formatInputValue(meal.protein));
   };
   const saveMeal = useSingleCall((meal: QuickMeal) => {
     closeOverlay();
@@ -66,8 +73,10 @@ export function QuickEntrySheet({ date, entry, onSaved }: QuickEntrySheetProps):
     const name = nameInput.validateInput();
     const kcal = kcalInput.validateInput();
     const protein = proteinInput.validateInput();
-    if (name !== null && kcal !== null && protein !== null)
-      saveMeal({ kind: 'quick', name, kcal, protein });
+    if (name === null) return nameFieldRef.current?.focus();
+    if (kcal === null) return kcalFieldRef.current?.focus();
+    if (protein === null) return proteinFieldRef.current?.focus();
+    saveMeal({ kind: 'quick', name, kcal, protein });
   };
 
   return (
@@ -76,6 +85,33 @@ export function QuickEntrySheet({ date, entry, onSaved }: QuickEntrySheetProps):
       caption={formatLongDate(date)}
       footer={<Button label={entry ? t('common.save') : t('common.add')} onPress={submitForm} />}
     >
+      <TextField
+        label={t('common.name')}
+        placeholder={t('quickEntry.namePlaceholder')}
+        value={nameInput.text}
+        onChangeText={nameInput.setText}
+        error={nameInput.error}
+        ref={nameFieldRef}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => kcalFieldRef.current?.focus()}
+      />
+      <Row wrap style={styles.numberFields}>
+        <Column style={numberFieldStyle}>
+          <NumberField
+            label={t('common.calories')}
+            input={kcalInput}
+            ref={kcalFieldRef}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => proteinFieldRef.current?.focus()}
+          />
+        </Column>
+        <Column style={numberFieldStyle}>
+          <NumberField label={t('common.protein')} input={proteinInput} ref={proteinFieldRef} />
+        </Column>
+      </Row>
+      <SlotChips slot={slot} onChange={setSlot} />
       {!entry && recentMeals.length > 0 && (
         <Column gap="xs">
           <AppText variant="label" color="textMuted">
@@ -94,22 +130,6 @@ export function QuickEntrySheet({ date, entry, onSaved }: QuickEntrySheetProps):
           </Row>
         </Column>
       )}
-      <TextField
-        label={t('common.name')}
-        placeholder={t('quickEntry.namePlaceholder')}
-        value={nameInput.text}
-        onChangeText={nameInput.setText}
-        error={nameInput.error}
-      />
-      <Row wrap style={styles.numberFields}>
-        <Column style={numberFieldStyle}>
-          <NumberField label={t('common.calories')} input={kcalInput} />
-        </Column>
-        <Column style={numberFieldStyle}>
-          <NumberField label={t('common.protein')} input={proteinInput} />
-        </Column>
-      </Row>
-      <SlotChips slot={slot} onChange={setSlot} />
     </Sheet>
   );
 }

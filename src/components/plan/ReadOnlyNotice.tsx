@@ -17,7 +17,7 @@ export function ReadOnlyNotice(): ReactElement {
       message={hasSubscribed ? t('pro.readOnly') : t('pro.required')}
     >
       <TextButton
-        label={hasSubscribed ? t('pro.renew') : t('common.continue')}
+        label={hasSubscribed ? t('pro.renew') : t('pro.get')}
         color="warning"
         onPress={() => navigation.navigate('Paywall')}
       />

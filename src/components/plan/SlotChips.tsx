@@ -19,6 +19,7 @@ export function SlotChips({
       value={slot}
       getChoiceLabel={choice => t(`slots.${choice}`)}
       onChange={onChange}
+      isGrid
     />
   );
 }

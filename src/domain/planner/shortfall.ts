@@ -49,8 +49,8 @@ const CONSTRAINTS: readonly Constraint[] = [
   },
 ];
 
-/** Protein is compared in the whole grams that the user sees. */
-function findMiss(intake: Intake, goal: Intake): Miss | null {
+/** Null when `intake` is on target. Protein is compared in the whole grams that the user sees. */
+export function findMiss(intake: Intake, goal: Intake): Miss | null {
   const kcalGap = goal.kcal - intake.kcal;
   if (removeFloatError(Math.abs(kcalGap) - goal.kcal * KCAL_TOLERANCE) > 0) {
     return { kind: kcalGap > 0 ? 'kcalLow' : 'kcalHigh', gap: Math.abs(kcalGap) };

@@ -1,54 +1,62 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { RecipePhoto } from '../../components/meals/RecipePhoto';
-import { Column, Row } from '../../components/Flex';
+import { Column } from '../../components/Flex';
 import { radius, spacing } from '../../constants/spacing';
-import { typography } from '../../constants/typography';
 import type { Recipe } from '../../domain/catalogue';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLayout } from '../../hooks/useLayout';
 
-/** One step in large type. */
-export function StepCard({
-  recipe,
-  stepIndex,
-}: {
+interface StepCardProps {
   recipe: Recipe;
   stepIndex: number;
-}): ReactElement {
+  /** Shown under the instruction. */
+  children?: ReactNode;
+}
+
+/** One step in large type, under the recipe's photo where the screen has room for it. */
+export function StepCard({ recipe, stepIndex, children }: StepCardProps): ReactElement {
   const { t, getRecipeTitle, getRecipeSteps } = useFormatter();
-  const { height, isLargeText, isNarrow } = useLayout();
+  const { height, hasRoomForDecoration, isNarrow, isWide } = useLayout();
   const instruction = getRecipeSteps(recipe)[stepIndex];
   useAnnouncement(instruction);
   return (
-    <Card style={[styles.card, { minHeight: height * 0.4 }]}>
-      <Row gap="md">
-        {!isLargeText && <RecipePhoto recipe={recipe} style={styles.photo} isThumbnail />}
-        <Column fill>
-          <AppText variant="subheading" color="primary" role="heading">
+    <Card style={styles.card}>
+      {hasRoomForDecoration && (
+        <RecipePhoto
+          recipe={recipe}
+          style={[styles.photo, { height: height * (isWide ? 0.3 : 0.15) }]}
+        />
+      )}
+      <Column gap="sm" style={styles.texts}>
+        <Column>
+          <AppText variant="subheading" color="primary" role="heading" maxFontSizeMultiplier={1.3}>
             {t('cook.step', { number: stepIndex + 1 })}
           </AppText>
-          <AppText variant="note" color="textMuted">
+          <AppText variant="note" color="textMuted" maxFontSizeMultiplier={1.3}>
             {getRecipeTitle(recipe)}
           </AppText>
         </Column>
-      </Row>
-      <AppText
-        variant="instruction"
-        maxFontSizeMultiplier={isNarrow ? 1 : typography.instruction.maxScale}
-        style={isNarrow && styles.narrowInstruction}
-      >
-        {instruction}
-      </AppText>
+        <AppText
+          variant="instruction"
+          maxFontSizeMultiplier={isWide ? 1.5 : 1.15}
+          style={[isNarrow && styles.narrowInstruction, isWide && styles.wideInstruction]}
+        >
+          {instruction}
+        </AppText>
+        {children}
+      </Column>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
+  card: { padding: 0, gap: 0 },
+  photo: { borderTopLeftRadius: radius.card - 1, borderTopRightRadius: radius.card - 1 },
+  texts: { padding: spacing.md },
   narrowInstruction: { fontSize: 21, lineHeight: 31 },
-  photo: { width: 64, height: 64, borderRadius: radius.tile },
+  wideInstruction: { fontSize: 32, lineHeight: 46 },
 });

@@ -4,6 +4,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
 
 const TICK_INTERVAL_MS = 250;
+const REMINDER_INTERVAL_MS = 20_000;
 
 export interface CookTimer {
   stepIndex: number;
@@ -25,13 +26,15 @@ export function useCookTimers(): CookTimers {
   const { clock, device, speaker } = useServices();
   const [timers, setTimers] = useState<CookTimer[]>([]);
   const isAnyRunning = timers.some(timer => timer.remainingSeconds > 0);
+  const endedTimers = timers.filter(timer => timer.remainingSeconds === 0);
+  const hasEndedTimer = endedTimers.length > 0;
 
-  const notifyTimersEnded = (endedTimers: CookTimer[]): void => {
+  const ringTimers = (ringingTimers: CookTimer[]): void => {
     device.vibrate();
-    const message = endedTimers
+    const message = ringingTimers
       .map(timer => t('cook.timerDoneSpoken', { number: timer.stepIndex + 1 }))
       .join(' ');
-    // Without speech, the vibration and the timer's row still tell the user.
+    // Without speech, the vibration and the timer's card still tell the user.
     speaker.speak(message, language).catch(() => undefined);
   };
 
@@ -47,8 +50,8 @@ export function useCookTimers(): CookTimers {
     setTimers(current =>
       current.map(timer => ({ ...timer, remainingSeconds: getRemainingSeconds(timer) })),
     );
-    const endedTimers = changedTimers.filter(timer => getRemainingSeconds(timer) === 0);
-    if (endedTimers.length > 0) notifyTimersEnded(endedTimers);
+    const justEndedTimers = changedTimers.filter(timer => getRemainingSeconds(timer) === 0);
+    if (justEndedTimers.length > 0) ringTimers(justEndedTimers);
   });
 
   useEffect(() => {
@@ -56,6 +59,13 @@ export function useCookTimers(): CookTimers {
     const interval = setInterval(() => updateTimers(), TICK_INTERVAL_MS);
     return () => clearInterval(interval);
   }, [isAnyRunning]);
+
+  const ringEndedTimers = useEffectEvent(() => ringTimers(endedTimers));
+  useEffect(() => {
+    if (!hasEndedTimer) return;
+    const interval = setInterval(() => ringEndedTimers(), REMINDER_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, [hasEndedTimer]);
 
   const omitTimer = (current: CookTimer[], stepIndex: number): CookTimer[] =>
     current.filter(timer => timer.stepIndex !== stepIndex);

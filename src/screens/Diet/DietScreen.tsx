@@ -4,7 +4,8 @@ import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ChoiceList } from '../../components/ChoiceList';
 import { Footnote } from '../../components/Footnote';
-import { Screen, ScreenScrollView } from '../../components/Screen';
+import { Notice } from '../../components/Notice';
+import { Screen, ScreenFooter, ScreenScrollView } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Row } from '../../components/Flex';
 import { StackHeader } from '../../components/StackHeader';
@@ -35,7 +36,9 @@ export function DietScreen({ navigation }: ScreenProps<'Diet'>): ReactElement {
         caption={t('diet.available', { shown: total - excludedCount, total })}
       />
       <ScreenScrollView>
-        <AppText color="textMuted">{t('diet.description')}</AppText>
+        <AppText color="textMuted" maxFontSizeMultiplier={1.5}>
+          {t('diet.description')}
+        </AppText>
         <ChoiceList
           label={t('diet.diet')}
           choices={DIETS}
@@ -49,6 +52,8 @@ export function DietScreen({ navigation }: ScreenProps<'Diet'>): ReactElement {
               <Chip
                 key={allergen}
                 role="checkbox"
+                icon="ellipse-outline"
+                isExclusion
                 label={t(`allergens.${allergen}`)}
                 isSelected={excludedAllergens.includes(allergen)}
                 onPress={() =>
@@ -86,6 +91,11 @@ export function DietScreen({ navigation }: ScreenProps<'Diet'>): ReactElement {
           />
         </Section>
       </ScreenScrollView>
+      {excludedCount === total && (
+        <ScreenFooter>
+          <Notice message={t('diet.noMeals')} />
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }

@@ -1,18 +1,21 @@
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Deferred } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
+import { layoutStyles } from '../../components/layoutStyles';
 import { GroupItem } from '../../components/ListGroup';
 import { Screen, useContentStyle } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { StackHeader } from '../../components/StackHeader';
 import { TickRow } from '../../components/TickRow';
+import { catalogue } from '../../data/catalogue';
 import { createSearchText, matchesSearchTerms, parseSearchTerms } from '../../domain/search';
 import { useFormatter } from '../../hooks/useFormatter';
 import { sortIngredientsByName } from '../../i18n/sortIngredientsByName';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectExcludedRecipeIds } from '../../store/selectors/recipeSelectors';
 import { toggleDislikedIngredient } from '../../store/slices/settingsSlice';
 
 function DislikeRow({ id }: { id: string }): ReactElement {
@@ -43,17 +46,24 @@ export function DislikedIngredientsScreen(): ReactElement {
       })),
     [getIngredientName, language],
   );
+  const excludedCount = useAppSelector(state => selectExcludedRecipeIds(state).size);
+  const total = catalogue.recipes.length;
   const terms = parseSearchTerms(query);
   const matches = ingredients.filter(({ searchText }) => matchesSearchTerms(searchText, terms));
 
   return (
     <Screen>
-      <StackHeader title={t('diet.dislikes')} isFullWidth />
-      <SearchField
-        query={query}
-        onChangeQuery={setQuery}
-        placeholder={t('diet.ingredientPlaceholder')}
+      <StackHeader
+        title={t('diet.dislikes')}
+        caption={t('diet.available', { shown: total - excludedCount, total })}
       />
+      <View style={[layoutStyles.column, styles.search]}>
+        <SearchField
+          query={query}
+          onChangeQuery={setQuery}
+          placeholder={t('diet.ingredientPlaceholder')}
+        />
+      </View>
       <Deferred>
         <FlatList
           data={matches}
@@ -75,11 +85,11 @@ export function DislikedIngredientsScreen(): ReactElement {
               <Button label={t('common.clear')} onPress={() => setQuery('')} />
             </EmptyState>
           }
-          contentContainerStyle={[contentStyle, styles.fullWidth]}
+          contentContainerStyle={contentStyle}
         />
       </Deferred>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ fullWidth: { maxWidth: '100%' } });
+const styles = StyleSheet.create({ search: { paddingHorizontal: 0 } });

@@ -1,10 +1,15 @@
 import { useRef, useState } from 'react';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Row } from '../../components/Flex';
 import { IconButton } from '../../components/IconButton';
+import { layoutStyles } from '../../components/layoutStyles';
 import { MealBrowser } from '../../components/meals/MealBrowser';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { TabHeader } from '../../components/TabHeader';
+import { spacing } from '../../constants/spacing';
 import { catalogue } from '../../data/catalogue';
 import { pickRandomRecipe } from '../../domain/recipeAccess';
 import { useBackButton } from '../../hooks/useBackButton';
@@ -24,7 +29,7 @@ export function ExploreScreen(): ReactElement {
   const [isSearching, setIsSearching] = useState(false);
   const [query, setQuery] = useState('');
   const { recipes } = useAppSelector(state => selectRecipeResults(state, query));
-  const hasFilters = useAppSelector(state => state.settings.activeFilters.length > 0);
+  const activeFilters = useAppSelector(state => state.settings.activeFilters);
   const previousRandomId = useRef<string | null>(null);
 
   const toggleSearch = (): void => {
@@ -50,35 +55,54 @@ export function ExploreScreen(): ReactElement {
       ? t('explore.subtitle', { total })
       : t('explore.resultCount', { shown: recipes.length, total });
 
+  const randomButton = (
+    <IconButton
+      icon="dice-outline"
+      label={t('explore.random')}
+      isDisabled={recipes.length === 0}
+      onPress={openRandomRecipe}
+    />
+  );
+  const renderBanner = (): ReactNode => {
+    if (recipes.length === 0) return null;
+    if (isSearching) {
+      return (
+        <Row style={styles.resultCount}>
+          <AppText variant="note" color="textMuted" style={layoutStyles.fill}>
+            {caption}
+          </AppText>
+          {randomButton}
+        </Row>
+      );
+    }
+    const isBulk = activeFilters.includes('bulk');
+    return (isBulk || activeFilters.length === 0) && <BulkBanner isActive={isBulk} />;
+  };
+
   return (
     <Screen>
-      <TabHeader title={t('tabs.explore')} caption={caption} isFullWidth>
-        <IconButton
-          icon={isSearching ? 'close' : 'search-outline'}
-          label={isSearching ? t('explore.closeSearch') : t('explore.search')}
-          onPress={toggleSearch}
-        />
-        <IconButton
-          icon="dice-outline"
-          label={t('explore.random')}
-          isDisabled={recipes.length === 0}
-          onPress={openRandomRecipe}
-        />
-      </TabHeader>
-      {isSearching && (
+      {isSearching ? (
+        // Replaces the header, to leave room for results above the keyboard.
         <SearchField
           query={query}
           onChangeQuery={setQuery}
           placeholder={t('explore.searchPlaceholder')}
-          autoFocus
+          onClose={toggleSearch}
         />
+      ) : (
+        <TabHeader title={t('tabs.explore')} caption={caption} isFullWidth>
+          <IconButton icon="search-outline" label={t('explore.search')} onPress={toggleSearch} />
+          {randomButton}
+        </TabHeader>
       )}
       <MealBrowser
         query={query}
         onClearQuery={() => setQuery('')}
-        banner={!hasFilters && query.trim() === '' && <BulkBanner />}
+        banner={renderBanner()}
         onOpen={openRecipe}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ resultCount: { marginBottom: spacing.sm } });

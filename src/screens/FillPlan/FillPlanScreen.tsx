@@ -4,27 +4,32 @@ import { IconButton } from '../../components/IconButton';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { calculateDayGoal } from '../../domain/dayGoal';
+import { getWeekStart } from '../../domain/dates';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useSeed } from '../../hooks/useSeed';
+import { useWeekLabel } from '../../hooks/useWeekLabel';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
-import { selectGoalSettings } from '../../store/selectors/planSelectors';
+import { selectSelectedDate } from '../../store/selectors/sessionSelectors';
 import { PlannerOptionsSheet } from './PlannerOptionsSheet';
 import { PreviewList } from './PreviewList';
 
 export function FillPlanScreen({ route }: ScreenProps<'FillPlan'>): ReactElement {
   const { scope, dates } = route.params;
-  const { t, formatIntake } = useFormatter();
+  const { t, formatLongDate } = useFormatter();
   const { openOverlay } = useOverlay();
-  const goal = calculateDayGoal(useAppSelector(selectGoalSettings), false);
+  const selectedDate = useAppSelector(selectSelectedDate);
+  const weekLabel = useWeekLabel(getWeekStart(selectedDate));
   const options = useAppSelector(state => state.settings.plannerOptions);
   const [seed, changeSeed] = useSeed();
 
   return (
     <Screen>
-      <StackHeader title={t(`fill.${scope}`)} caption={formatIntake(goal)}>
+      <StackHeader
+        title={t(`fill.${scope}`)}
+        caption={scope === 'day' ? formatLongDate(selectedDate) : weekLabel}
+      >
         <IconButton
           icon="options-outline"
           label={t('fill.options')}

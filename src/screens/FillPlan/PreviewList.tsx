@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
+import { CenteredScrollView } from '../../components/CenteredScrollView';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenFooter, useContentStyle } from '../../components/Screen';
 import type { DateKey } from '../../domain/dates';
@@ -50,27 +51,29 @@ export function PreviewList({
     navigation.goBack();
   });
 
+  const plannedDays = preview.days.filter(day => day.entries.length > 0);
+  if (plannedDays.length === 0) {
+    return (
+      <CenteredScrollView>
+        <EmptyState
+          icon="nutrition-outline"
+          title={t('plan.emptyDayTitle')}
+          message={t(`fill.causes.${preview.shortfall?.cause ?? 'exclusions'}`)}
+        >
+          <Button label={t('diet.title')} onPress={() => navigation.replace('Diet')} />
+        </EmptyState>
+      </CenteredScrollView>
+    );
+  }
+
   return (
     <>
       <FlatList
-        data={preview.days.filter(day => day.entries.length > 0)}
+        data={plannedDays}
         keyExtractor={day => day.date}
         renderItem={({ item }) => <PreviewDay day={item} preview={preview} />}
         initialNumToRender={2}
         ListHeaderComponent={<PreviewSummary preview={preview} />}
-        ListEmptyComponent={
-          <EmptyState
-            icon="nutrition-outline"
-            title={t('plan.emptyDayTitle')}
-            message={t('diet.description')}
-          >
-            <Button
-              variant="secondary"
-              label={t('diet.title')}
-              onPress={() => navigation.replace('Diet')}
-            />
-          </EmptyState>
-        }
         contentContainerStyle={contentStyle}
       />
       <ScreenFooter>

@@ -38,7 +38,7 @@ export function CustomItemSheet({ weekStart, item }: CustomItemSheetProps): Reac
   const nameInput = useNameInput(item?.name);
   const [aisle, setAisle] = useState(item?.aisle ?? null);
   const nameFieldRef = useRef<TextInput>(null);
-  useUnsavedInputGuard(nameInput.isChanged);
+  useUnsavedInputGuard(nameInput.isChanged || (item !== undefined && aisle !== item.aisle));
 
   useEffect(() => {
     if (item) return;
@@ -48,13 +48,13 @@ export function CustomItemSheet({ weekStart, item }: CustomItemSheetProps): Reac
   }, [item]);
 
   const saveItem = useSingleCall((name: string) => {
+    closeOverlay();
+    if (!isPro) return reportRefusal('readOnly');
     const id = item?.id ?? createUuid(getRandomNumber);
     dispatch(
       saveCustomItem({ weekStart, item: { id, name, aisle, ticked: item?.ticked ?? false } }),
     );
-    closeOverlay();
-    if (!isPro) reportRefusal('readOnly');
-    else if (!item)
+    if (!item)
       showToast({
         message: t('grocery.itemAdded', { aisle: t(`aisles.${aisle ?? 'other'}`) }),
         tone: 'success',
@@ -65,9 +65,9 @@ export function CustomItemSheet({ weekStart, item }: CustomItemSheetProps): Reac
     if (name !== null) saveItem(name);
   };
   const deleteItem = (deletedItem: CustomGroceryItem): void => {
-    dispatch(deleteCustomItem({ weekStart, id: deletedItem.id }));
     closeOverlay();
     if (!isPro) return reportRefusal('readOnly');
+    dispatch(deleteCustomItem({ weekStart, id: deletedItem.id }));
     showToast({
       message: t('grocery.itemDeleted'),
       tone: 'success',

@@ -23,6 +23,12 @@ interface GroceryRowLayoutProps {
   onOpenOptions: () => void;
 }
 
+/** True when a row shows its amounts under the name. */
+export function useIsRowStacked(): boolean {
+  const { isLargeText, isNarrow } = useLayout();
+  return isLargeText || isNarrow;
+}
+
 export function GroceryRowLayout({
   name,
   spokenLabel,
@@ -34,8 +40,8 @@ export function GroceryRowLayout({
   onOpenOptions,
 }: GroceryRowLayoutProps): ReactElement {
   const { t } = useFormatter();
-  const { isLargeText, isNarrow, maxNameScale } = useLayout();
-  const isStacked = isLargeText || isNarrow;
+  const { maxNameScale } = useLayout();
+  const isStacked = useIsRowStacked();
   const isComplete = isTicked && note === undefined;
   const optionsButton = isEditable && (
     <IconButton
@@ -55,7 +61,9 @@ export function GroceryRowLayout({
         onPress={onToggle}
         style={[listRowStyles.row, styles.row, isEditable && styles.besideButton]}
       >
-        <RoundTick isTicked={isTicked} />
+        <View style={!isEditable && styles.readOnly}>
+          <RoundTick isTicked={isTicked} isPartial={note !== undefined} />
+        </View>
         <Row fill style={isStacked && styles.stacked}>
           <Column fill={!isStacked}>
             <AppText
@@ -66,7 +74,7 @@ export function GroceryRowLayout({
               {name}
             </AppText>
             {note !== undefined && (
-              <AppText variant="captionStrong" color="warning">
+              <AppText variant="captionStrong" color="warning" maxFontSizeMultiplier={maxNameScale}>
                 {note}
               </AppText>
             )}
@@ -91,5 +99,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
+  readOnly: { opacity: 0.5 },
   complete: { textDecorationLine: 'line-through' },
 });

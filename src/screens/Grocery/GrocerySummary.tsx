@@ -21,9 +21,10 @@ export function GrocerySummary({ list }: { list: GroceryList }): ReactElement {
     list.sections.reduce((sum, section) => sum + selectTickedCount(state, section), 0),
   );
   const itemCount = list.sections.reduce((sum, section) => sum + countSectionItems(section), 0);
+  const countStyle = !isLargeText && styles.alignedRight;
   return (
     <SummaryCard>
-      <Row wrap spread style={styles.figures}>
+      <Row style={isLargeText ? styles.stackedFigures : styles.figures}>
         <Column accessible>
           <AppText variant="caption" color="onSummaryMuted">
             {t('grocery.estimatedTotal')}
@@ -32,11 +33,11 @@ export function GrocerySummary({ list }: { list: GroceryList }): ReactElement {
             {formatPrice(list.totalEur)}
           </AppText>
         </Column>
-        <Column accessible style={[styles.counts, !isLargeText && styles.alignedRight]}>
-          <AppText variant="caption" color="onSummaryMuted">
+        <Column accessible fill={!isLargeText}>
+          <AppText variant="caption" color="onSummaryMuted" style={countStyle}>
             {t('common.mealCount', { count: mealCount })}
           </AppText>
-          <AppText variant="caption" color="onSummaryMuted">
+          <AppText variant="caption" color="onSummaryMuted" style={countStyle}>
             {t('grocery.tickedCount', { done: tickedCount, count: itemCount })}
           </AppText>
         </Column>
@@ -53,6 +54,6 @@ export function GrocerySummary({ list }: { list: GroceryList }): ReactElement {
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'flex-end' },
-  counts: { flexGrow: 1, maxWidth: '100%' },
-  alignedRight: { alignItems: 'flex-end' },
+  stackedFigures: { flexDirection: 'column', alignItems: 'stretch' },
+  alignedRight: { textAlign: 'right' },
 });

@@ -5,12 +5,13 @@ import { IngredientAmountText } from '../../components/meals/IngredientAmountTex
 import type { DateKey } from '../../domain/dates';
 import type { GroceryRow } from '../../domain/grocery';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectTickedGrams } from '../../store/selectors/grocerySelectors';
 import { toggleGroceryTick } from '../../store/slices/planSlice';
 import { formatMissingAmount, formatRowAmount } from './groceryText';
-import { GroceryRowLayout } from './GroceryRowLayout';
+import { GroceryRowLayout, useIsRowStacked } from './GroceryRowLayout';
 import { IngredientSheet } from './IngredientSheet';
 
 interface IngredientRowProps {
@@ -27,10 +28,13 @@ export const IngredientRow = memo(function IngredientRow({
   const { ingredientId, grams } = row;
   const formatter = useFormatter();
   const { getIngredientName, formatGroceryAmount, formatPrice } = formatter;
+  const { maxNameScale } = useLayout();
+  const isStacked = useIsRowStacked();
   const dispatch = useAppDispatch();
   const { openOverlay } = useOverlay();
   const tickedGrams = useAppSelector(state => selectTickedGrams(state, weekStart, ingredientId));
 
+  const isTicked = tickedGrams !== undefined;
   const name = getIngredientName(ingredientId);
   const note = formatMissingAmount(row, tickedGrams, formatter);
 
@@ -38,14 +42,19 @@ export const IngredientRow = memo(function IngredientRow({
     <GroceryRowLayout
       name={name}
       spokenLabel={[name, formatRowAmount(row, formatter), note].filter(Boolean).join(', ')}
-      isTicked={tickedGrams !== undefined}
+      isTicked={isTicked}
       isEditable={isEditable}
       note={note}
       onToggle={() => dispatch(toggleGroceryTick({ weekStart, ingredientId, grams }))}
       onOpenOptions={() => openOverlay(<IngredientSheet row={row} />)}
     >
-      <IngredientAmountText amount={row} formatWeight={formatGroceryAmount} />
-      <AppText variant="caption" color="textMuted">
+      <IngredientAmountText
+        amount={row}
+        formatWeight={formatGroceryAmount}
+        isRightAligned={!isStacked}
+        isMuted={isTicked && note === undefined}
+      />
+      <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={maxNameScale}>
         {formatPrice(row.costEur)}
       </AppText>
     </GroceryRowLayout>

@@ -3,11 +3,13 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { TextButton } from '../../components/Button';
 import { SummaryCard } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
 import { layoutStyles } from '../../components/layoutStyles';
 import { Column, Row } from '../../components/Flex';
 import { spacing } from '../../constants/spacing';
 import { calculateDayGoal } from '../../domain/dayGoal';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectGoalSettings } from '../../store/selectors/planSelectors';
@@ -16,6 +18,7 @@ import { GoalsSheet } from './GoalsSheet';
 
 export function GoalsCard(): ReactElement {
   const { t, formatInteger, formatGrams, formatSignedKcal } = useFormatter();
+  const { isNarrow, isLargeText } = useLayout();
   const dispatch = useAppDispatch();
   const { openOverlay } = useOverlay();
   const goalSettings = useAppSelector(selectGoalSettings);
@@ -26,24 +29,29 @@ export function GoalsCard(): ReactElement {
     { value: formatGrams(goal.protein), caption: t('common.protein') },
     { value: t(`goals.focuses.${focus}`), caption: t('goals.focus') },
   ];
+  const editButton = {
+    label: t('common.edit'),
+    icon: 'create-outline',
+    color: 'onSummaryAccent',
+    onPress: () => openOverlay(<GoalsSheet />),
+  } as const;
 
   return (
     <SummaryCard style={styles.card}>
-      <Row wrap spread style={styles.header}>
-        <AppText variant="subheading" color="onSummary" role="heading" style={layoutStyles.shrink}>
+      <Row>
+        <AppText variant="subheading" color="onSummary" role="heading" style={layoutStyles.fill}>
           {t('goals.title')}
         </AppText>
-        <TextButton
-          label={t('common.edit')}
-          icon="create-outline"
-          color="onSummaryAccent"
-          onPress={() => openOverlay(<GoalsSheet />)}
-        />
+        {isNarrow || isLargeText ? (
+          <IconButton {...editButton} variant="plain" />
+        ) : (
+          <TextButton {...editButton} />
+        )}
       </Row>
       <Row wrap>
         {figures.map(({ value, caption }) => (
           <Column key={caption} accessible style={styles.figure}>
-            <AppText variant="heading" color="onSummary">
+            <AppText variant={isNarrow ? 'subheading' : 'heading'} color="onSummary">
               {value}
             </AppText>
             <AppText variant="caption" color="onSummaryMuted">
@@ -70,7 +78,6 @@ export function GoalsCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs, gap: 2 },
-  header: { rowGap: 0 },
   figure: { flexGrow: 1 },
   adjustment: { rowGap: 0, marginTop: spacing.xs, marginBottom: -spacing.sm },
 });

@@ -59,8 +59,8 @@ export function MeScreen(): ReactElement {
       </TabHeader>
       <ScreenScrollView>
         <GoalsCard />
-        <WeightCard />
         <SuggestionCard />
+        <WeightCard />
         <Deferred>
           <SettingsSection />
           <SubscriptionSection />

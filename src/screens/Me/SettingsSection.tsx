@@ -6,6 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
 import { Section } from '../../components/Section';
 import { THEME_SETTINGS } from '../../domain/settings';
+import type { ThemeSetting } from '../../domain/settings';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useOverlay } from '../../hooks/useOverlay';
@@ -16,7 +17,13 @@ import { setTheme } from '../../store/slices/settingsSlice';
 function ThemeSheet(): ReactElement {
   const { t } = useFormatter();
   const dispatch = useAppDispatch();
+  const { closeOverlay } = useOverlay();
   const theme = useAppSelector(state => state.settings.theme);
+  // An open Android modal keeps the status bar of the theme in which it opened.
+  const selectTheme = (choice: ThemeSetting): void => {
+    dispatch(setTheme(choice));
+    closeOverlay();
+  };
   return (
     <Sheet title={t('me.theme')}>
       <ChoiceList
@@ -24,7 +31,7 @@ function ThemeSheet(): ReactElement {
         choices={THEME_SETTINGS}
         value={theme}
         getChoiceLabel={choice => t(`me.themes.${choice}`)}
-        onChange={choice => dispatch(setTheme(choice))}
+        onChange={selectTheme}
       />
     </Sheet>
   );

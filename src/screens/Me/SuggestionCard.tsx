@@ -7,6 +7,7 @@ import { layoutStyles } from '../../components/layoutStyles';
 import { Row } from '../../components/Flex';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useColors } from '../../hooks/useTheme';
+import { useToast } from '../../hooks/useToast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectGoalSuggestion } from '../../store/selectors/progressSelectors';
 import { selectToday } from '../../store/selectors/sessionSelectors';
@@ -17,11 +18,18 @@ export function SuggestionCard(): ReactElement | null {
   const colors = useColors();
   const { t, formatKcal } = useFormatter();
   const dispatch = useAppDispatch();
+  const showToast = useToast();
   const today = useAppSelector(selectToday);
   const suggestion = useAppSelector(selectGoalSuggestion);
   if (!suggestion) return null;
 
   const kcal = formatKcal(Math.abs(suggestion.kcalChange));
+  const newGoal = formatKcal(suggestion.newKcalGoal);
+  const applySuggestion = (): void => {
+    dispatch(applyGoalSuggestion());
+    showToast({ message: t('suggestion.applied', { kcal: newGoal }), tone: 'success' });
+  };
+
   return (
     <Card style={{ borderColor: colors.accent }}>
       <Row>
@@ -33,7 +41,7 @@ export function SuggestionCard(): ReactElement | null {
         </AppText>
       </Row>
       <AppText variant="note" color="textMuted">
-        {`${t(`suggestion.reasons.${suggestion.reason}`)} ${t('suggestion.newGoal', { kcal: formatKcal(suggestion.newKcalGoal) })}`}
+        {`${t(`suggestion.reasons.${suggestion.reason}`)} ${t('suggestion.newGoal', { kcal: newGoal })}`}
       </AppText>
       <ButtonRow>
         <Button
@@ -41,7 +49,7 @@ export function SuggestionCard(): ReactElement | null {
           label={t('suggestion.dismiss')}
           onPress={() => dispatch(dismissSuggestion({ today }))}
         />
-        <Button label={t('suggestion.apply')} onPress={() => dispatch(applyGoalSuggestion())} />
+        <Button label={t('suggestion.apply')} onPress={applySuggestion} />
       </ButtonRow>
     </Card>
   );

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
-import { Deferred } from '../../components/Deferred';
 import { Column, Row } from '../../components/Flex';
 import { addCalendarDays } from '../../domain/dates';
 import type { DateKey } from '../../domain/dates';
@@ -17,6 +16,8 @@ import { fitWeightAxis, getDateFraction, getWeightFraction } from './chartScale'
 const CHART_HEIGHT = 136;
 // Keeps the dots inside the drawing, and lines the grid up with the centres of the axis labels.
 const INSET = 8;
+// More dots would hide the line, so only the latest one is then drawn.
+const MAX_DOT_COUNT = 28;
 const LABEL_DAY_OFFSETS = [1 - CHART_DAY_COUNT, -CHART_DAY_COUNT / 2, 0];
 
 interface WeightChartProps {
@@ -47,6 +48,7 @@ export const WeightChart = memo(function WeightChart({
     getY(kg),
   ];
   const points = entries.map(getPoint);
+  const dots = points.length > MAX_DOT_COUNT ? points.slice(-1) : points;
   const baseline = points.map(([x]) => [x, getY(axis.minKg)]).reverse();
 
   return (
@@ -75,19 +77,19 @@ export const WeightChart = memo(function WeightChart({
             strokeWidth={2}
             strokeLinejoin="round"
           />
-          <Deferred>
-            {points.map(([x, y], index) => (
-              <Circle
-                key={index}
-                cx={x}
-                cy={y}
-                r={points.length > 20 ? 1.8 : 3}
-                fill={colors.surface}
-                stroke={colors.accent}
-                strokeWidth={1.5}
-              />
-            ))}
-          </Deferred>
+
+          {dots.map(([x, y], index) => (
+            <Circle
+              key={index}
+              cx={x}
+              cy={y}
+              r={3}
+              fill={colors.surface}
+              stroke={colors.accent}
+              strokeWidth={1.5}
+            />
+          ))}
+
           {trend && (
             <Polyline
               points={trendEnds.map(getPoint).join(' ')}

@@ -6,6 +6,10 @@ it('fits the axis between the nearest whole kilograms', () => {
   expect(fitWeightAxis(buildWeights(81.4, 84.2))).toEqual({ minKg: 81, middleKg: 83, maxKg: 85 });
 });
 
+it('widens an odd range, so that its middle is a whole kilogram', () => {
+  expect(fitWeightAxis(buildWeights(81.4, 85.2))).toEqual({ minKg: 81, middleKg: 84, maxKg: 87 });
+});
+
 it('centres equal whole weights on an axis that has a range', () => {
   expect(fitWeightAxis(buildWeights(80, 80))).toEqual({ minKg: 79, middleKg: 80, maxKg: 81 });
 });

@@ -9,13 +9,14 @@ export interface WeightAxis {
   maxKg: number;
 }
 
-/** Fits `entries`, which is not empty, between whole kilograms. The range is never zero. */
+/** Fits `entries`, which is not empty, on an axis whose three labels are whole kilograms. */
 export function fitWeightAxis(entries: readonly WeightEntry[]): WeightAxis {
   const weights = entries.map(entry => entry.kg);
   const lowKg = Math.floor(Math.min(...weights));
   const highKg = Math.ceil(Math.max(...weights));
-  const paddingKg = lowKg === highKg ? 1 : 0;
-  return { minKg: lowKg - paddingKg, middleKg: (lowKg + highKg) / 2, maxKg: highKg + paddingKg };
+  const halfRangeKg = Math.max(1, Math.ceil((highKg - lowKg) / 2));
+  const middleKg = Math.round((lowKg + highKg) / 2);
+  return { minKg: middleKg - halfRangeKg, middleKg, maxKg: middleKg + halfRangeKg };
 }
 
 /** From 0 on the chart's first day to 1 on `today`. */

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { SummaryCard } from '../../components/Card';
+import { layoutStyles } from '../../components/layoutStyles';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Flex';
 import { radius, spacing } from '../../constants/spacing';
 import { calculateEnergyShares } from '../../domain/nutrition';
 import type { Macros } from '../../domain/nutrition';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 
 const MACRONUTRIENTS = [
@@ -20,6 +22,7 @@ const MACRONUTRIENTS = [
 export function MacroSummary({ macros, scale }: { macros: Macros; scale: number }): ReactElement {
   const styles = useStyles();
   const { t, formatInteger, formatGrams, formatPortions } = useFormatter();
+  const { isLargeText } = useLayout();
   const shares = calculateEnergyShares(macros);
   return (
     <SummaryCard style={styles.card}>
@@ -32,15 +35,17 @@ export function MacroSummary({ macros, scale }: { macros: Macros; scale: number 
           {formatPortions(scale)}
         </AppText>
       </Row>
-      <Row wrap gap="xs">
+      <Row gap="xs" style={isLargeText && styles.stacked}>
         {MACRONUTRIENTS.map(({ key, labelKey }) => (
-          <View key={key} accessible style={styles.tile}>
-            <AppText variant="caption" color="onSummaryMuted">
-              {t(labelKey)}
-            </AppText>
-            <AppText variant="subheading" color="onSummary">
-              {formatGrams(macros[key])}
-            </AppText>
+          <View key={key} accessible style={[styles.tile, !isLargeText && layoutStyles.fill]}>
+            <View style={isLargeText && styles.inlineTexts}>
+              <AppText variant="caption" color="onSummaryMuted">
+                {t(labelKey)}
+              </AppText>
+              <AppText variant="subheading" color="onSummary">
+                {formatGrams(macros[key])}
+              </AppText>
+            </View>
             <ProgressBar fraction={shares[key]} color={key} trackColor="summaryTrack" height={5} />
           </View>
         ))}
@@ -51,9 +56,9 @@ export function MacroSummary({ macros, scale }: { macros: Macros; scale: number 
 
 const useStyles = createStylesHook(colors => ({
   card: { padding: 14, gap: spacing.xs },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  inlineTexts: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   tile: {
-    flexGrow: 1,
-    minWidth: '26%',
     gap: 2,
     padding: spacing.sm,
     borderRadius: radius.tile,

@@ -9,6 +9,7 @@ import { isSameServing } from '../../domain/scaling';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCookedMark } from '../../hooks/useCookedMark';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
 import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import { useOverlay } from '../../hooks/useOverlay';
 import { usePlanFeedback } from '../../hooks/usePlanFeedback';
@@ -58,6 +59,7 @@ export function MealActions({ recipe, entry, planDate, editor }: MealActionsProp
   const { t } = useFormatter();
   const navigation = useAppNavigation();
   const { openOverlay } = useOverlay();
+  const { isLargeText } = useLayout();
   const isPro = useAppSelector(selectIsPro);
   const { isCooked, isReadOnly, setCooked } = useCookedMark(recipe.id, entry);
 
@@ -76,6 +78,7 @@ export function MealActions({ recipe, entry, planDate, editor }: MealActionsProp
         variant="secondary"
         label={isCooked ? t('meal.cooked') : t('meal.markCooked')}
         icon={isCooked ? 'checkmark-circle' : 'checkmark-circle-outline'}
+        isIconOnly={isLargeText}
         isDisabled={isReadOnly}
         onPress={() => setCooked(!isCooked)}
       />
@@ -83,7 +86,7 @@ export function MealActions({ recipe, entry, planDate, editor }: MealActionsProp
         <SaveEntryButton entry={entry} editor={editor} />
       ) : (
         <Button
-          label={t('meal.addToPlan')}
+          label={entry ? t('pro.unlock') : t('meal.addToPlan')}
           icon={isPro ? 'add' : 'lock-closed-outline'}
           isDisabled={editor.isTargetInvalid}
           onPress={addToPlan}

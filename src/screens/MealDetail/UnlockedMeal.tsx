@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
 import { Deferred } from '../../components/Deferred';
 import { MealPage } from '../../components/meals/MealPage';
 import { ReadOnlyNotice } from '../../components/plan/ReadOnlyNotice';
@@ -23,34 +22,12 @@ import { IngredientSection } from './IngredientSection';
 import { LockedServingControls } from './LockedServingControls';
 import { MacroSummary } from './MacroSummary';
 import { MealActions } from './MealActions';
+import { MealFacts } from './MealFacts';
 import { ServingControls } from './ServingControls';
 import { StepSection } from './StepSection';
 import { useServingEditor } from './useServingEditor';
 
 const NO_ENTRIES: RecipeEntry[] = [];
-
-function MealFacts({ recipe, entry }: Pick<UnlockedMealProps, 'recipe' | 'entry'>): ReactElement {
-  const { t, formatDuration, formatPrice, formatKcal, formatProtein, formatLongDate } =
-    useFormatter();
-  const perServing = t('meal.perServing', {
-    kcal: formatKcal(recipe.kcalPerServing),
-    protein: formatProtein(recipe.proteinPerServing),
-  });
-  return (
-    <>
-      <AppText variant="note" color="textMuted">
-        {[formatDuration(recipe.minutes), formatPrice(recipe.costPerServingEur), perServing].join(
-          ' · ',
-        )}
-      </AppText>
-      {entry && (
-        <AppText variant="label" color="primary">
-          {`${formatLongDate(entry.date)} · ${t(`slots.${entry.slot}`)}`}
-        </AppText>
-      )}
-    </>
-  );
-}
 
 interface UnlockedMealProps {
   recipe: Recipe;

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { MealBrowser } from '../../components/meals/MealBrowser';
@@ -8,6 +9,7 @@ import { QuickEntrySheet } from '../../components/plan/QuickEntrySheet';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { StackHeader } from '../../components/StackHeader';
+import { spacing } from '../../constants/spacing';
 import type { Recipe } from '../../domain/catalogue';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useOpenRecipe } from '../../hooks/useOpenRecipe';
@@ -35,21 +37,23 @@ export function MealPickerScreen({ route, navigation }: ScreenProps<'MealPicker'
   );
 
   const quickEntryRow = (
-    <ListGroup>
-      <ListRow
-        icon="cafe-outline"
-        label={t('quickEntry.title')}
-        value={t('quickEntry.description')}
-        onPress={() =>
-          openOverlay(<QuickEntrySheet date={date} onSaved={() => navigation.goBack()} />)
-        }
-      />
-    </ListGroup>
+    <View style={styles.quickEntry}>
+      <ListGroup>
+        <ListRow
+          icon="cafe-outline"
+          label={t('quickEntry.title')}
+          value={t('quickEntry.description')}
+          onPress={() =>
+            openOverlay(<QuickEntrySheet date={date} onSaved={() => navigation.goBack()} />)
+          }
+        />
+      </ListGroup>
+    </View>
   );
 
   return (
     <Screen>
-      <StackHeader title={t('plan.addMealTo')} caption={formatLongDate(date)} isFullWidth />
+      <StackHeader title={t('plan.addMealTitle')} caption={formatLongDate(date)} isFullWidth />
       <SearchField
         query={query}
         onChangeQuery={setQuery}
@@ -65,3 +69,5 @@ export function MealPickerScreen({ route, navigation }: ScreenProps<'MealPicker'
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ quickEntry: { marginBottom: spacing.sm } });

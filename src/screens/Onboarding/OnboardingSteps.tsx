@@ -14,6 +14,7 @@ import { Column } from '../../components/Flex';
 import { radius, spacing } from '../../constants/spacing';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { GoalsInput } from '../../hooks/useGoalsInput';
+import { useLayout } from '../../hooks/useLayout';
 import type { NumberInput } from '../../hooks/useNumberInput';
 
 function StepIntroduction({ title, message }: { title: string; message: string }): ReactElement {
@@ -22,17 +23,20 @@ function StepIntroduction({ title, message }: { title: string; message: string }
       <AppText variant="title" role="heading">
         {title}
       </AppText>
-      <AppText color="textMuted">{message}</AppText>
+      <AppText color="textMuted" maxFontSizeMultiplier={1.6}>
+        {message}
+      </AppText>
     </Column>
   );
 }
 
 export function LanguageStep(): ReactElement {
   const { t } = useFormatter();
+  const { hasRoomForDecoration } = useLayout();
   const { isReading, startImport } = useBackupImport();
   return (
     <>
-      <PhotoStrip style={styles.photos} />
+      {hasRoomForDecoration && <PhotoStrip style={styles.photos} />}
       <StepIntroduction
         title={t('onboarding.welcomeTitle')}
         message={t('onboarding.welcomeMessage')}

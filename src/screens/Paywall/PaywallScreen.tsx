@@ -1,16 +1,15 @@
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { BenefitList } from '../../components/BenefitList';
 import { TextButton } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
-import { LoadingIndicator } from '../../components/LoadingIndicator';
 import { PhotoStrip } from '../../components/meals/PhotoStrip';
 import { Notice } from '../../components/Notice';
 import { PhotoPage } from '../../components/PhotoPage';
 import { layoutStyles } from '../../components/layoutStyles';
-import { Column, Row } from '../../components/Flex';
+import { Column } from '../../components/Flex';
+import { ProBenefits } from '../../components/ProBenefits';
 import { spacing } from '../../constants/spacing';
 import { catalogue } from '../../data/catalogue';
 import { useBillingFeedback } from '../../hooks/useBillingFeedback';
@@ -20,8 +19,12 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsPro } from '../../store/selectors/sessionSelectors';
 import { purchaseProduct, restorePurchases } from '../../store/thunks/billingThunks';
+import type { Product } from '../../services/billing';
 import type { BillingOutcome } from '../../store/thunks/billingThunks';
-import { PurchaseForm } from './PurchaseForm';
+import { DocumentLinks } from './DocumentLinks';
+import { LoadingProducts } from './LoadingProducts';
+import { ProductCard } from './ProductCard';
+import { PurchaseButton } from './PurchaseButton';
 import { PurchaseSuccess } from './PurchaseSuccess';
 import { useProducts } from './useProducts';
 
@@ -32,26 +35,36 @@ const CANCELLATION_KEY =
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useFormatter();
   const dispatch = useAppDispatch();
-  const { height } = useLayout();
+  const { height, isWide } = useLayout();
   const reportOutcome = useBillingFeedback();
   const [productsState, reloadProducts] = useProducts();
+  const [period, setPeriod] = useState<Product['period']>('yearly');
   const isPro = useAppSelector(selectIsPro);
   const operation = useAppSelector(state => state.session.billingOperation);
 
   // Also covers a pending purchase that is approved while this screen is open.
   if (isPro) return <PurchaseSuccess onContinue={() => navigation.goBack()} />;
 
-  const reportProblem = (outcome: BillingOutcome): void => {
+  const reportUnlessActive = (outcome: BillingOutcome): void => {
     if (outcome !== 'active') reportOutcome(outcome);
   };
+
+  const products = productsState.status === 'loaded' ? productsState.products : [];
+  const selectedProduct = products.find(product => product.period === period);
 
   return (
     <PhotoPage
       photo={<PhotoStrip style={layoutStyles.fill} />}
-      photoHeight={height * 0.24}
+      photoHeight={height * (isWide ? 0.36 : 0.22)}
       renderBar={isOverPhoto => (
         <>
-          <View />
+          {isOverPhoto ? (
+            <View />
+          ) : (
+            <AppText variant="button" aria-hidden>
+              {t('pro.name')}
+            </AppText>
+          )}
           <IconButton
             icon="close"
             label={t('common.close')}
@@ -60,65 +73,69 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
           />
         </>
       )}
+      footer={
+        selectedProduct && (
+          <PurchaseButton
+            product={selectedProduct}
+            onPress={() =>
+              void dispatch(purchaseProduct(selectedProduct.id)).then(reportUnlessActive)
+            }
+          />
+        )
+      }
     >
       <Column>
-        <AppText variant="label" color="primary">
+        <AppText variant="label" color="primary" maxFontSizeMultiplier={1.5}>
           {t('pro.name')}
         </AppText>
         <AppText variant="title" role="heading">
           {t('paywall.title')}
         </AppText>
       </Column>
-      <BenefitList
-        benefits={[
-          {
-            icon: 'restaurant-outline',
-            text: t('paywall.benefitMeals', { total: catalogue.recipes.length }),
-          },
-          { icon: 'options-outline', text: t('paywall.benefitPortions') },
-          { icon: 'calendar-outline', text: t('paywall.benefitPlan') },
-          { icon: 'basket-outline', text: t('paywall.benefitGrocery') },
-        ]}
-      />
-      {productsState.status === 'loading' && (
-        <Card style={styles.loading}>
-          <LoadingIndicator />
-        </Card>
-      )}
+      <ProBenefits />
+      {productsState.status === 'loading' && <LoadingProducts />}
       {productsState.status === 'failed' && (
         <Notice icon="cloud-offline-outline" message={t('paywall.productsFailed')}>
           <TextButton label={t('common.retry')} color="warning" onPress={reloadProducts} />
         </Notice>
       )}
       {productsState.status === 'loaded' && (
-        <PurchaseForm
-          products={productsState.products}
-          onPurchase={productId => void dispatch(purchaseProduct(productId)).then(reportProblem)}
-        />
+        <>
+          <Column
+            gap="sm"
+            role="radiogroup"
+            aria-label={t('paywall.plans')}
+            style={styles.products}
+          >
+            {products.map(product => (
+              <ProductCard
+                key={product.id}
+                product={product}
+                isSelected={product === selectedProduct}
+                isDisabled={operation !== null}
+                onSelect={() => setPeriod(product.period)}
+              />
+            ))}
+          </Column>
+          <AppText variant="caption" color="textMuted" isCentered>
+            {`${t(CANCELLATION_KEY)} ${t('paywall.freeTier', { total: FREE_RECIPE_COUNT })}`}
+          </AppText>
+        </>
       )}
-      <AppText variant="caption" color="textMuted" isCentered>
-        {`${t(CANCELLATION_KEY)} ${t('paywall.freeTier', { total: FREE_RECIPE_COUNT })}`}
-      </AppText>
-      <Row wrap style={styles.links}>
+      <Column style={styles.links}>
         <TextButton
           label={t('paywall.restore')}
           isLoading={operation === 'restore'}
           isDisabled={operation === 'purchase'}
-          onPress={() => void dispatch(restorePurchases()).then(reportProblem)}
+          onPress={() => void dispatch(restorePurchases()).then(reportUnlessActive)}
         />
-        {(['terms', 'privacy'] as const).map(documentId => (
-          <TextButton
-            key={documentId}
-            label={t(`documents.${documentId}.title`)}
-            onPress={() => navigation.navigate('Document', { documentId })}
-          />
-        ))}
-      </Row>
+        <DocumentLinks />
+      </Column>
     </PhotoPage>
   );
 }
 
 const styles = StyleSheet.create({
-  loading: { height: 200 },
-  links: { justifyContent: 'center', columnGap: spacing.md, rowGap: 0, marginTop: -spacing.sm },
+  products: { marginTop: spacing.sm },
+  links: { marginTop: -spacing.sm },
 });

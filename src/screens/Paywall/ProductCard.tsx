@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useCardStyles } from '../../components/Card';
 import { Pill } from '../../components/Pill';
 import { RoundTick } from '../../components/RoundTick';
-import { layoutStyles } from '../../components/layoutStyles';
 import { Column, Row } from '../../components/Flex';
 import { Touchable } from '../../components/Touchable';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
 import type { Product } from '../../services/billing';
 
 interface ProductCardProps {
@@ -26,6 +26,7 @@ export function ProductCard({
 }: ProductCardProps): ReactElement {
   const cardStyles = useCardStyles();
   const { t } = useFormatter();
+  const { isLargeText } = useLayout();
   const { period, displayPrice, trialDays } = product;
   const name = t(`paywall.periods.${period}`);
   const trial = trialDays === null ? null : t('paywall.trial', { count: trialDays });
@@ -41,18 +42,20 @@ export function ProductCard({
       style={[cardStyles.surface, styles.card, isSelected && cardStyles.selected]}
     >
       <RoundTick isTicked={isSelected} />
-      <Row fill wrap spread style={styles.texts}>
-        <Column style={layoutStyles.shrink}>
-          <Row wrap gap="xs">
-            <AppText variant="button">{name}</AppText>
-            {trial !== null && <Pill text={trial} color="onPrimary" background="primary" />}
-          </Row>
-          <AppText variant="caption" color="textMuted">
+      <Row fill style={isLargeText && styles.stacked}>
+        <Column fill={!isLargeText}>
+          <AppText variant="button">{name}</AppText>
+          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
             {t(`paywall.billed.${period}`)}
           </AppText>
         </Column>
         <AppText variant="subheading">{displayPrice}</AppText>
       </Row>
+      {trial !== null && (
+        <View style={styles.trial}>
+          <Pill text={trial} color="onPrimary" background="primary" />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -64,7 +67,8 @@ const styles = StyleSheet.create({
     gap: 12,
     minHeight: 64,
     paddingHorizontal: 14,
-    paddingVertical: 10,
+    paddingVertical: 14,
   },
-  texts: { rowGap: 2 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', rowGap: 2 },
+  trial: { position: 'absolute', right: 14, transform: [{ translateY: '-50%' }], top: 0 },
 });

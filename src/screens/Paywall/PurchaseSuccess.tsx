@@ -1,25 +1,39 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { CenteredScrollView } from '../../components/CenteredScrollView';
-import { EmptyState } from '../../components/EmptyState';
+import { Column } from '../../components/Flex';
+import { IconTile } from '../../components/IconTile';
 import { PhotoStrip } from '../../components/meals/PhotoStrip';
+import { ProBenefits } from '../../components/ProBenefits';
 import { Screen, ScreenFooter } from '../../components/Screen';
-import { radius, spacing } from '../../constants/spacing';
+import { radius } from '../../constants/spacing';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
 
 export function PurchaseSuccess({ onContinue }: { onContinue: () => void }): ReactElement {
   const { t } = useFormatter();
+  const { hasRoomForDecoration } = useLayout();
   return (
     <Screen>
       <CenteredScrollView>
-        <PhotoStrip style={styles.photos} />
-        <EmptyState
-          icon="checkmark-circle"
-          title={t('paywall.successTitle')}
-          message={t('paywall.successMessage')}
-          isCompact
-        />
+        <Column gap="md">
+          {hasRoomForDecoration && <PhotoStrip style={styles.photos} />}
+          <Column gap="xs" style={styles.texts}>
+            <IconTile name="checkmark-circle" size={56} />
+            <AppText variant="title" role="heading" isCentered>
+              {t('paywall.successTitle')}
+            </AppText>
+            <AppText color="textMuted" maxFontSizeMultiplier={1.6} isCentered>
+              {t('paywall.successMessage')}
+            </AppText>
+          </Column>
+          <Card>
+            <ProBenefits />
+          </Card>
+        </Column>
       </CenteredScrollView>
       <ScreenFooter>
         <Button label={t('common.continue')} onPress={onContinue} />
@@ -29,5 +43,6 @@ export function PurchaseSuccess({ onContinue }: { onContinue: () => void }): Rea
 }
 
 const styles = StyleSheet.create({
-  photos: { width: '100%', aspectRatio: 1.8, marginBottom: spacing.lg, borderRadius: radius.sheet },
+  photos: { width: '100%', aspectRatio: 2.2, borderRadius: radius.sheet },
+  texts: { alignItems: 'center' },
 });

@@ -5,10 +5,10 @@ import { shallowEqual } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { useCardStyles } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { DayNumber } from '../../components/plan/DayNumber';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Touchable } from '../../components/Touchable';
 import { radius, spacing } from '../../constants/spacing';
-import { parseDateKey } from '../../domain/dates';
 import type { DaySummary } from '../../domain/daySummary';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppDispatch } from '../../store/hooks';
@@ -20,6 +20,7 @@ interface DayColumnProps {
   day: DaySummary;
   isSelected: boolean;
   isToday: boolean;
+  isWeekEmpty: boolean;
   /** Without it, the seven columns share the screen's width. */
   width: number | undefined;
 }
@@ -42,6 +43,7 @@ export const DayColumn = memo(function DayColumn({
   day,
   isSelected,
   isToday,
+  isWeekEmpty,
   width,
 }: DayColumnProps): ReactElement {
   const dispatch = useAppDispatch();
@@ -80,16 +82,10 @@ export const DayColumn = memo(function DayColumn({
         {formatShortWeekday(date)}
       </AppText>
       <View style={styles.dayNumber}>
-        <AppText
-          variant="bodyStrong"
-          color={isToday || isSelected ? 'primary' : 'text'}
-          style={isToday && styles.today}
-        >
-          {parseDateKey(date).getDate()}
-        </AppText>
+        <DayNumber date={date} isToday={isToday} isSelected={isSelected} />
         {day.isHighDay && <Icon name="flash" size={11} color="highDay" />}
       </View>
-      <DayThumbnails entries={entries} />
+      <DayThumbnails entries={entries} isWeekEmpty={isWeekEmpty} />
       <AppText variant="captionStrong">{formatInteger(planned.kcal)}</AppText>
       <AppText variant="caption" color="textMuted" style={styles.goal}>
         {formatInteger(goal.kcal)}
@@ -110,7 +106,6 @@ const styles = StyleSheet.create({
   column: { alignItems: 'center', paddingVertical: spacing.xs, borderRadius: radius.tile },
   shared: { flex: 1 },
   dayNumber: { flexDirection: 'row', alignItems: 'center' },
-  today: { textDecorationLine: 'underline' },
   goal: { marginTop: -2 },
   bar: { alignSelf: 'stretch', marginHorizontal: 5, marginVertical: 2 },
 });

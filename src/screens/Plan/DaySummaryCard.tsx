@@ -9,6 +9,7 @@ import type { ColorRole } from '../../constants/colors';
 import { spacing } from '../../constants/spacing';
 import type { DaySummary } from '../../domain/daySummary';
 import type { Intake } from '../../domain/planEntry';
+import { findMiss } from '../../domain/planner/shortfall';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppDispatch } from '../../store/hooks';
@@ -31,14 +32,20 @@ function GoalProgress({
   color,
 }: GoalProgressProps): ReactElement {
   const { formatInteger } = useFormatter();
-  const { fontScale } = useLayout();
+  const { width, fontScale } = useLayout();
+  // Under 375 pt, two goals fit side by side only with each goal under its number.
+  const isCompact = width < 375;
   const goal = day.goal[nutrient];
   return (
-    <View accessible style={[styles.progress, { flexBasis: 148 * fontScale }]}>
-      <AppText variant="heading" color="onSummary">
-        {formatInteger(day.planned[nutrient])}
-        <AppText variant="caption" color="onSummaryMuted">{` ${goalText}`}</AppText>
-      </AppText>
+    <View accessible style={[styles.progress, { flexBasis: (isCompact ? 118 : 148) * fontScale }]}>
+      <View style={!isCompact && styles.inlineFigures}>
+        <AppText variant="heading" color="onSummary">
+          {formatInteger(day.planned[nutrient])}
+        </AppText>
+        <AppText variant="caption" color="onSummaryMuted">
+          {goalText}
+        </AppText>
+      </View>
       <ProgressBar
         fraction={day.planned[nutrient] / goal}
         solidFraction={day.eaten[nutrient] / goal}
@@ -62,7 +69,16 @@ export function DaySummaryCard({
 }): ReactElement {
   const { t, formatWeekday, formatKcal, formatGrams } = useFormatter();
   const dispatch = useAppDispatch();
-  const eatenProtein = t('plan.eaten', { amount: formatGrams(day.eaten.protein) });
+  const excessKcal = day.planned.kcal - day.goal.kcal;
+  const kcalCaption = [
+    t('plan.eaten', { amount: formatKcal(day.eaten.kcal) }),
+    findMiss(day.planned, day.goal)?.kind === 'kcalHigh' &&
+      t('plan.kcalOver', { amount: formatKcal(excessKcal) }),
+  ];
+  const proteinCaption = [
+    day.eaten.protein > 0 && t('plan.eaten', { amount: formatGrams(day.eaten.protein) }),
+    t(`plan.proteinStatus.${day.proteinStatus}`),
+  ];
   return (
     <SummaryCard style={styles.card}>
       <Row wrap spread style={styles.header}>
@@ -82,14 +98,14 @@ export function DaySummaryCard({
           day={day}
           nutrient="kcal"
           goalText={t('plan.ofKcalGoal', { goal: formatKcal(day.goal.kcal) })}
-          caption={t('plan.eaten', { amount: formatKcal(day.eaten.kcal) })}
+          caption={kcalCaption.filter(Boolean).join(' · ')}
           color="onSummaryMuted"
         />
         <GoalProgress
           day={day}
           nutrient="protein"
           goalText={t('plan.ofProteinGoal', { goal: formatGrams(day.goal.protein) })}
-          caption={`${eatenProtein} · ${t(`plan.proteinStatus.${day.proteinStatus}`)}`}
+          caption={proteinCaption.filter(Boolean).join(' · ')}
           color={PROTEIN_STATUS_COLORS[day.proteinStatus]}
         />
       </Row>
@@ -101,5 +117,6 @@ const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs, paddingBottom: 12, gap: 0 },
   header: { rowGap: 0 },
   goals: { alignItems: 'flex-start', columnGap: 14 },
+  inlineFigures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },
   progress: { flexGrow: 1, flexShrink: 1, gap: 4 },
 });

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { useCardStyles } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { DietConflictLabel } from '../../components/meals/DietConflictLabel';
@@ -83,6 +84,11 @@ export const EntryCard = memo(function EntryCard({
           style={[styles.tick, !isEditable && styles.disabled]}
         >
           <RoundTick isTicked={entry.cooked} />
+          {isLargeText && (
+            <AppText variant="label" color="textMuted" maxFontSizeMultiplier={1.5}>
+              {entry.kind === 'quick' ? t('plan.eatenMark') : t('meal.cooked')}
+            </AppText>
+          )}
         </Touchable>
         {isEditable && (
           <IconButton
@@ -103,10 +109,11 @@ const styles = StyleSheet.create({
   besideButtons: { paddingRight: 0 },
   buttons: { justifyContent: 'space-between' },
   tick: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.sm,
   },
   disabled: { opacity: 0.5 },
 });

@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { listRowStyles } from '../../components/ListRow';
 import { describeMeal, MealSummary } from '../../components/meals/MealSummary';
-import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/overlay/Sheet';
 import { Touchable } from '../../components/Touchable';
-import { createPlanEntry } from '../../domain/planEntry';
+import { catalogue } from '../../data/catalogue';
+import { calculateIntake, createPlanEntry } from '../../domain/planEntry';
 import type { PlanEntry, RecipeMeal } from '../../domain/planEntry';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useOverlay } from '../../hooks/useOverlay';
 import { usePlanFeedback } from '../../hooks/usePlanFeedback';
@@ -23,6 +25,7 @@ export function SwapSheet({ entry }: { entry: PlanEntry }): ReactElement {
   const formatter = useFormatter();
   const { t } = formatter;
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const { closeOverlay } = useOverlay();
   const { reportChange } = usePlanFeedback();
   const snapshot = useStateSnapshot();
@@ -46,10 +49,15 @@ export function SwapSheet({ entry }: { entry: PlanEntry }): ReactElement {
     );
   });
 
+  const openDietSettings = (): void => {
+    closeOverlay();
+    navigation.navigate('Diet');
+  };
+
   return (
     <Sheet
       title={t('plan.swap')}
-      caption={t('plan.swapFor', { name: formatter.getMealName(entry) })}
+      caption={`${t('plan.swapFor', { name: formatter.getMealName(entry) })}\n${formatter.formatIntake(calculateIntake([entry], catalogue))}`}
       footer={
         meals.length > 0 && (
           <Button
@@ -61,20 +69,30 @@ export function SwapSheet({ entry }: { entry: PlanEntry }): ReactElement {
         )
       }
     >
-      {meals.length === 0 && <Notice message={t('plan.swapNone')} />}
-      <ListGroup>
-        {meals.map(meal => (
-          <Touchable
-            key={meal.recipeId}
-            label={describeMeal(meal, formatter)}
-            onPress={() => swapMeal(meal)}
-            style={listRowStyles.row}
-          >
-            <MealSummary meal={meal} />
-            <Icon name="swap-horizontal" color="primary" />
-          </Touchable>
-        ))}
-      </ListGroup>
+      {meals.length === 0 ? (
+        <EmptyState
+          icon="swap-horizontal"
+          title={t('plan.swapNoneTitle')}
+          message={t('plan.swapNone')}
+          isCompact
+        >
+          <Button label={t('diet.title')} onPress={openDietSettings} />
+        </EmptyState>
+      ) : (
+        <ListGroup>
+          {meals.map(meal => (
+            <Touchable
+              key={meal.recipeId}
+              label={describeMeal(meal, formatter)}
+              onPress={() => swapMeal(meal)}
+              style={listRowStyles.row}
+            >
+              <MealSummary meal={meal} />
+              <Icon name="swap-horizontal" color="primary" />
+            </Touchable>
+          ))}
+        </ListGroup>
+      )}
     </Sheet>
   );
 }

@@ -11,16 +11,17 @@ import { DayColumn } from './DayColumn';
 const COLUMN_GAP = 4;
 const SCROLLING_COLUMN_WIDTH = 50;
 
-/** The seven day columns. They scroll sideways on a narrow screen and at large text sizes. */
+/** The seven day columns. They scroll sideways on a narrow screen, and at large text on a phone. */
 export function WeekStrip(): ReactElement {
   const days = useAppSelector(selectDaySummaries);
   const selectedDate = useAppSelector(selectSelectedDate);
   const today = useAppSelector(selectToday);
-  const { width, fontScale, isNarrow } = useLayout();
+  const { width, fontScale, isNarrow, isWide } = useLayout();
   const scrollRef = useRef<ScrollView>(null);
 
   const columnWidth = SCROLLING_COLUMN_WIDTH * Math.min(fontScale, 2);
-  const isScrolling = isNarrow || fontScale > 1.1;
+  const isScrolling = isNarrow || (fontScale > 1.1 && !isWide);
+  const isWeekEmpty = days.every(day => day.entries.length === 0);
   const selectedIndex = days.findIndex(day => day.date === selectedDate);
   const selectedOffset = Math.max(
     0,
@@ -40,6 +41,7 @@ export function WeekStrip(): ReactElement {
           day={day}
           isSelected={day.date === selectedDate}
           isToday={day.date === today}
+          isWeekEmpty={isWeekEmpty}
           width={isScrolling ? columnWidth : undefined}
         />
       ))}

@@ -1,5 +1,4 @@
 import { addMonths } from 'date-fns/addMonths';
-import { getWeeksInMonth } from 'date-fns/getWeeksInMonth';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -22,6 +21,9 @@ import type { DateKey } from '../../domain/dates';
 import { useFormatter } from '../../hooks/useFormatter';
 import { createStylesHook } from '../../hooks/useTheme';
 
+// The most that a month spans. A constant height keeps the arrows in place between months.
+const WEEK_COUNT = 6;
+
 interface MonthCalendarProps {
   selectedDate: DateKey;
   /** Later dates cannot be chosen. */
@@ -39,8 +41,7 @@ export function MonthCalendar({
   const [monthStart, setMonthStart] = useState(`${getMonthKey(selectedDate)}-01`);
 
   const firstWeekStart = getWeekStart(monthStart);
-  const weekCount = getWeeksInMonth(parseDateKey(monthStart), { weekStartsOn: 1 });
-  const weekStarts = Array.from({ length: weekCount }, (_, index) =>
+  const weekStarts = Array.from({ length: WEEK_COUNT }, (_, index) =>
     addCalendarDays(firstWeekStart, index * DAYS_PER_WEEK),
   );
   const shiftMonth = (monthCount: number): void =>

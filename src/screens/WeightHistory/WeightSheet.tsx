@@ -24,6 +24,7 @@ export function WeightSheet({ entry }: { entry?: WeightEntry }): ReactElement {
   const showToast = useToast();
   const today = useAppSelector(selectToday);
   const [date, setDate] = useState(entry?.date ?? today);
+  // A snapshot, so that the closing sheet does not name the weight that it has just saved.
   const replacedEntry = selectWeightOnDate(useStateSnapshot(), date);
   const input = useNumberInput(WEIGHT_RULE, entry?.kg);
   useUnsavedInputGuard(input.isChanged);
@@ -33,7 +34,11 @@ export function WeightSheet({ entry }: { entry?: WeightEntry }): ReactElement {
     if (kg === null) return;
     dispatch(saveWeight({ date, kg }));
     closeOverlay();
-    showToast({ message: t('weight.saved'), tone: 'success' });
+    showToast({
+      message: t('weight.saved'),
+      tone: 'success',
+      onUndo: replacedEntry && (() => dispatch(saveWeight(replacedEntry))),
+    });
   };
   const deleteEntry = (deletedEntry: WeightEntry): void => {
     dispatch(deleteWeight(deletedEntry.date));
@@ -62,9 +67,15 @@ export function WeightSheet({ entry }: { entry?: WeightEntry }): ReactElement {
         </ButtonRow>
       }
     >
-      <NumberField label={t('weight.weight')} input={input} />
-      {!entry && replacedEntry && (
-        <Footnote message={t('weight.replaces', { weight: formatBodyWeight(replacedEntry.kg) })} />
+      <NumberField label={t('weight.weight')} input={input} onSubmitEditing={submitForm} />
+      {!entry && (
+        <Footnote
+          message={
+            replacedEntry
+              ? t('weight.replaces', { weight: formatBodyWeight(replacedEntry.kg) })
+              : t('weight.noneOnDate')
+          }
+        />
       )}
       {!entry && <MonthCalendar selectedDate={date} maxDate={today} onChange={setDate} />}
     </Sheet>

@@ -4,7 +4,7 @@ import { catalogue } from '../../data/catalogue';
 import { AISLES } from '../../domain/catalogue';
 import type { Aisle } from '../../domain/catalogue';
 import type { DateKey } from '../../domain/dates';
-import { buildGroceryRows, partitionGroceryRows } from '../../domain/grocery';
+import { buildGroceryRows, getMissingGrams, partitionGroceryRows } from '../../domain/grocery';
 import type { GroceryRow } from '../../domain/grocery';
 import type { CustomGroceryItem } from '../../domain/userData';
 import { sortIngredientsByName } from '../../i18n/sortIngredientsByName';
@@ -99,9 +99,10 @@ export const selectCustomItem = (
 ): CustomGroceryItem | undefined =>
   selectWeek(state, weekStart).customItems.find(item => item.id === id);
 
+/** A row that has grown since it was ticked does not count. */
 export function selectTickedCount(state: RootState, section: GrocerySection): number {
   const { tickedGrams, customItems } = selectSelectedWeek(state);
-  const tickedRows = section.rows.filter(row => row.ingredientId in tickedGrams);
+  const tickedRows = section.rows.filter(({ ingredientId, grams }) => ingredientId in tickedGrams && getMissingGrams(grams, tickedGrams[ingredientId]) === 0);
   const tickedItems = customItems.filter(
     item => item.ticked && section.customItemIds.includes(item.id),
   );

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Row } from '../../components/Flex';
+import { Icon } from '../../components/Icon';
+import { layoutStyles } from '../../components/layoutStyles';
+import { listRowStyles } from '../../components/ListRow';
+import { Touchable } from '../../components/Touchable';
+import { parseDateKey } from '../../domain/dates';
+import type { WeightEntry } from '../../domain/userData';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
+import { useOverlay } from '../../hooks/useOverlay';
+import { WeightSheet } from './WeightSheet';
+
+interface WeightRowProps {
+  entry: WeightEntry;
+  /** The entry of the latest earlier date. */
+  previousEntry: WeightEntry | undefined;
+}
+
+export function WeightRow({ entry, previousEntry }: WeightRowProps): ReactElement {
+  const { formatBodyWeight, formatDate, formatShortWeekday, formatWeightChange } = useFormatter();
+  const { isLargeText, maxNameScale } = useLayout();
+  const { openOverlay } = useOverlay();
+  const weekday = formatShortWeekday(entry.date);
+  const weight = formatBodyWeight(entry.kg);
+  return (
+    <Touchable
+      label={`${weight}, ${weekday} ${formatDate(entry.date)}`}
+      onPress={() => openOverlay(<WeightSheet entry={entry} />)}
+      style={listRowStyles.row}
+    >
+      <AppText
+        maxFontSizeMultiplier={maxNameScale}
+        style={layoutStyles.fill}
+      >{`${weekday} ${parseDateKey(entry.date).getDate()}`}</AppText>
+      {previousEntry && !isLargeText && (
+        <AppText variant="caption" color="textMuted">
+          {formatWeightChange(entry.kg - previousEntry.kg)}
+        </AppText>
+      )}
+      <Row gap="xs">
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={maxNameScale} style={styles.weight}>
+          {weight}
+        </AppText>
+        <Icon name="chevron-forward" size={16} color="textMuted" />
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ weight: { minWidth: 68, textAlign: 'right' } });
