@@ -45,5 +45,5 @@ export const PASTES = {
   strawberryShake: { colors: ['#ecb4a8', '#dc8c84'], texture: 'froth' },
   blueberryShake: { colors: ['#b094b0', '#8c6c94'], texture: 'froth', inclusions: ['berrySkin'] },
   bananaShake: { colors: ['#f0e0b8', '#e0c898'], texture: 'froth', inclusions: ['spice'] },
-  mintLassi: { colors: ['#eaf0d8', '#d4e0b4'], texture: 'froth', inclusions: ['herb'] },
+  mintLassi: { colors: ['#eaf0d8', '#d4e0b4'], texture: 'froth', inclusions: ['blendedHerb'] },
 } satisfies Record<string, Paste>;

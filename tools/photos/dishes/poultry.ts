@@ -28,20 +28,21 @@ export const DISHES: DishTable = {
   },
   'chicken-souvlaki-tzatziki': {
     style: 'plate',
+    seed: 2,
     main: 'chicken-breast:skewers',
     sides: [
-      'pitta',
+      { food: 'pitta', scale: 0.85 },
       { puree: 'greek-yoghurt', ...YOGHURT, flecks: ['#8fae58', HERB_FLECK] },
-      { mix: ['tomato:wedges', 'red-onion'] },
+      { mix: [{ food: 'tomato:wedges', scale: 0.8 }, 'red-onion'] },
     ],
     garnish: ['oregano'],
   },
   'chicken-caesar-salad': {
     style: 'tossed',
-    mix: ['romaine', 'wholemeal-bread'],
+    seed: 1,
+    mix: ['romaine', { food: 'wholemeal-bread', scale: 0.85 }, 'parmesan:shavings'],
     top: 'chicken-breast',
     drizzle: YOGHURT_DRIZZLE,
-    garnish: ['parmesan:shavings'],
   },
   'lemon-chicken-potato-tray-bake': {
     style: 'tossed',
@@ -80,12 +81,12 @@ export const DISHES: DishTable = {
   'chicken-pho-rice-noodles': {
     style: 'broth',
     color: '#dcb068',
-    submerged: [{ noodles: 'rice-noodles', color: RICE_NOODLE, width: 0.4, isFlat: true }],
+    submerged: [{ noodles: 'rice-noodles', color: '#fcfaf4', width: 0.4, isFlat: true }],
     toppings: [
-      { food: 'chicken-breast:poached', share: 0.6 },
+      { food: 'chicken-breast:poached', share: 0.7, scale: 0.85, coating: '#ecc890' },
       { food: 'pak-choi:halves', scale: 0.85, share: 1.3 },
     ],
-    garnish: ['lime', 'coriander', 'chilli'],
+    garnish: ['lime', { food: 'coriander', scale: 1.25 }, 'chilli'],
   },
   'harissa-chicken-couscous': {
     style: 'tossed',

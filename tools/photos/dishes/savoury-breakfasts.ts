@@ -167,10 +167,10 @@ export const DISHES: DishTable = {
     style: 'tossed',
     vessel: 'skillet',
     mix: [
-      'smoked-tofu',
-      { food: 'potato:cubes', scale: 0.8 },
-      { food: 'red-pepper:chunks', scale: 0.7 },
+      { food: 'smoked-tofu', scale: 0.8, coating: '#a45c24' },
+      { food: 'potato:cubes', scale: 0.75 },
+      { food: 'red-pepper:diced', scale: 1.15 },
     ],
-    garnish: ['parsley'],
+    garnish: [{ food: 'parsley', scale: 1.4 }, 'parsley'],
   },
 };

@@ -162,11 +162,11 @@ export const DISHES: DishTable = {
   'chicken-sweetcorn-egg-drop-soup': {
     style: 'broth',
     vessel: 'smallBowl',
-    color: '#e8c470',
-    submerged: [{ food: 'egg:ribbons', scale: 1.5 }, 'sweetcorn'],
+    color: '#e0b860',
+    submerged: ['egg:ribbons', 'sweetcorn'],
     floating: [
       'egg:ribbons',
-      { food: 'chicken-breast:poached', scale: 0.7, share: 1.4 },
+      { food: 'chicken-breast:poached', scale: 0.65, coating: '#ecd0a0' },
       'sweetcorn',
     ],
     garnish: ['spring-onion'],

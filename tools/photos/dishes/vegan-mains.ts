@@ -15,9 +15,18 @@ export const DISHES: DishTable = {
   },
   'smoky-soya-bean-chilli': {
     style: 'stew',
-    liquid: { color: '#9c4418', texture: 'chunky', flecks: ['#6c3418', '#c8581c', '#d8a058'] },
-    pieces: ['soy-mince', 'kidney-beans', { food: 'red-pepper:diced', share: 0.5 }],
-    garnish: ['lime', 'coriander:chopped', 'coriander'],
+    liquid: { color: '#b4501c', texture: 'chunky', flecks: ['#6c3418'] },
+    pieces: [
+      { food: 'soy-mince', scale: 1.2 },
+      { food: 'kidney-beans', scale: 1.15, coating: '#6c2018', share: 1.5 },
+      { food: 'red-pepper:diced', share: 0.5 },
+    ],
+    seed: 1,
+    top: [
+      { food: 'kidney-beans', scale: 1.1 },
+      { food: 'soy-mince', scale: 1.3, coating: '#84401c' },
+    ],
+    garnish: [{ food: 'lime', share: 2 }, 'coriander:chopped', { food: 'coriander', scale: 1.3 }],
   },
   'soya-mince-spaghetti-bolognese': {
     style: 'tossed',

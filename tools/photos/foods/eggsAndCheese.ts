@@ -103,15 +103,9 @@ export const EGGS_AND_CHEESE: FoodLibrary = {
     }),
     ribbons: createPiece(
       'cheese',
-      0.15,
-      defineRibbon({
-        length: 2.8,
-        width: 0.42,
-        foldHeight: 0.3,
-        foldCount: 3,
-        colors: ['#faf4dc', '#f8e8a8', '#f4d060'],
-      }),
-      { variantCount: 10, scaleRange: [0.5, 1.2], tiltRange: [4, 12] },
+      0.5,
+      defineCurd({ size: [4, 1.3, 0.26], colors: ['#fcf6e0', '#f8e8a8', '#f4d468'] }),
+      { variantCount: 8, scaleRange: [0.55, 1.15], tiltRange: [4, 8] },
     ),
     scrambled: createCurds(['#f8ebbc', '#f6d670', '#eeb840']),
   },

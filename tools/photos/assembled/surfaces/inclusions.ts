@@ -33,6 +33,7 @@ const INCLUSIONS = {
   spice: { ...FLECK, frequency: 8, density: 0.1, colors: ['#c89868', '#a06c40'] },
   chocolate: { ...DICE, frequency: 1.15, colors: ['#58341e', '#381c10'], roughness: 0.3 },
   herb: { ...FLECK, colors: ['#5c8428', '#30501a'] },
+  blendedHerb: { ...FLECK, frequency: 7, density: 0.12, colors: ['#90b058', '#5c8434'] },
   potato: {
     ...DICE,
     frequency: 0.55,
