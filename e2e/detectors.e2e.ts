@@ -155,6 +155,11 @@ const YOGA_MATCHES = [
     html: `<div class="scroll row"><div class="row"><p>${LONG_TEXT}</p></div></div>`,
   },
   {
+    layout: 'texts of two sizes on one baseline',
+    html: `<div class="row" style="align-items: baseline">
+      <p style="font: 32px/60px sans-serif">58</p><p>g</p></div>`,
+  },
+  {
     layout: 'a transformed view',
     html: '<div style="transform: translateY(50px) scale(2)"><p>Chicken</p></div>',
   },

@@ -1,13 +1,10 @@
 import { Errata, loadYoga } from 'yoga-layout/load';
-import type { Node as YogaNode } from 'yoga-layout/load';
 import { getActiveLayer } from '../elements';
 import { listFrameFaults } from './comparison';
 import { applyStyles } from './styles';
-import { createMeasureFunction, createMeasurementArea } from './textMeasurement';
+import { createMeasurementArea, setUpMeasurement } from './textMeasurement';
 import { buildViewTree, isContainer, listRootElements, listViews } from './viewTree';
-import type { View } from './viewTree';
-
-type NodeFactory = () => YogaNode;
+import type { NodeFactory, View } from './viewTree';
 
 let nodeFactory: NodeFactory | undefined;
 
@@ -21,12 +18,12 @@ async function loadNodeFactory(): Promise<NodeFactory> {
   return () => yoga.Node.create(config);
 }
 
-function calculateLayout(root: View): void {
+function calculateLayout(root: View, createNode: NodeFactory): void {
   const views = listViews(root);
   applyStyles(views);
   const area = createMeasurementArea();
-  for (const { element, node } of views) {
-    if (!isContainer(element)) node.setMeasureFunc(createMeasureFunction(element, area));
+  for (const view of views) {
+    if (!isContainer(view.element)) setUpMeasurement(view, area, createNode);
   }
   root.node.calculateLayout(root.element.clientWidth, root.element.clientHeight);
   area.remove();
@@ -37,7 +34,7 @@ export async function findYogaFaults(): Promise<string[]> {
   const createNode = (nodeFactory ??= await loadNodeFactory());
   return listRootElements(getActiveLayer()).flatMap(element => {
     const root = buildViewTree(element, createNode);
-    calculateLayout(root);
+    calculateLayout(root, createNode);
     const faults = listFrameFaults(root);
     root.node.freeRecursive();
     return faults;

@@ -10,6 +10,7 @@ import {
 } from 'yoga-layout/load';
 import type { Node as YogaNode } from 'yoga-layout/load';
 import { isScrollable } from '../elements';
+import { isContainer } from './viewTree';
 import type { View } from './viewTree';
 
 type Length = number | `${number}%` | undefined;
@@ -33,11 +34,11 @@ const JUSTIFICATIONS = {
   'space-around': Justify.SpaceAround,
   'space-evenly': Justify.SpaceEvenly,
 };
-// `baseline` is missing because yoga-layout cannot be given the baseline of a text.
 const ALIGNMENTS = {
   auto: Align.Auto,
   normal: Align.Stretch,
   stretch: Align.Stretch,
+  baseline: Align.Baseline,
   'flex-start': Align.FlexStart,
   center: Align.Center,
   'flex-end': Align.FlexEnd,
@@ -134,7 +135,7 @@ export function applyStyles(views: View[]): void {
     applyFlex(node, style);
     applySize(node, style);
     applyEdges(node, style);
-    applyContainerStyle(node, style);
+    if (isContainer(element)) applyContainerStyle(node, style);
     node.setAlignSelf(readEnum(style, 'align-self', ALIGNMENTS));
   }
   document.adoptedStyleSheets.pop();

@@ -1,6 +1,8 @@
 import type { Node as YogaNode } from 'yoga-layout/load';
 import { isInactiveScreen } from '../elements';
 
+export type NodeFactory = () => YogaNode;
+
 /** An element, paired with the Yoga node that a phone has for it. */
 export interface View {
   element: Element;
@@ -27,7 +29,7 @@ function listChildElements(element: Element): Element[] {
   });
 }
 
-export function buildViewTree(element: Element, createNode: () => YogaNode): View {
+export function buildViewTree(element: Element, createNode: NodeFactory): View {
   const view: View = { element, node: createNode(), children: [] };
   for (const childElement of isContainer(element) ? listChildElements(element) : []) {
     const child = buildViewTree(childElement, createNode);
