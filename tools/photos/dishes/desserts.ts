@@ -195,8 +195,7 @@ export const DISHES: DishTable = {
     vessel: 'smallBowl',
     color: '#dca04c',
     submerged: [{ food: 'ginger', coating: '#c88838', share: 0.6 }],
-    toppings: [{ food: 'silken-tofu:block', share: 0.5, scale: 1.2 }],
-    drizzle: MAPLE_SYRUP,
+    toppings: [{ food: 'silken-tofu:block', share: 0.5, scale: 1.1, coating: '#f4dca8' }],
     garnish: [
       { food: 'ginger', scale: 0.75, coating: '#e0a848' },
       { food: 'sesame-seeds', coating: '#c89858' },

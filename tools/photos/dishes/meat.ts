@@ -121,12 +121,11 @@ export const DISHES: DishTable = {
     style: 'tossed',
     vessel: 'skillet',
     mix: [
-      { food: 'white-cabbage:braised', scale: 0.85 },
+      { food: 'white-cabbage:braised', scale: 0.8, share: 1.25 },
       { food: 'beef-mince', share: 2.4, scale: 1.25, coating: '#a85020' },
       { food: 'chopped-tomatoes', share: 3 },
-      { food: 'basmati-rice:loose', coating: '#ec9c58' },
     ],
-    garnish: ['dill'],
+    garnish: ['smoked-paprika', 'dill'],
   },
   'pork-medallions-apple-mustard': {
     style: 'plate',

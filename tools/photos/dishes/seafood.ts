@@ -136,10 +136,13 @@ export const DISHES: DishTable = {
     style: 'plate',
     seed: 1,
     main: 'pollock:steamed',
-    sides: [{ food: 'pak-choi:halves', share: 0.8 }, 'basmati-rice'],
+    sides: [{ food: 'pak-choi:halves', share: 0.8, scale: 0.92 }, 'basmati-rice'],
     puddle: '#a86428',
-    drizzle: { color: '#c08040' },
-    mainGarnish: ['ginger', { food: 'spring-onion:shreds', scale: 0.8 }, 'spring-onion'],
+    mainGarnish: [
+      { food: 'spring-onion:shreds', scale: 0.7 },
+      { food: 'ginger', scale: 0.8 },
+      { food: 'spring-onion:shreds', scale: 0.7 },
+    ],
   },
   'herb-crusted-pollock-carrots': {
     style: 'plate',

@@ -13,7 +13,6 @@ const RICE = { colors: ['#eee6d5', '#e8dcc2'], irregularity: 0.15, roughness: 0.
 const TOAST = ['#e4c48c', '#d0a05c', '#ac7034', '#74421c'];
 const FLATBREAD = ['#f0dcac', '#ecd4a0'];
 
-const buildBasmatiGrain = defineGrain({ ...RICE, size: [0.86, 0.23, 0.2], bend: 0.12 });
 const buildToastedOat = defineGrain({
   size: [0.85, 0.52, 0.09],
   colors: ['#f0dcb0', '#dcb272', '#b87c3a'],
@@ -67,8 +66,12 @@ const createTriangles = (thickness: number, gramsPerPiece: number): Food =>
 
 export const GRAINS: FoodLibrary = {
   'basmati-rice': {
-    cooked: createGrain('starch', 0.02, buildBasmatiGrain, 24),
-    loose: createSprinkle('starch', 0.02, buildBasmatiGrain, { penetration: 0.08 }),
+    cooked: createGrain(
+      'starch',
+      0.02,
+      defineGrain({ ...RICE, size: [0.86, 0.23, 0.2], bend: 0.12 }),
+      24,
+    ),
   },
   bulgur: {
     cooked: createGrain(

@@ -66,7 +66,14 @@ function createWhiteFishCuts(): Record<string, Food> {
     steamed: createWholeFood(
       'meat',
       190,
-      defineWhiteFillet(['#a87438', '#c8a068', '#eee0c0', '#ead8b0', '#d8b880'], 0.04),
+      defineFillet({
+        size: [12, 5.6, 2.3],
+        fleshColors: ['#f0e8d8', '#e4d8c0', '#d4c0a0'],
+        crustColors: ['#94642c', '#b08850', '#ece0c8', '#f2eadc', '#ece0c8'],
+        fatColor: '#b89868',
+        flakeSpacing: 1.25,
+        seasoning: 0,
+      }),
       { variantCount: 1 },
     ),
     herbCrusted: createWholeFood(
