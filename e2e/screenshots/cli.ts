@@ -9,6 +9,7 @@ import { selectStates, selectVariants } from '../support/selection';
 import { captureState } from './captureState';
 import type { CaptureOptions, Screenshot } from './captureState';
 import { writeContactSheets } from './contactSheets';
+import { runWorkers } from './runWorkers';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build', 'screenshots');
 const SHEET_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'contact-sheets');
@@ -21,22 +22,15 @@ async function captureStates(
 ): Promise<Screenshot[]> {
   const browser = await launchBrowser();
   const screenshotsByIndex: Screenshot[][] = [];
-  // The workers share this iterator, so each state is taken once.
-  const queue = states.entries();
-
-  async function runWorker(): Promise<void> {
-    for (const [index, state] of queue) {
-      try {
-        screenshotsByIndex[index] = await captureState(browser, state, options);
-        console.log(`${index + 1}/${states.length} ${state.name}`);
-      } catch (error) {
-        console.error(`State "${state.name}" failed: ${String(error)}`);
-        process.exitCode = 1;
-      }
+  await runWorkers(states, workerCount, async (state, index) => {
+    try {
+      screenshotsByIndex[index] = await captureState(browser, state, options);
+      console.log(`${index + 1}/${states.length} ${state.name}`);
+    } catch (error) {
+      console.error(`State "${state.name}" failed: ${String(error)}`);
+      process.exitCode = 1;
     }
-  }
-
-  await Promise.all(Array.from({ length: workerCount }, runWorker));
+  });
   await browser.close();
   return screenshotsByIndex.flat();
 }
@@ -69,7 +63,7 @@ async function runCommand(): Promise<void> {
 
   await rm(SHEET_DIRECTORY, { recursive: true, force: true });
   const grouping = values['group-by-state'] ? 'state' : 'variant';
-  const sheetCount = await writeContactSheets(screenshots, grouping, SHEET_DIRECTORY);
+  const sheetCount = await writeContactSheets(screenshots, grouping, SHEET_DIRECTORY, workerCount);
   console.log(
     `Wrote ${screenshots.length} screenshots and ${sheetCount} contact sheets to ${OUTPUT_DIRECTORY}`,
   );

@@ -5,6 +5,7 @@ import type { OverlayOptions } from 'sharp';
 import { PROJECT_DIRECTORY } from '../../dev/staticServer';
 import { getVariantName, VIEWPORTS } from '../support/variants';
 import type { Screenshot } from './captureState';
+import { runWorkers } from './runWorkers';
 
 /** `variant` shows all states of one variant together, and `state` all variants of one state. */
 export type Grouping = 'variant' | 'state';
@@ -87,13 +88,15 @@ export async function writeContactSheets(
   screenshots: Screenshot[],
   grouping: Grouping,
   outputDirectory: string,
+  workerCount: number,
 ): Promise<number> {
   const getGroupName = ({ variant, viewName }: Screenshot): string =>
     grouping === 'variant' ? getVariantName(variant) : viewName;
   await mkdir(outputDirectory, { recursive: true });
 
   let totalSheetCount = 0;
-  for (const groupName of new Set(screenshots.map(getGroupName))) {
+  const groupNames = [...new Set(screenshots.map(getGroupName))];
+  await runWorkers(groupNames, workerCount, async groupName => {
     const group = screenshots.filter(screenshot => getGroupName(screenshot) === groupName);
     const rows = arrangeRows(group.map(screenshot => createTile(screenshot, grouping)));
     const sheetCount = Math.ceil(rows.length / ROWS_PER_SHEET);
@@ -105,6 +108,6 @@ export async function writeContactSheets(
       );
     }
     totalSheetCount += sheetCount;
-  }
+  });
   return totalSheetCount;
 }
