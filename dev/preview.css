@@ -68,7 +68,8 @@ body.phone-insets::before {
     600 15px system-ui,
     sans-serif;
 }
-/* The app asks for a light status bar over a photo. */
+/* Blending would hide the clock over a photo's scrim and over a modal's backdrop. */
+body.phone-insets:has([aria-modal])::before,
 body.phone-insets:has(#statusBarScrim:not([style*='display: none'] *))::before {
   mix-blend-mode: normal;
 }

@@ -52,7 +52,7 @@ async function finishOnboarding(app: AppDriver): Promise<void> {
   await app.fillField('Calories', '2200');
   await app.fillField('Protein', '170');
   await app.tapControl('Continue');
-  await app.fillField('Start weight (optional)', '82.5');
+  await app.fillField('Starting weight (optional)', '82.5');
   await app.tapControl('Explore meals');
 }
 

@@ -14,7 +14,7 @@ const RELATIVE_WEEK_KEYS = new Map([
 export function useWeekLabel(weekStart: DateKey): string {
   const { t, formatWeekRange } = useFormatter();
   const today = useAppSelector(selectToday);
-  const range = formatWeekRange(weekStart, today);
+  const range = formatWeekRange(weekStart, today).replace(/ /g, '\u00a0');
   const relativeKey = RELATIVE_WEEK_KEYS.get(
     countDaysBetween(getWeekStart(today), weekStart) / DAYS_PER_WEEK,
   );

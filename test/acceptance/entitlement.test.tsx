@@ -175,7 +175,8 @@ describe('after the subscription has ended', () => {
 
     await openEntry('Lunch');
 
-    expect(getControl('button', 'Mark cooked')).toBeDisabled();
+    expect(queryControl('button', 'Mark cooked')).not.toBeOnTheScreen();
+    expect(getControl('button', 'Unlock with Pro')).toBeOnTheScreen();
   });
 
   test('Mark cooked outside the plan logs the day and leaves the plan unchanged', async () => {

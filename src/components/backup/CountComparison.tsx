@@ -2,23 +2,31 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/spacing';
 import type { DataCounts } from '../../domain/dataCounts';
+import { clampNumber } from '../../domain/rounding';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../AppText';
 import { Row } from '../Flex';
 import { layoutStyles } from '../layoutStyles';
 import { ListGroup } from '../ListGroup';
 
 const SECTIONS = ['plan', 'weights', 'cookLog', 'favourites'] as const;
-// Three columns fit a 320 pt dialog up to this text size.
-const MAX_TEXT_SCALE = 1.15;
+const CELL_WIDTH = 58;
+
+/** The text scale, limited to the largest at which three columns fit the dialog. */
+function useTableScale(): number {
+  const { width, fontScale } = useLayout();
+  return clampNumber(Math.min(fontScale, width / 285), 1, 2);
+}
 
 function Cell({ text, isStrong }: { text: string; isStrong?: boolean }): ReactElement {
+  const scale = useTableScale();
   return (
     <AppText
       variant={isStrong ? 'label' : 'note'}
       color={isStrong ? 'text' : 'textMuted'}
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      style={styles.cell}
+      maxFontSizeMultiplier={scale}
+      style={[styles.cell, { width: CELL_WIDTH * scale }]}
     >
       {text}
     </AppText>
@@ -36,6 +44,7 @@ export function CountComparison({
   backupCounts,
 }: CountComparisonProps): ReactElement {
   const { t, formatInteger } = useFormatter();
+  const scale = useTableScale();
   const renderSection = (section: (typeof SECTIONS)[number]): ReactElement => {
     const name = t(`backup.sections.${section}`);
     const current = formatInteger(currentCounts[section]);
@@ -48,7 +57,7 @@ export function CountComparison({
         aria-label={`${name}, ${t('backup.currentAndNew', { current, backup })}`}
         style={styles.row}
       >
-        <AppText variant="note" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={layoutStyles.fill}>
+        <AppText variant="note" maxFontSizeMultiplier={scale} style={layoutStyles.fill}>
           {name}
         </AppText>
         <Cell text={current} />
@@ -70,5 +79,5 @@ export function CountComparison({
 
 const styles = StyleSheet.create({
   row: { columnGap: 2, paddingHorizontal: spacing.sm, paddingVertical: 8 },
-  cell: { width: 58, textAlign: 'right' },
+  cell: { textAlign: 'right' },
 });

@@ -3,8 +3,11 @@ import { View } from 'react-native';
 import { radius } from '../../constants/spacing';
 import { parseDateKey } from '../../domain/dates';
 import type { DateKey } from '../../domain/dates';
+import { useLayout } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
+
+const MAX_TEXT_SCALE = 1.7;
 
 interface DayNumberProps {
   date: DateKey;
@@ -15,13 +18,14 @@ interface DayNumberProps {
 /** The day of the month, in a filled circle for today. */
 export function DayNumber({ date, isToday, isSelected }: DayNumberProps): ReactElement {
   const styles = useStyles();
+  const textScale = Math.min(useLayout().fontScale, MAX_TEXT_SCALE);
   const plainColor = isSelected ? 'primary' : 'text';
   return (
-    <View style={[styles.frame, isToday && styles.today]}>
+    <View style={[styles.frame, isToday && [styles.today, { minWidth: 24 * textScale }]]}>
       <AppText
         variant="bodyStrong"
         color={isToday ? 'onPrimary' : plainColor}
-        maxFontSizeMultiplier={1.8}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
       >
         {parseDateKey(date).getDate()}
       </AppText>
@@ -32,7 +36,6 @@ export function DayNumber({ date, isToday, isSelected }: DayNumberProps): ReactE
 const useStyles = createStylesHook(colors => ({
   frame: { alignItems: 'center', paddingVertical: 2 },
   today: {
-    minWidth: 24,
     paddingHorizontal: 4,
     borderRadius: radius.full,
     backgroundColor: colors.primary,

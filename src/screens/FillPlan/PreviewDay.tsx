@@ -54,7 +54,12 @@ export function PreviewDay({
         accessory={
           <Row gap="xs" style={layoutStyles.shrink}>
             <Icon name={isOnTarget ? 'checkmark-circle' : 'alert-circle'} size={16} color={color} />
-            <AppText variant="label" color={color} style={layoutStyles.shrink}>
+            <AppText
+              variant="label"
+              color={color}
+              maxFontSizeMultiplier={1.5}
+              style={layoutStyles.shrink}
+            >
               {formatIntake(day.planned)}
             </AppText>
           </Row>

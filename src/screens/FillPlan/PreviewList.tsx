@@ -9,6 +9,7 @@ import type { DateKey } from '../../domain/dates';
 import type { PlannerOptions } from '../../domain/settings';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
 import { usePlanFeedback } from '../../hooks/usePlanFeedback';
 import { useSingleCall } from '../../hooks/useSingleCall';
 import { useAppDispatch, useStateSnapshot } from '../../store/hooks';
@@ -34,6 +35,7 @@ export function PreviewList({
   const { t } = useFormatter();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const { isLargeText } = useLayout();
   const contentStyle = useContentStyle();
   const { reportChange } = usePlanFeedback();
   const snapshot = useStateSnapshot();
@@ -84,6 +86,7 @@ export function PreviewList({
             <Button
               variant="secondary"
               icon="refresh"
+              isIconOnly={isLargeText}
               label={t('fill.tryAnother')}
               onPress={onChangeSeed}
             />

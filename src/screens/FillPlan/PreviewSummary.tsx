@@ -37,7 +37,7 @@ function ShortfallNotice({ shortfall }: { shortfall: Shortfall }): ReactElement 
 function Figure({ caption, value }: { caption: string; value: string }): ReactElement {
   return (
     <Column accessible style={styles.figure}>
-      <AppText variant="caption" color="onSummaryMuted">
+      <AppText variant="caption" color="onSummaryMuted" maxFontSizeMultiplier={1.5}>
         {caption}
       </AppText>
       <AppText variant="title" color="onSummary">
@@ -66,10 +66,10 @@ export function PreviewSummary({ preview }: { preview: PlanPreview }): ReactElem
           <Figure caption={t('fill.weekCost')} value={formatPrice(preview.weekCostEur)} />
         </Row>
         <Column accessible>
-          <AppText variant="caption" color="onSummaryMuted">
+          <AppText variant="caption" color="onSummaryMuted" maxFontSizeMultiplier={1.5}>
             {t('common.labelledValue', { label: t('goals.title'), value: formatIntake(goal) })}
           </AppText>
-          <AppText variant="caption" color="onSummaryMuted">
+          <AppText variant="caption" color="onSummaryMuted" maxFontSizeMultiplier={1.5}>
             {counts.join(' · ')}
           </AppText>
         </Column>

@@ -61,7 +61,7 @@ export function GoalsCard(): ReactElement {
         ))}
       </Row>
       {goalSettings.goalAdjustment !== 0 && (
-        <Row wrap spread style={styles.adjustment}>
+        <Row wrap={isLargeText} spread style={styles.adjustment}>
           <AppText variant="note" color="onSummaryMuted" style={layoutStyles.shrink}>
             {t('goals.adjustment', { kcal: formatSignedKcal(goalSettings.goalAdjustment) })}
           </AppText>

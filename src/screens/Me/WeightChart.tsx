@@ -17,7 +17,7 @@ const CHART_HEIGHT = 136;
 // Keeps the dots inside the drawing, and lines the grid up with the centres of the axis labels.
 const INSET = 8;
 // More dots would hide the line, so only the latest one is then drawn.
-const MAX_DOT_COUNT = 28;
+const MAX_DOT_COUNT = 16;
 const LABEL_DAY_OFFSETS = [1 - CHART_DAY_COUNT, -CHART_DAY_COUNT / 2, 0];
 
 interface WeightChartProps {

@@ -72,6 +72,15 @@ export function MealActions({ recipe, entry, planDate, editor }: MealActionsProp
     );
   };
 
+  if (isReadOnly) {
+    return (
+      <Button
+        label={t('pro.unlock')}
+        icon="lock-open-outline"
+        onPress={() => navigation.navigate('Paywall')}
+      />
+    );
+  }
   return (
     <ButtonRow>
       <Button
@@ -79,14 +88,13 @@ export function MealActions({ recipe, entry, planDate, editor }: MealActionsProp
         label={isCooked ? t('meal.cooked') : t('meal.markCooked')}
         icon={isCooked ? 'checkmark-circle' : 'checkmark-circle-outline'}
         isIconOnly={isLargeText}
-        isDisabled={isReadOnly}
         onPress={() => setCooked(!isCooked)}
       />
-      {entry && isPro ? (
+      {entry ? (
         <SaveEntryButton entry={entry} editor={editor} />
       ) : (
         <Button
-          label={entry ? t('pro.unlock') : t('meal.addToPlan')}
+          label={t('meal.addToPlan')}
           icon={isPro ? 'add' : 'lock-closed-outline'}
           isDisabled={editor.isTargetInvalid}
           onPress={addToPlan}
