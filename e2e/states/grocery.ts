@@ -1,12 +1,13 @@
 import { AT_HOME_INGREDIENT_ID, LONG_ITEM_NAME } from '../../dev/scenarios/edgeCases';
 import { MAX_CUSTOM_ITEMS_PER_WEEK } from '../../src/domain/userData';
 import { WILDCARD } from '../support/AppDriver';
-import { scrollToFraction } from '../support/inspection';
+import { scrollToFraction, waitUntilSettled } from '../support/inspection';
 import { expectText, fillField, openOptions, tapButton } from './steps';
 import type { AppState, Step } from './types';
 
 const openLongItem: Step = app => openOptions(app, LONG_ITEM_NAME);
 const expandAtHomeSection: Step = async app => {
+  await waitUntilSettled(app.page);
   // The section is the list's footer, which moves until the virtualised rows above it are mounted.
   let hasMoved = true;
   while (hasMoved) hasMoved = await scrollToFraction(app.page, 1);

@@ -56,7 +56,7 @@ export const MEAL_STATES: AppState[] = [
   {
     name: 'meal-offline',
     parameters: { scenario: 'free', photos: 'offline', link: FREE_MEAL_LINK },
-    getReadyIndicator: expectText('meal.markCooked'),
+    getReadyIndicator: expectText('meal.addToPlan'),
   },
   {
     name: 'meal-locked',

@@ -134,7 +134,7 @@ export const es: Translation = {
     resultCount: '{{shown}} de {{total}} recetas',
     search: 'Buscar',
     closeSearch: 'Cerrar la búsqueda',
-    searchPlaceholder: 'Receta o ingrediente',
+    searchPlaceholder: 'Plato o alimento',
     clearSearch: 'Borrar la búsqueda',
     random: 'Receta al azar',
     bulkTitle: 'Colección Volumen',

@@ -241,7 +241,7 @@ export const fr: Translation = {
     addMealTitle: 'Ajouter un repas',
     addNamedMeal: 'Ajouter {{name}}',
     slot: 'Repas',
-    full: 'Complet',
+    full: 'Plein',
     chooseDay: 'Choisissez un jour.',
     dayFull: 'Une journée compte {{max}} repas au maximum. Retirez-en d’abord un.',
     added: 'Ajouté pour {{days}}',

@@ -124,17 +124,17 @@ describe('history', () => {
 
   test('a weight can be corrected', async () => {
     await openHistory();
-    await pressButton(/^80.0 kg/);
+    await pressButton(/80.0 kg$/);
 
     await typeText('Weight', '79,4');
     await pressButton('Save');
 
-    expect(listAccessibleNames('button', /kg/)).toEqual(['79.4 kg, Mon 11 Jan 2027']);
+    expect(listAccessibleNames('button', /kg/)).toEqual(['Mon 11, 79.4 kg']);
   });
 
   test('a correction can be undone', async () => {
     const services = await openHistory();
-    await pressButton(/^80.0 kg/);
+    await pressButton(/80.0 kg$/);
     await typeText('Weight', '79,4');
     await pressButton('Save');
 
@@ -161,7 +161,7 @@ describe('history', () => {
 
   test('deleting a weight can be undone', async () => {
     const services = await openHistory();
-    await pressButton(/^80.0 kg/);
+    await pressButton(/80.0 kg$/);
     await pressButton('Delete');
     expect(getHeading('No weights yet')).toBeOnTheScreen();
 

@@ -16,7 +16,7 @@ const CELL_WIDTH = 58;
 /** The text scale, limited to the largest at which three columns fit the dialog. */
 function useTableScale(): number {
   const { width, fontScale } = useLayout();
-  return clampNumber(Math.min(fontScale, width / 285), 1, 2);
+  return clampNumber(Math.min(fontScale, width / 310), 1, 2);
 }
 
 function Cell({ text, isStrong }: { text: string; isStrong?: boolean }): ReactElement {

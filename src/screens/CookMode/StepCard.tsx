@@ -4,11 +4,15 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { RecipePhoto } from '../../components/meals/RecipePhoto';
 import { Column } from '../../components/Flex';
-import { radius, spacing } from '../../constants/spacing';
+import { MAX_CONTENT_WIDTH, radius, spacing } from '../../constants/spacing';
+import { typography } from '../../constants/typography';
 import type { Recipe } from '../../domain/catalogue';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLayout } from '../../hooks/useLayout';
+
+// The width of the steps' longest word, "Frühlingszwiebelringen", which must not be split.
+const LONGEST_WORD_EM = 12.1;
 
 interface StepCardProps {
   recipe: Recipe;
@@ -20,8 +24,11 @@ interface StepCardProps {
 /** One step in large type, under the recipe's photo where the screen has room for it. */
 export function StepCard({ recipe, stepIndex, children }: StepCardProps): ReactElement {
   const { t, getRecipeTitle, getRecipeSteps } = useFormatter();
-  const { height, hasRoomForDecoration, isNarrow, isWide } = useLayout();
+  const { width, height, hasRoomForDecoration, isWide } = useLayout();
   const instruction = getRecipeSteps(recipe)[stepIndex];
+  const textWidth = Math.min(width, MAX_CONTENT_WIDTH) - 4 * spacing.md;
+  const maxFontSize = textWidth / LONGEST_WORD_EM;
+  const fontSize = Math.min(isWide ? 32 : typography.instruction.fontSize, maxFontSize);
   useAnnouncement(instruction);
   return (
     <Card style={styles.card}>
@@ -42,8 +49,8 @@ export function StepCard({ recipe, stepIndex, children }: StepCardProps): ReactE
         </Column>
         <AppText
           variant="instruction"
-          maxFontSizeMultiplier={isWide ? 1.5 : 1.15}
-          style={[isNarrow && styles.narrowInstruction, isWide && styles.wideInstruction]}
+          maxFontSizeMultiplier={Math.max(1, maxFontSize / fontSize)}
+          style={{ fontSize, lineHeight: fontSize * 1.45 }}
         >
           {instruction}
         </AppText>
@@ -57,6 +64,4 @@ const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
   photo: { borderTopLeftRadius: radius.card - 1, borderTopRightRadius: radius.card - 1 },
   texts: { padding: spacing.md },
-  narrowInstruction: { fontSize: 21, lineHeight: 31 },
-  wideInstruction: { fontSize: 32, lineHeight: 46 },
 });

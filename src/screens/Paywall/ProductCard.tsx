@@ -31,32 +31,34 @@ export function ProductCard({
   const name = t(`paywall.periods.${period}`);
   const trial = trialDays === null ? null : t('paywall.trial', { count: trialDays });
   return (
-    <Touchable
-      role="radio"
-      label={[name, t(`paywall.price.${period}`, { price: displayPrice }), trial]
-        .filter(Boolean)
-        .join(', ')}
-      aria-checked={isSelected}
-      disabled={isDisabled}
-      onPress={onSelect}
-      style={[cardStyles.surface, styles.card, isSelected && cardStyles.selected]}
-    >
-      <RoundTick isTicked={isSelected} />
-      <Row fill style={isLargeText && styles.stacked}>
-        <Column fill={!isLargeText}>
-          <AppText variant="button">{name}</AppText>
-          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
-            {t(`paywall.billed.${period}`)}
-          </AppText>
-        </Column>
-        <AppText variant="subheading">{displayPrice}</AppText>
-      </Row>
+    <View>
+      <Touchable
+        role="radio"
+        label={[name, t(`paywall.price.${period}`, { price: displayPrice }), trial]
+          .filter(Boolean)
+          .join(', ')}
+        aria-checked={isSelected}
+        disabled={isDisabled}
+        onPress={onSelect}
+        style={[cardStyles.surface, styles.card, isSelected && cardStyles.selected]}
+      >
+        <RoundTick isTicked={isSelected} />
+        <Row fill style={isLargeText && styles.stacked}>
+          <Column fill={!isLargeText}>
+            <AppText variant="button">{name}</AppText>
+            <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
+              {t(`paywall.billed.${period}`)}
+            </AppText>
+          </Column>
+          <AppText variant="subheading">{displayPrice}</AppText>
+        </Row>
+      </Touchable>
       {trial !== null && (
-        <View style={styles.trial}>
+        <View aria-hidden pointerEvents="none" style={styles.trial}>
           <Pill text={trial} color="onPrimary" background="primary" />
         </View>
       )}
-    </Touchable>
+    </View>
   );
 }
 

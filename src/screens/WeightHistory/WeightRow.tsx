@@ -20,24 +20,24 @@ interface WeightRowProps {
 }
 
 export function WeightRow({ entry, previousEntry }: WeightRowProps): ReactElement {
-  const { formatBodyWeight, formatDate, formatShortWeekday, formatWeightChange } = useFormatter();
+  const { formatBodyWeight, formatShortWeekday, formatWeightChange } = useFormatter();
   const { isLargeText, maxNameScale } = useLayout();
   const { openOverlay } = useOverlay();
-  const weekday = formatShortWeekday(entry.date);
+  const day = `${formatShortWeekday(entry.date)} ${parseDateKey(entry.date).getDate()}`;
+  const change = previousEntry && formatWeightChange(entry.kg - previousEntry.kg);
   const weight = formatBodyWeight(entry.kg);
   return (
     <Touchable
-      label={`${weight}, ${weekday} ${formatDate(entry.date)}`}
+      label={[day, change, weight].filter(Boolean).join(', ')}
       onPress={() => openOverlay(<WeightSheet entry={entry} />)}
       style={listRowStyles.row}
     >
-      <AppText
-        maxFontSizeMultiplier={maxNameScale}
-        style={layoutStyles.fill}
-      >{`${weekday} ${parseDateKey(entry.date).getDate()}`}</AppText>
-      {previousEntry && !isLargeText && (
+      <AppText maxFontSizeMultiplier={maxNameScale} style={layoutStyles.fill}>
+        {day}
+      </AppText>
+      {change !== undefined && !isLargeText && (
         <AppText variant="caption" color="textMuted">
-          {formatWeightChange(entry.kg - previousEntry.kg)}
+          {change}
         </AppText>
       )}
       <Row gap="xs">
