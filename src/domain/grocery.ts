@@ -55,8 +55,8 @@ export function partitionGroceryRows(
 
 /** The whole grams by which a row has grown since it was ticked; 0 when it is not ticked. */
 export function getMissingGrams(grams: number, tickedGrams: number | undefined): number {
-  if (tickedGrams === undefined) return 0;
-  return Math.max(0, roundNumber(grams) - roundNumber(tickedGrams));
+  if (tickedGrams === undefined || tickedGrams >= grams) return 0;
+  return roundNumber(grams) - roundNumber(tickedGrams);
 }
 
 /** The entries that need `ingredientId`, by date. */

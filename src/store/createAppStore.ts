@@ -1,8 +1,9 @@
-import { configureStore, createListenerMiddleware, freeze } from '@reduxjs/toolkit';
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import type { Store } from '@reduxjs/toolkit';
 import type { StoredData } from '../domain/userData';
 import type { Services } from '../services/types';
 import { createDataWriter } from '../storage/createDataWriter';
+import { freezeUserData } from './freezeUserData';
 import { rootReducer } from './rootReducer';
 import { createSession, setWriteFailed } from './slices/sessionSlice';
 import type { AppDispatch, RootState, ThunkDependencies } from './types';
@@ -29,9 +30,8 @@ export function createAppStore(services: Services, storedData: StoredData): AppS
 
   const store: AppStore = configureStore({
     reducer: rootReducer,
-    // Immer would otherwise freeze the whole history during the first tap.
     preloadedState: {
-      ...freeze(storedData, true),
+      ...freezeUserData(storedData),
       session: createSession(services.clock.getNow()),
     },
     // Both development checks traverse the whole history on every action.

@@ -1,6 +1,7 @@
-import { combineSlices, createAction, freeze } from '@reduxjs/toolkit';
+import { combineSlices, createAction } from '@reduxjs/toolkit';
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type { UserData } from '../domain/userData';
+import { freezeUserData } from './freezeUserData';
 import { selectIsPro } from './selectors/sessionSelectors';
 import { cookLogSlice } from './slices/cookLogSlice';
 import { entitlementSlice } from './slices/entitlementSlice';
@@ -33,7 +34,7 @@ function requiresPro(action: UnknownAction): boolean {
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
   if (state && replaceUserData.match(action)) {
     const { entitlement, session } = state;
-    return { ...freeze(action.payload, true), entitlement, session };
+    return { ...freezeUserData(action.payload), entitlement, session };
   }
   if (state && requiresPro(action) && !selectIsPro(state)) return state;
   return reduceSlices(state, action);

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { useCardStyles } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -23,20 +22,6 @@ interface DayColumnProps {
   isWeekEmpty: boolean;
   /** Without it, the seven columns share the screen's width. */
   width: number | undefined;
-}
-
-/** A change to one day rebuilds all seven summaries. The fields not compared here are derived. */
-function arePropsEqual(
-  { day: previousDay, ...previousProps }: DayColumnProps,
-  { day: nextDay, ...nextProps }: DayColumnProps,
-): boolean {
-  return (
-    shallowEqual(previousProps, nextProps) &&
-    previousDay.date === nextDay.date &&
-    previousDay.isHighDay === nextDay.isHighDay &&
-    shallowEqual(previousDay.goal, nextDay.goal) &&
-    shallowEqual(previousDay.entries, nextDay.entries)
-  );
 }
 
 export const DayColumn = memo(function DayColumn({
@@ -100,7 +85,7 @@ export const DayColumn = memo(function DayColumn({
       </View>
     </Touchable>
   );
-}, arePropsEqual);
+});
 
 const styles = StyleSheet.create({
   column: { alignItems: 'center', paddingVertical: spacing.xs, borderRadius: radius.tile },

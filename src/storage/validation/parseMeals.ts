@@ -1,5 +1,6 @@
 import { QUICK_KCAL_RULE, QUICK_PROTEIN_RULE } from '../../domain/numberInput';
 import { SLOTS } from '../../domain/planEntry';
+import type { DateKey } from '../../domain/dates';
 import type { PlanEntry, QuickMeal, RecipeMeal } from '../../domain/planEntry';
 import { MAX_RECENT_QUICK_MEALS } from '../../domain/userData';
 import type { Favourite } from '../../domain/userData';
@@ -49,8 +50,9 @@ export function parsePlanEntry(value: unknown): PlanEntry | undefined {
 
   const entry: PlanEntry = Object.assign(meal, { id, date, slot, cooked });
   if (cookLogDate === undefined) return entry;
-  if (!isDateKey(cookLogDate)) return undefined;
-  entry.cookLogDate = cookLogDate;
+  // The two dates are nearly always equal, and `date` is already validated.
+  if (cookLogDate !== date && !isDateKey(cookLogDate)) return undefined;
+  entry.cookLogDate = cookLogDate as DateKey;
   return entry;
 }
 

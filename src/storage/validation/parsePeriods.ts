@@ -44,16 +44,17 @@ function parseCustomItem(value: unknown): CustomGroceryItem | undefined {
   return aisle === null || isOneOf(aisle, AISLES) ? { id, name, aisle, ticked } : undefined;
 }
 
+/** Removes invalid ticks from `value` in place, which is faster than a copy of the valid ones. */
 function parseTickedGrams(value: unknown, reportInvalid: ReportInvalid): Week['tickedGrams'] {
-  const ticks: [string, number][] = [];
-  for (const [ingredientId, grams] of Object.entries(parseRecord(value, reportInvalid))) {
-    if (isId(ingredientId) && typeof grams === 'number' && Number.isFinite(grams) && grams >= 0) {
-      ticks.push([ingredientId, grams]);
-    } else {
-      reportInvalid(grams);
-    }
+  const ticks = parseRecord(value, reportInvalid);
+  for (const ingredientId of Object.keys(ticks)) {
+    const grams = ticks[ingredientId];
+    if (isId(ingredientId) && typeof grams === 'number' && Number.isFinite(grams) && grams >= 0)
+      continue;
+    reportInvalid(grams);
+    delete ticks[ingredientId];
   }
-  return Object.fromEntries(ticks);
+  return ticks as Week['tickedGrams'];
 }
 
 export const parseWeek: PeriodParser<Week> = (weekStart, value, reportInvalid) => {

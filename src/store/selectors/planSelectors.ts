@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { catalogue } from '../../data/catalogue';
 import { getCookedRecipeIds } from '../../domain/cookLog';
 import { addCalendarDays, DAYS_PER_WEEK, getWeekDates, getWeekStart } from '../../domain/dates';
@@ -64,6 +64,22 @@ export const selectGoalSettings = createSelector(
   }),
 );
 
+/** Each entry is a cache key, so that an unchanged day keeps its summary and does not render again. */
+const getCachedSummary = weakMapMemoize(
+  (goalSettings: GoalSettings, date: DateKey, isHighDay: boolean, ...entries: PlanEntry[]) =>
+    summarizeDay(date, { entries, highDays: isHighDay ? [date] : [] }, goalSettings, catalogue),
+);
+
+function getDaySummary(
+  date: DateKey,
+  weekEntries: PlanEntry[],
+  highDays: DateKey[],
+  goalSettings: GoalSettings,
+): DaySummary {
+  const entries = weekEntries.filter(entry => entry.date === date);
+  return getCachedSummary(goalSettings, date, highDays.includes(date), ...entries);
+}
+
 /** The seven days of the selected week, from Monday. */
 export const selectDaySummaries = createSelector(
   [
@@ -73,15 +89,12 @@ export const selectDaySummaries = createSelector(
     selectGoalSettings,
   ],
   (weekStart, entries, highDays, goalSettings): DaySummary[] =>
-    getWeekDates(weekStart).map(date =>
-      summarizeDay(date, { entries, highDays }, goalSettings, catalogue),
-    ),
+    getWeekDates(weekStart).map(date => getDaySummary(date, entries, highDays, goalSettings)),
 );
 
 export const selectSelectedDaySummary = createSelector(
   [selectSelectedDate, selectSelectedWeekEntries, selectSelectedWeekHighDays, selectGoalSettings],
-  (date, entries, highDays, goalSettings) =>
-    summarizeDay(date, { entries, highDays }, goalSettings, catalogue),
+  getDaySummary,
 );
 
 export const selectTodayEntries = createSelector(
