@@ -9,7 +9,7 @@ export function findOpenModal(): ReactTestInstance | undefined {
 }
 
 /** Queries for what the user can reach: the open sheet or dialog, or else the whole screen. */
-export function getTopLayer(): ReturnType<typeof within> {
+function getTopLayer(): ReturnType<typeof within> {
   const modal = findOpenModal();
   return modal ? within(modal) : screen;
 }
@@ -38,7 +38,7 @@ export function getField(label: string): ReactTestInstance {
 }
 
 /** What a screen reader announces for `element`. */
-export function getAccessibleName(element: ReactTestInstance): string {
+function getAccessibleName(element: ReactTestInstance): string {
   return normalizeSpaces(element.props['aria-label'] ?? element.props.accessibilityLabel ?? '');
 }
 

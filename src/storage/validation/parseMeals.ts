@@ -1,6 +1,5 @@
 import { QUICK_KCAL_RULE, QUICK_PROTEIN_RULE } from '../../domain/numberInput';
 import { SLOTS } from '../../domain/planEntry';
-import type { DateKey } from '../../domain/dates';
 import type { PlanEntry, QuickMeal, RecipeMeal } from '../../domain/planEntry';
 import { MAX_RECENT_QUICK_MEALS } from '../../domain/userData';
 import type { Favourite } from '../../domain/userData';
@@ -52,7 +51,7 @@ export function parsePlanEntry(value: unknown): PlanEntry | undefined {
   if (cookLogDate === undefined) return entry;
   // The two dates are nearly always equal, and `date` is already validated.
   if (cookLogDate !== date && !isDateKey(cookLogDate)) return undefined;
-  entry.cookLogDate = cookLogDate as DateKey;
+  entry.cookLogDate = cookLogDate;
   return entry;
 }
 
