@@ -102,7 +102,10 @@ export const selectCustomItem = (
 /** A row that has grown since it was ticked does not count. */
 export function selectTickedCount(state: RootState, section: GrocerySection): number {
   const { tickedGrams, customItems } = selectSelectedWeek(state);
-  const tickedRows = section.rows.filter(({ ingredientId, grams }) => ingredientId in tickedGrams && getMissingGrams(grams, tickedGrams[ingredientId]) === 0);
+  const tickedRows = section.rows.filter(
+    ({ ingredientId, grams }) =>
+      ingredientId in tickedGrams && getMissingGrams(grams, tickedGrams[ingredientId]) === 0,
+  );
   const tickedItems = customItems.filter(
     item => item.ticked && section.customItemIds.includes(item.id),
   );
