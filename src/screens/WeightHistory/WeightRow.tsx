@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Flex';
 import { Icon } from '../../components/Icon';
-import { layoutStyles } from '../../components/layoutStyles';
 import { listRowStyles } from '../../components/ListRow';
 import { Touchable } from '../../components/Touchable';
 import { parseDateKey } from '../../domain/dates';
@@ -32,14 +31,14 @@ export function WeightRow({ entry, previousEntry }: WeightRowProps): ReactElemen
       onPress={() => openOverlay(<WeightSheet entry={entry} />)}
       style={listRowStyles.row}
     >
-      <AppText maxFontSizeMultiplier={maxNameScale} style={layoutStyles.fill}>
-        {day}
-      </AppText>
-      {change !== undefined && !isLargeText && (
-        <AppText variant="caption" color="textMuted">
-          {change}
-        </AppText>
-      )}
+      <Row fill spread style={isLargeText && [listRowStyles.texts, listRowStyles.stackedTexts]}>
+        <AppText maxFontSizeMultiplier={maxNameScale}>{day}</AppText>
+        {change !== undefined && (
+          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={maxNameScale}>
+            {change}
+          </AppText>
+        )}
+      </Row>
       <Row gap="xs">
         <AppText variant="bodyStrong" maxFontSizeMultiplier={maxNameScale} style={styles.weight}>
           {weight}
